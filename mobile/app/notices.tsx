@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+
+export function NoticesScreen(): ReactNode {
+  return <Screen header={<StackHeader title="Notices" />}>{null}</Screen>;
+}

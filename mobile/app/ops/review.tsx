@@ -1,0 +1,8 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+
+export function OpsReviewScreen(_props: StaticScreenProps<{ id: string }>): ReactNode {
+  return <Screen header={<StackHeader title="OpsReview" />}>{null}</Screen>;
+}

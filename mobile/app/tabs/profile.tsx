@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { TabHeader } from '@/components/layout/TabHeader';
+
+export function ProfileScreen(): ReactNode {
+  return <Screen header={<TabHeader title="Profile" />}>{null}</Screen>;
+}

@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii, space } from '@/constants/theme';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  /** Given, the chip is a toggle. Left out, it is a button. */
+  selected?: boolean;
+}
+
+export function Chip({ label, onPress, icon: Icon, selected }: Props): ReactNode {
+  const ink = selected ? colors.card : colors.text;
+  return (
+    <Tappable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {Icon && <Icon size={16} color={ink} />}
+      <Text variant="label" color={ink} style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.lineStrong,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.navy, backgroundColor: colors.navy },
+  label: { flexShrink: 1 },
+});

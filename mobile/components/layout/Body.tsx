@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/constants/theme';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { column } from './column';
+
+/** A screen's scrolling column. */
+export function Body({
+  children,
+  onRefresh,
+}: {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+}): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      // Focusable, so that a page with no control in it can still be scrolled by keyboard.
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(onRefresh)}
+      contentContainerStyle={[styles.content, { paddingBottom: space.xxl + bottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...column, flexGrow: 1, paddingTop: space.lg, gap: space.md },
+});

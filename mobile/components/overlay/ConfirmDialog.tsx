@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radii, space } from '@/constants/theme';
+import { useText } from '@/hooks/useText';
+import { Button } from '../Button';
+import { FormError } from '../form/FormError';
+import { IconTile } from '../IconTile';
+import { Text } from '../Text';
+import { Overlay } from './Overlay';
+
+interface Props {
+  icon: LucideIcon;
+  title: string;
+  /** What will happen. */
+  consequence: string;
+  confirmLabel: string;
+  keepLabel?: string;
+  destructive?: boolean;
+  busy?: boolean;
+  error?: string;
+  onConfirm: () => void;
+  onClose: () => void;
+  /** Details, or a field for a reason. */
+  children?: ReactNode;
+}
+
+/** Shows while mounted. */
+export function ConfirmDialog(props: Props): ReactNode {
+  const {
+    icon,
+    title,
+    consequence,
+    confirmLabel,
+    keepLabel,
+    destructive,
+    busy,
+    error,
+    onConfirm,
+    onClose,
+    children,
+  } = props;
+  const { t } = useText();
+  return (
+    <Overlay label={title} onClose={onClose} style={styles.dialog}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          <IconTile icon={icon} tone={destructive ? 'bad' : 'navy'} size={64} />
+          <Text variant="amount" role="heading" centered>
+            {title}
+          </Text>
+          <Text muted centered>
+            {consequence}
+          </Text>
+        </View>
+        {children}
+        <FormError error={error} />
+        <Button
+          variant={destructive ? 'red' : 'navy'}
+          label={confirmLabel}
+          loading={busy}
+          onPress={onConfirm}
+        />
+        <Button variant="tinted" label={keepLabel ?? t('common.cancel')} onPress={onClose} />
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { width: '90%', maxWidth: 400, marginBottom: space.xxl, borderRadius: radii.dialog },
+  content: { gap: space.md, padding: space.xl },
+  heading: { alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
+});

@@ -1,0 +1,74 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, space } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { useText } from '@/hooks/useText';
+import { IconButton } from '../IconButton';
+import { Row } from '../layout/Row';
+import { Text } from '../Text';
+import { Overlay } from './Overlay';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** A tile before the title. */
+  lead?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
+}
+
+/** Shows while mounted. On a wide screen it is a centred panel. */
+export function Sheet({ title, subtitle, lead, onClose, children, footer }: Props): ReactNode {
+  const { t } = useText();
+  const { wide } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay
+      label={title}
+      onClose={onClose}
+      atBottom={!wide}
+      style={[styles.sheet, wide && styles.floating, { paddingBottom: Math.max(bottom, space.lg) }]}
+    >
+      {!wide && <View style={styles.handle} />}
+      <Row gap={space.md} style={styles.header}>
+        {lead}
+        <View style={styles.words}>
+          <Text variant="amount" role="heading">
+            {title}
+          </Text>
+          {subtitle ? <Text muted>{subtitle}</Text> : null}
+        </View>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.content}>{footer}</View> : null}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    paddingTop: space.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  floating: { marginBottom: space.xxl, paddingHorizontal: space.sm, borderRadius: radii.sheet },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.lineStrong,
+  },
+  header: { paddingVertical: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  words: { flex: 1 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,105 @@
+import type { Shift } from '@relevo/domain/api/shift';
+import { capitalised, formatKm, formatMoney, formatSchedule } from '@relevo/domain/format';
+import { ROLES } from '@relevo/domain/roles';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { useText } from '@/hooks/useText';
+import { Card } from '../Card';
+import { Row } from '../layout/Row';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { TitleRow } from '../TitleRow';
+import { RoleTile } from './RoleTile';
+
+interface Props {
+  shift: Pick<Shift, 'roleId' | 'startAt' | 'endAt' | 'rateCents' | 'estimatedCents'> & {
+    site: Pick<Shift['site'], 'name' | 'timeZone'>;
+  };
+  distanceKm?: number | null;
+  /** Replaces the estimate, once the real pay is known. Null shows no amount. */
+  cents?: number | null;
+  /** A pill at the end of the time's line. */
+  badge?: ReactNode;
+  /** A text button at the end of the time's line. */
+  action?: ReactNode;
+  /** Beneath the time. Pass `hasControls` if any of it can be tapped. */
+  children?: ReactNode;
+  hasControls?: boolean;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+/** A shift as every list shows it: role, site, distance, time, rate and total. */
+export function ShiftCard(props: Props): ReactNode {
+  const {
+    shift,
+    distanceKm,
+    cents = shift.estimatedCents,
+    badge,
+    action,
+    children,
+    hasControls,
+    selected,
+    onPress,
+  } = props;
+  const { t, locale } = useText();
+  const { narrow } = useLayout();
+  // A button may not hold another, so a card with controls is tapped on its top part only.
+  const tappedOnTop = Boolean(action) || hasControls;
+
+  const top = (
+    <TitleRow
+      lead={<RoleTile roleId={shift.roleId} size={narrow ? 40 : 48} />}
+      title={ROLES[shift.roleId].name[locale]}
+      subtitle={
+        typeof distanceKm === 'number'
+          ? `${shift.site.name} · ${formatKm(distanceKm, locale)}`
+          : shift.site.name
+      }
+      trailing={
+        cents !== null && (
+          <View style={styles.pay}>
+            <Text variant={narrow ? 'barTitle' : 'amount'} color={colors.navy}>
+              {formatMoney(cents, locale)}
+            </Text>
+            <Text variant="caption" muted>
+              {t('common.perHour', { rate: formatMoney(shift.rateCents, locale) })}
+            </Text>
+          </View>
+        )
+      }
+    />
+  );
+
+  return (
+    <Card
+      selected={selected}
+      onPress={tappedOnTop ? undefined : onPress}
+      style={[styles.card, narrow && styles.narrow]}
+    >
+      {tappedOnTop && onPress ? <Tappable onPress={() => onPress()}>{top}</Tappable> : top}
+      <Row spread wrap>
+        <Row gap={6} style={styles.shrinks}>
+          <Clock size={16} color={colors.textSecondary} />
+          <Text variant="captionStrong" style={styles.shrinks}>
+            {capitalised(formatSchedule(shift, shift.site.timeZone, locale))}
+          </Text>
+        </Row>
+        {badge}
+        {action ? <View style={styles.action}>{action}</View> : null}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  narrow: { padding: space.md },
+  pay: { alignItems: 'flex-end' },
+  shrinks: { flexShrink: 1 },
+  action: { marginVertical: -10, marginLeft: 'auto' },
+});

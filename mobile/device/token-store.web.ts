@@ -1,0 +1,7 @@
+const KEY = 'relevo.token';
+
+export const readToken = (): string | null => localStorage.getItem(KEY);
+
+export const keepToken = async (token: string): Promise<void> => localStorage.setItem(KEY, token);
+
+export const forgetToken = async (): Promise<void> => localStorage.removeItem(KEY);

@@ -1,0 +1,3 @@
+import type { PushGateway } from '@/device/push-gateway';
+
+export function usePush(_gateway: PushGateway | undefined): void {}

@@ -1,0 +1,4 @@
+import type { roles as english } from '../en/roles';
+import type { Translation } from '../translation';
+
+export const roles: Translation<typeof english> = {};

@@ -1,0 +1,17 @@
+import type { Locale } from '@relevo/domain/wording';
+import { I18n } from 'i18n-js';
+import { en } from './en';
+import { es } from './es';
+import type { KeysOf, Translation } from './translation';
+
+export type TextKey = KeysOf<typeof en>;
+export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
+
+const i18n = new I18n({ en, es } satisfies Record<Locale, Translation<typeof en>>);
+
+const translator =
+  (locale: Locale): Translate =>
+  (key, values) =>
+    i18n.t(key, { ...values, locale });
+
+export const translators: Record<Locale, Translate> = { en: translator('en'), es: translator('es') };

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { DataUseScreen } from '@/app/data-use';
+import { useWaitingCounts } from '@/hooks/useWaitingCounts';
+import { DESK_SCREENS, DESK_TABS } from './desk-screens';
+import { StackNavigator } from './StackNavigator';
+import { TabNavigator } from './TabNavigator';
+
+function DeskTabs(): ReactNode {
+  return <TabNavigator screens={DESK_TABS} counts={useWaitingCounts()} />;
+}
+
+export default function DeskStack(): ReactNode {
+  return <StackNavigator screens={{ Desk: DeskTabs, ...DESK_SCREENS, DataUse: DataUseScreen }} />;
+}

@@ -1,0 +1,83 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { addEventListener, getLinkingURL } from 'expo-linking';
+import { lazy, Suspense, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { CodeScreen } from '@/app/code';
+import { DataUseScreen } from '@/app/data-use';
+import { ProfileSetupScreen } from '@/app/profile-setup';
+import { WelcomeScreen } from '@/app/welcome';
+import { Body } from '@/components/layout/Body';
+import { Skeleton } from '@/components/states/Skeleton';
+import { colors } from '@/constants/theme';
+import { currentStage, useStage } from '@/hooks/useStage';
+import { usePendingLinks } from '@/state/pending-links';
+import { linkingFor, navigationRef, openLink, workerPathOf } from './links';
+import { StackNavigator } from './StackNavigator';
+import { TabNavigator } from './TabNavigator';
+import { WORKER_SCREENS, WORKER_TABS } from './worker-screens';
+
+const DeskStack = lazy(() => import('./DeskStack'));
+
+function WorkerTabs(): ReactNode {
+  return <TabNavigator screens={WORKER_TABS} />;
+}
+
+const STACKS = {
+  signedOut: { Welcome: WelcomeScreen, Code: CodeScreen, DataUse: DataUseScreen },
+  setup: { ProfileSetup: ProfileSetupScreen, DataUse: DataUseScreen },
+  worker: { Tabs: WorkerTabs, ...WORKER_SCREENS, DataUse: DataUseScreen },
+};
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.navy, background: colors.page },
+};
+
+function holdUntilSignedIn(url: string | null): void {
+  const path = url && workerPathOf(url);
+  if (path && ['signedOut', 'setup'].includes(currentStage())) usePendingLinks.setState({ paths: [path] });
+}
+
+function openHeldLinks(): void {
+  const { paths } = usePendingLinks.getState();
+  if (currentStage() !== 'worker' || paths.length === 0) return;
+  usePendingLinks.setState({ paths: [] });
+  paths.forEach(openLink);
+}
+
+export function Navigation(): ReactNode {
+  const stage = useStage();
+  const [launch, setLaunch] = useState<typeof stage | null>(stage);
+  if (launch && launch !== stage) setLaunch(null);
+  // The address that launched the app is for the first stage only, not for whoever signs in later.
+  const linking = useMemo(
+    () => ({ ...linkingFor(stage), ...(!launch && { getInitialURL: () => null }) }),
+    [stage, launch],
+  );
+
+  useEffect(() => {
+    holdUntilSignedIn(getLinkingURL());
+    const subscription = addEventListener('url', ({ url }) => holdUntilSignedIn(url));
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Suspense
+      fallback={
+        <Body>
+          <Skeleton />
+        </Body>
+      }
+    >
+      <NavigationContainer
+        key={stage}
+        ref={navigationRef}
+        theme={THEME}
+        linking={linking}
+        documentTitle={{ enabled: false }}
+        onReady={openHeldLinks}
+      >
+        {stage === 'desk' ? <DeskStack /> : <StackNavigator screens={STACKS[stage]} />}
+      </NavigationContainer>
+    </Suspense>
+  );
+}

@@ -1,0 +1,70 @@
+import { MAX_FOLLOWED_SHIFTS, type ClientEvents, type ServerEvents } from '@relevo/domain/live';
+import { io, type Socket } from 'socket.io-client';
+import { apiUrl } from './client';
+
+const RETRY_MS = 3000;
+
+interface LiveHandlers {
+  onStale: ServerEvents['stale'];
+  /** Signals may have been missed. */
+  onReconnect: () => void;
+  onTrouble: () => void;
+  /** The server turned the socket away, which it does when the session has ended or its rights changed. */
+  onDismissed: () => void;
+}
+
+let socket: Socket<ServerEvents, ClientEvents> | undefined;
+const pulseListeners = new Set<ServerEvents['shifts']>();
+const followedShifts: string[] = [];
+
+/** Tells the server to look again at what this worker should hear, such as after a move. */
+export function refollow(): void {
+  socket?.emit('follow', followedShifts.slice(-MAX_FOLLOWED_SHIFTS));
+}
+
+/** Hears one shift even if it lies outside the worker's area. Gives the function that stops it. */
+export function followShift(shiftId: string): () => void {
+  followedShifts.push(shiftId);
+  refollow();
+  return () => void followedShifts.splice(followedShifts.indexOf(shiftId), 1);
+}
+
+export function onShiftPulses(listener: ServerEvents['shifts']): () => void {
+  pulseListeners.add(listener);
+  return () => void pulseListeners.delete(listener);
+}
+
+/** Opens the one socket. Gives the function that closes it. */
+export function connectLive(token: string, handlers: LiveHandlers): () => void {
+  const opened: NonNullable<typeof socket> = io(apiUrl(), {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+  });
+  let interrupted = false;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  function onInterrupted(): void {
+    interrupted = true;
+    if (opened.active) return handlers.onTrouble();
+    // socket.io retries a lost connection by itself, but not one that the server refused.
+    handlers.onDismissed();
+    retry = setTimeout(() => opened.connect(), RETRY_MS);
+  }
+
+  opened.on('connect', () => {
+    if (followedShifts.length > 0) refollow();
+    if (interrupted) handlers.onReconnect();
+  });
+  opened.on('connect_error', onInterrupted);
+  opened.on('disconnect', onInterrupted);
+  opened.on('stale', handlers.onStale);
+  opened.on('shifts', (pulses) => pulseListeners.forEach((listener) => listener(pulses)));
+  socket = opened;
+
+  return () => {
+    clearTimeout(retry);
+    opened.off().disconnect();
+    socket = undefined;
+  };
+}

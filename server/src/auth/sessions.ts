@@ -1,0 +1,57 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { User } from '@relevo/domain/api/user';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@relevo/domain/time';
+import type { Context } from '../context';
+import { prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
+import { toUser, USER_COLUMNS, type UserViewRow } from '../profile/user-view';
+
+export const WORKER_IDLE_MS = 30 * DAY_MS;
+export const OPS_IDLE_MS = 12 * HOUR_MS;
+/** A session's last use is written this rarely, so that reads stay reads. */
+const TOUCH_EVERY_MS = 5 * MINUTE_MS;
+
+export interface Viewer {
+  user: User;
+  sessionId: string;
+  /** When the code for this token was entered. */
+  signedInAt: Date;
+}
+
+export const hashToken = (token: string): Buffer => hash('sha256', token, 'buffer');
+
+const selectViewer = prepared<
+  [Buffer],
+  UserViewRow & { sessionId: string; signedInAt: Date; lastSeenAt: Date }
+>(
+  'viewer',
+  `select ${USER_COLUMNS}, sessions.id "sessionId", sessions.created_at "signedInAt", last_seen_at "lastSeenAt"
+   from sessions join users on users.id = sessions.user_id where token_hash = $1`,
+);
+
+export async function openSession(db: Db, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, createdAt: now, lastSeenAt: now })
+    .execute();
+  return token;
+}
+
+/** Never cached: signing out or losing the operations flag takes effect on the next call. */
+export async function findViewer({ pool, db, clock }: Context, token: string): Promise<Viewer | null> {
+  const [row] = await selectViewer(pool, hashToken(token));
+  if (!row) return null;
+  const { sessionId, signedInAt, lastSeenAt, ...userRow } = row;
+  const now = clock.now();
+  const idleMs = now.getTime() - lastSeenAt.getTime();
+  if (idleMs >= (row.isOps ? OPS_IDLE_MS : WORKER_IDLE_MS)) return null;
+  if (idleMs >= TOUCH_EVERY_MS)
+    await db.updateTable('sessions').set({ lastSeenAt: now }).where('id', '=', sessionId).execute();
+  return { user: toUser(userRow), sessionId, signedInAt };
+}
+
+export async function closeSession({ db, signals }: Context, sessionId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  signals.signedOut(sessionId);
+}

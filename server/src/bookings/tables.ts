@@ -1,0 +1,30 @@
+import type { BookingStatus, CancelCause } from '@relevo/domain/statuses';
+import type { Generated, Selectable } from 'kysely';
+
+export interface BookingTables {
+  bookings: {
+    id: Generated<string>;
+    shiftId: string;
+    userId: string;
+    status: Generated<BookingStatus>;
+    startAt: Date;
+    endAt: Date;
+    bookedAt: Date;
+    cancelledAt: Date | null;
+    cancelCause: CancelCause | null;
+    freeCancel: Generated<boolean>;
+    checkInAt: Date | null;
+    checkInDistanceM: number | null;
+    checkInAccuracyM: number | null;
+    checkOutAt: Date | null;
+    autoSubmitted: Generated<boolean>;
+    attendanceReason: string | null;
+    settledAt: Date | null;
+    approvedMinutes: number | null;
+    approvalReason: string | null;
+    rating: number | null;
+    payCents: number | null;
+  };
+}
+
+export type BookingRow = Selectable<BookingTables['bookings']>;

@@ -1,0 +1,56 @@
+import { authRoutes } from './auth/routes';
+import { authSweeps } from './auth/sweeps';
+import { bookingRoutes } from './bookings/routes';
+import { deletionRoutes } from './deletion/routes';
+import { deletionSweeps } from './deletion/sweeps';
+import { deskRoutes } from './desk/routes';
+import { feedRoutes } from './feed/routes';
+import { historyRoutes } from './history/routes';
+import { healthRoutes } from './http/health';
+import type { Routes } from './http/routes';
+import type { Sweep } from './jobs/sweep';
+import { noticeRoutes } from './notices/routes';
+import { noticeSweeps } from './notices/sweeps';
+import { payoutRoutes } from './payouts/routes';
+import { payoutSweeps } from './payouts/sweeps';
+import { profileRoutes } from './profile/routes';
+import { reputationRoutes } from './reputation/routes';
+import { reviewRoutes } from './reviews/routes';
+import { roleRoutes } from './roles/routes';
+import { shiftRoutes } from './shifts/routes';
+import { siteRoutes } from './sites/routes';
+import { timesheetRoutes } from './timesheets/routes';
+import { timesheetSweeps } from './timesheets/sweeps';
+import { waitlistRoutes } from './waitlist/routes';
+import { waitlistSweeps } from './waitlist/sweeps';
+import { workerRoutes } from './workers/routes';
+
+export const ROUTES: Routes[] = [
+  healthRoutes,
+  authRoutes,
+  profileRoutes,
+  roleRoutes,
+  feedRoutes,
+  siteRoutes,
+  shiftRoutes,
+  bookingRoutes,
+  waitlistRoutes,
+  noticeRoutes,
+  timesheetRoutes,
+  reputationRoutes,
+  payoutRoutes,
+  deletionRoutes,
+  deskRoutes,
+  workerRoutes,
+  reviewRoutes,
+  historyRoutes,
+];
+
+export const SWEEPS: Sweep[] = [
+  ...authSweeps,
+  ...waitlistSweeps,
+  ...noticeSweeps,
+  ...timesheetSweeps,
+  ...payoutSweeps,
+  ...deletionSweeps,
+];

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { notFound, tooManyRequests } from '@relevo/domain/refusal';
+import { fastify, type FastifyBaseLogger, type FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { guardAccess } from './access';
+import { answerError, localeOf } from './errors';
+import type { Api, Routes } from './routes';
+import { compileValidator } from './validation';
+import { serveWebApp } from './web-app';
+
+const MAX_JSON_BYTES = 64 * 1024;
+const CALLS_PER_MINUTE = 3000;
+
+export function createHttpApp(log: FastifyBaseLogger, trustProxy: number | string[] | undefined): Api {
+  const app = fastify({
+    loggerInstance: log,
+    // The stock lines hold the URL, and with it coordinates and search words.
+    disableRequestLogging: true,
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
+    frameworkErrors: answerError,
+  });
+  app.decorateRequest('locale', {
+    getter(this: FastifyRequest) {
+      return localeOf(this);
+    },
+  });
+  app.setValidatorCompiler(compileValidator);
+  // Response schemas type and document the routes. Running them as well would halve the feed's throughput.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
+
+  // Many clients label every POST as JSON, even one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
+  );
+  return app;
+}
+
+export async function mountRoutes(
+  app: Api,
+  ctx: Context,
+  features: Routes[],
+  webRoot: string | undefined,
+): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        frameSrc: ['blob:'],
+        // The app also has to open over plain HTTP on a private network.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  // Calls carry a bearer token and no cookie, so another origin gains nothing that it doesn't already hold.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after', 'x-server-time', 'content-disposition'],
+    maxAge: 7200,
+  });
+
+  await app.register(async (api: Api) => {
+    api.addHook('onRequest', (request, reply, done) => {
+      reply.headers({
+        'cache-control': 'no-store',
+        'x-request-id': request.id,
+        'x-server-time': ctx.clock.now().getTime(),
+      });
+      done();
+    });
+    api.addHook('onResponse', (request, reply, done) => {
+      const route = `${request.method} ${request.routeOptions.url}`;
+      request.log.info({ route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
+      done();
+    });
+    guardAccess(api, ctx);
+    await api.register(rateLimit, {
+      max: CALLS_PER_MINUTE,
+      keyGenerator: (request) =>
+        request.routeOptions.config.access === 'public' ? request.ip : request.viewer.user.id,
+      errorResponseBuilder: (_request, { ttl }) => tooManyRequests(Math.ceil(ttl / 1000)),
+    });
+    for (const routes of features) routes(api, ctx);
+  });
+
+  if (webRoot) await app.register(serveWebApp, { root: webRoot });
+}

@@ -1,0 +1,11 @@
+export type SweepName =
+  | 'clear-expired'
+  | 'deliver-notices'
+  | 'remind'
+  | 'alert-new-shifts'
+  | 'offer-spots'
+  | 'auto-submit'
+  | 'complete-shifts'
+  | 'batch-payouts'
+  | 'send-payouts'
+  | 'anonymise';

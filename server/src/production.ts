@@ -1,0 +1,35 @@
+import { fileURLToPath } from 'node:url';
+import closeWithGrace from 'close-with-grace';
+import { createLogger } from './http/logging';
+import { smtpMailer } from './mail/smtp';
+import { systemClock, type Providers } from './providers';
+import { startServer } from './server';
+import { productionSettings, readSettings } from './settings';
+
+const DRAIN_MS = 20_000;
+
+/** Runs Relevo from the environment's settings. An operator's own entry point may hand in more providers. */
+export async function runProduction(
+  providers: Pick<Providers, 'sms' | 'push' | 'payouts'> = {},
+): Promise<void> {
+  const settings = readSettings(productionSettings);
+  const log = createLogger('info');
+  const server = await startServer(
+    {
+      databaseUrl: settings.DATABASE_URL,
+      appSecret: settings.APP_SECRET,
+      host: settings.HOST,
+      port: settings.PORT,
+      publicUrl: settings.PUBLIC_URL,
+      trustProxy: settings.TRUST_PROXY,
+      webRoot: fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
+      log,
+    },
+    { clock: systemClock, mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM), ...providers },
+  );
+  closeWithGrace({ delay: DRAIN_MS, logger: log }, async ({ err }) => {
+    if (err) log.fatal({ err }, 'stopping after an unexpected error');
+    await server.close();
+  });
+  await server.startTimedWork();
+}

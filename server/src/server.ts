@@ -1,0 +1,107 @@
+import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
+import type { Context } from './context';
+import { dbOn, openPool } from './db/connect';
+import { migrate } from './db/migrate';
+import { ROUTES, SWEEPS } from './features';
+import { createHttpApp, mountRoutes } from './http/app';
+import type { Api } from './http/routes';
+import { startQueue } from './jobs/queue';
+import { createWaker } from './jobs/waker';
+import { openHub } from './live/hub';
+import { createSignals } from './live/signals';
+import { admitSockets } from './live/sockets';
+import type { Providers } from './providers';
+import { errorCode, StartupError } from './startup-error';
+
+const QUERY_CONNECTIONS = 10;
+// The job queue and the live relay have their own, so that a booking storm can't starve them.
+const BACKGROUND_CONNECTIONS = 5;
+
+export interface ServerOptions {
+  databaseUrl: string;
+  appSecret: string;
+  host: string;
+  port: number;
+  publicUrl?: string;
+  trustProxy?: number | string[];
+  /** The exported web app's folder. Left out, only the API is served. */
+  webRoot?: string;
+  log: Logger;
+}
+
+export interface RunningServer {
+  port: number;
+  ctx: Context;
+  /** Joins the job queue, and catches up on whatever fell due while no server ran. */
+  startTimedWork(): Promise<void>;
+  /** Finishes the calls and sweeps under way, then lets go of everything. */
+  close(): Promise<void>;
+}
+
+async function listen(app: Api, { host, port }: ServerOptions): Promise<void> {
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    const code = errorCode(error);
+    if (code === 'EADDRINUSE' || code === 'EACCES') {
+      throw new StartupError(
+        `Port ${port} is taken or not allowed. Stop what uses it, or set PORT to a free one.`,
+      );
+    }
+    if (code === 'EADDRNOTAVAIL' || code === 'ENOTFOUND' || code === 'EAI_AGAIN') {
+      throw new StartupError(`HOST ${host} is not an address of this machine.`);
+    }
+    throw error;
+  }
+}
+
+/** Migrates, then serves the API with the providers that the entry point hands in. */
+export async function startServer(options: ServerOptions, providers: Providers): Promise<RunningServer> {
+  const { databaseUrl, appSecret, publicUrl, log } = options;
+  await migrate(databaseUrl);
+
+  const onLostConnection = (err: Error): void => log.warn({ err }, 'database connection lost');
+  const pool = openPool(databaseUrl, QUERY_CONNECTIONS, onLostConnection);
+  const backgroundPool = openPool(databaseUrl, BACKGROUND_CONNECTIONS, onLostConnection);
+  const app = createHttpApp(log, options.trustProxy);
+  const io = openHub(app.server, backgroundPool, log);
+  const signals = createSignals(io);
+  const waker = createWaker(backgroundPool, log);
+  const ctx: Context = {
+    ...providers,
+    db: dbOn(pool),
+    pool,
+    log,
+    appSecret,
+    publicUrl,
+    signals,
+    wake: waker.wake,
+  };
+  let stopTimedWork: (() => Promise<void>) | undefined;
+
+  async function close(): Promise<void> {
+    // Dropped transports reconnect by themselves, to whichever process is still up.
+    io.engine.close();
+    await app.close();
+    await stopTimedWork?.();
+    signals.flush();
+    await waker.flush();
+    await io.close();
+    await Promise.all([pool.end(), backgroundPool.end()]);
+  }
+
+  async function startTimedWork(): Promise<void> {
+    const runner = await startQueue(ctx, backgroundPool, SWEEPS);
+    stopTimedWork = () => runner.stop();
+    for (const { name } of SWEEPS) waker.wake(name);
+  }
+
+  admitSockets(io, ctx);
+  await mountRoutes(app, ctx, ROUTES, options.webRoot);
+  await listen(app, options).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
+  return { port: (app.server.address() as AddressInfo).port, ctx, startTimedWork, close };
+}

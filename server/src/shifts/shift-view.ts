@@ -1,0 +1,77 @@
+import type { Shift } from '@relevo/domain/api/shift';
+import { CURRENCY, estimatedCents } from '@relevo/domain/pay';
+import { notFound } from '@relevo/domain/refusal';
+import type { Selection } from 'kysely';
+import type { Db, Tables } from '../db/tables';
+
+/** Select these from `shifts` joined to `sites`, and pass each row to `toShift`. */
+export const SHIFT_COLUMNS = [
+  'shifts.id',
+  'shifts.siteId',
+  'shifts.roleId',
+  'shifts.startAt',
+  'shifts.endAt',
+  'shifts.breakMin',
+  'shifts.rateCents',
+  'shifts.headcount',
+  'shifts.bookedCount',
+  'shifts.minTier',
+  'shifts.status',
+  'shifts.dressCode',
+  'shifts.instructions',
+  'shifts.postedBy',
+  'shifts.createdAt',
+  'shifts.version',
+  'sites.name as siteName',
+  'sites.address',
+  'sites.areaLabel',
+  'sites.lat',
+  'sites.lng',
+  'sites.timeZone',
+  'sites.instructions as siteInstructions',
+] as const;
+
+export type ShiftViewRow = Selection<Tables, 'shifts' | 'sites', (typeof SHIFT_COLUMNS)[number]>;
+
+export function toShift(row: ShiftViewRow): Shift {
+  return {
+    id: row.id,
+    siteId: row.siteId,
+    roleId: row.roleId,
+    startAt: row.startAt.toISOString(),
+    endAt: row.endAt.toISOString(),
+    breakMin: row.breakMin,
+    rateCents: row.rateCents,
+    currency: CURRENCY,
+    headcount: row.headcount,
+    bookedCount: row.bookedCount,
+    minTier: row.minTier,
+    status: row.status,
+    dressCode: row.dressCode,
+    instructions: row.instructions,
+    postedBy: row.postedBy,
+    createdAt: row.createdAt.toISOString(),
+    version: row.version,
+    site: {
+      id: row.siteId,
+      name: row.siteName,
+      address: row.address,
+      areaLabel: row.areaLabel,
+      lat: row.lat,
+      lng: row.lng,
+      timeZone: row.timeZone,
+      instructions: row.siteInstructions,
+    },
+    estimatedCents: estimatedCents(row),
+  };
+}
+
+export async function readShift(db: Db, shiftId: string): Promise<Shift> {
+  const row = await db
+    .selectFrom('shifts')
+    .innerJoin('sites', 'sites.id', 'shifts.siteId')
+    .select(SHIFT_COLUMNS)
+    .where('shifts.id', '=', shiftId)
+    .executeTakeFirstOrThrow(notFound);
+  return toShift(row);
+}

@@ -1,0 +1,62 @@
+import { randomBytes } from 'node:crypto';
+import { SWEEPS } from '@relevo/server/features';
+import { createLogger } from '@relevo/server/http/logging';
+import type { SweepName } from '@relevo/server/jobs/names';
+import type { Providers } from '@relevo/server/providers';
+import { startServer, type ServerOptions } from '@relevo/server/server';
+import { createDatabaseIfMissing, dropDatabase, localDatabaseUrl, siblingUrl } from '../../dev/database';
+import { apiClient } from './api-client';
+import { TEST_START, TestClock } from './clock';
+import { Outbox } from './outbox';
+import { seeder } from './seed';
+
+export const TEST_SECRET = 'a-secret-that-only-the-tests-ever-use';
+
+export async function createTestDatabase() {
+  const url = siblingUrl(localDatabaseUrl(), `relevo_test_${randomBytes(6).toString('hex')}`);
+  await createDatabaseIfMissing(url);
+  return url;
+}
+
+export interface WorldOptions extends Partial<Pick<ServerOptions, 'webRoot' | 'publicUrl' | 'trustProxy'>> {
+  /** Replaces the recording senders. `sms: undefined` means none. */
+  providers?: Partial<Providers>;
+  /** Keeps the machine's time, as a server in another process does. */
+  realTime?: boolean;
+}
+
+/** The real server, in this process, on a database of its own. Sweeps run when told, or after `startTimedWork`. */
+export async function startWorld({ providers, realTime, ...options }: WorldOptions = {}) {
+  const databaseUrl = await createTestDatabase();
+  const clock = new TestClock();
+  const outbox = new Outbox();
+  const logLines: string[] = [];
+  const log = createLogger('info', { write: (line) => void logLines.push(line) });
+  const server = await startServer(
+    { databaseUrl, appSecret: TEST_SECRET, host: '127.0.0.1', port: 0, log, ...options },
+    { clock, mailer: outbox.mail, sms: outbox.sms, push: outbox.push, ...providers },
+  );
+  if (!realTime) clock.jumpTo(TEST_START);
+  const url = `http://127.0.0.1:${server.port}`;
+  const { ctx } = server;
+
+  return {
+    url,
+    databaseUrl,
+    ctx,
+    db: ctx.db,
+    clock,
+    outbox,
+    logLines,
+    stranger: apiClient(url),
+    ...seeder(ctx.db, clock, url),
+    sweep: (name: SweepName) => SWEEPS.find((sweep) => sweep.name === name)!.run(ctx),
+    startTimedWork: server.startTimedWork,
+    async close() {
+      await server.close();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
+
+export type World = Awaited<ReturnType<typeof startWorld>>;

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.ts'],
+    exclude: ['test/screens/**'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // A file may run three servers of 15 connections each, and PostgreSQL allows 100 by default.
+    maxWorkers: 2,
+    expect: { requireAssertions: true, poll: { timeout: 10_000 } },
+  },
+});
