@@ -8,15 +8,16 @@ import { createHttpApp, mountRoutes } from './http/app';
 import type { Api } from './http/routes';
 import { startQueue } from './jobs/queue';
 import { createWaker } from './jobs/waker';
-import { openHub } from './live/hub';
 import { createSignals } from './live/signals';
+import { createSocketServer } from './live/socket-server';
 import { admitSockets } from './live/sockets';
 import type { Providers } from './providers';
 import { errorCode, StartupError } from './startup-error';
 
 const QUERY_CONNECTIONS = 10;
-// The job queue and the live relay have their own, so that a booking storm can't starve them.
-const BACKGROUND_CONNECTIONS = 5;
+// Separate pools, so that request load cannot exhaust the job queue's or the socket.io adapter's connections.
+const JOB_QUEUE_CONNECTIONS = 3;
+const SOCKET_ADAPTER_CONNECTIONS = 2;
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -63,11 +64,12 @@ export async function startServer(options: ServerOptions, providers: Providers):
 
   const onLostConnection = (err: Error): void => log.warn({ err }, 'database connection lost');
   const pool = openPool(databaseUrl, QUERY_CONNECTIONS, onLostConnection);
-  const backgroundPool = openPool(databaseUrl, BACKGROUND_CONNECTIONS, onLostConnection);
+  const jobQueuePool = openPool(databaseUrl, JOB_QUEUE_CONNECTIONS, onLostConnection);
+  const socketAdapterPool = openPool(databaseUrl, SOCKET_ADAPTER_CONNECTIONS, onLostConnection);
   const app = createHttpApp(log, options.trustProxy);
-  const io = openHub(app.server, backgroundPool, log);
+  const io = await createSocketServer(app.server, socketAdapterPool, log);
   const signals = createSignals(io);
-  const waker = createWaker(backgroundPool, log);
+  const waker = createWaker(jobQueuePool, log);
   const ctx: Context = {
     ...providers,
     db: dbOn(pool),
@@ -88,11 +90,11 @@ export async function startServer(options: ServerOptions, providers: Providers):
     signals.flush();
     await waker.flush();
     await io.close();
-    await Promise.all([pool.end(), backgroundPool.end()]);
+    await Promise.all([pool.end(), jobQueuePool.end(), socketAdapterPool.end()]);
   }
 
   async function startTimedWork(): Promise<void> {
-    const runner = await startQueue(ctx, backgroundPool, SWEEPS);
+    const runner = await startQueue(ctx, jobQueuePool, SWEEPS);
     stopTimedWork = () => runner.stop();
     for (const { name } of SWEEPS) waker.wake(name);
   }

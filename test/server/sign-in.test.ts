@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@relevo/domain/time';
 import { describe, expect } from 'vitest';
-import { apiClient, IN_SPANISH } from '../support/api-client';
+import { IN_SPANISH } from '../support/api-client';
 import { TEST_START } from '../support/clock';
 import { otherCodeThan } from '../support/outbox';
 import { test, testWith } from '../support/server-test';

@@ -3,7 +3,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { notFound, tooManyRequests } from '@relevo/domain/refusal';
-import { fastify, type FastifyBaseLogger, type FastifyRequest } from 'fastify';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { guardAccess } from './access';
 import { answerError, localeOf } from './errors';
@@ -17,8 +17,8 @@ const CALLS_PER_MINUTE = 3000;
 export function createHttpApp(log: FastifyBaseLogger, trustProxy: number | string[] | undefined): Api {
   const app = fastify({
     loggerInstance: log,
-    // The stock lines hold the URL, and with it coordinates and search words.
-    disableRequestLogging: true,
+    // The default request log includes the URL, whose query can hold coordinates and search terms.
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
