@@ -1,5 +1,5 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 
 const TOOLING = {
   regex: '^(\\.\\./)+(dev|test|bench)/|^@relevo/dev-app',

@@ -54,11 +54,13 @@ export function Navigation(): ReactNode {
     [stage, launch],
   );
 
+  // Read during the first render: in a browser, NavigationContainer's effects overwrite the URL.
+  const [launchUrl] = useState(getLinkingURL);
   useEffect(() => {
-    holdUntilSignedIn(getLinkingURL());
+    holdUntilSignedIn(launchUrl);
     const subscription = addEventListener('url', ({ url }) => holdUntilSignedIn(url));
     return () => subscription.remove();
-  }, []);
+  }, [launchUrl]);
 
   return (
     <Suspense

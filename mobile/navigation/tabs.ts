@@ -1,5 +1,5 @@
-import Banknote from 'lucide-react-native/icons/banknote';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Building from 'lucide-react-native/icons/building';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';

@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { IN_SPANISH } from '../support/api-client';
 import { TEST_START } from '../support/clock';
 import { otherCodeThan } from '../support/outbox';
-import { test, testWith } from '../support/server-test';
+import { createServerTest, test } from '../support/server-test';
 import type { World } from '../support/world';
 
 const ANA = 'ana@example.com';
@@ -53,7 +53,7 @@ describe('contacts', () => {
     ]);
   });
 
-  testWith({ providers: { sms: undefined } })(
+  createServerTest({ providers: { sms: undefined } })(
     'with no SMS sender a phone number is refused in plain words',
     async ({ world }) => {
       expect((await world.stranger.get('/auth/options')).body).toEqual({ phone: false });

@@ -1,15 +1,20 @@
-import { test as base } from 'vitest';
+import { test as baseTest } from 'vitest';
+import { withTestDatabase } from './test-database';
 import { startWorld, type World, type WorldOptions } from './world';
 
-/** A `test` that hands each test a fresh world. */
-export const testWith = (options: WorldOptions) =>
-  base.extend<{ options: WorldOptions; world: World }>({
-    options,
-    async world({ options: given }, provide) {
-      const world = await startWorld(given);
+const databaseTest = baseTest.extend<{ databaseUrl: string }>({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
+  databaseUrl: [({}, provide) => withTestDatabase(provide), { scope: 'file' }],
+});
+
+/** Returns a `test` whose `world` fixture is a new server, started with `options`, on empty tables. */
+export const createServerTest = (options: WorldOptions) =>
+  databaseTest.extend<{ world: World }>({
+    async world({ databaseUrl }, provide) {
+      const world = await startWorld(databaseUrl, options);
       await provide(world);
       await world.close();
     },
   });
 
-export const test = testWith({});
+export const test = createServerTest({});

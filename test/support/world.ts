@@ -1,22 +1,15 @@
-import { randomBytes } from 'node:crypto';
 import { SWEEPS } from '@relevo/server/features';
 import { createLogger } from '@relevo/server/http/logging';
 import type { SweepName } from '@relevo/server/jobs/names';
 import type { Providers } from '@relevo/server/providers';
 import { startServer, type ServerOptions } from '@relevo/server/server';
-import { createDatabaseIfMissing, dropDatabase, localDatabaseUrl, siblingUrl } from '../../dev/database';
 import { apiClient } from './api-client';
 import { TEST_START, TestClock } from './clock';
 import { Outbox } from './outbox';
 import { seeder } from './seed';
+import { deleteAllRows } from './test-database';
 
 export const TEST_SECRET = 'a-secret-that-only-the-tests-ever-use';
-
-export async function createTestDatabase() {
-  const url = siblingUrl(localDatabaseUrl(), `relevo_test_${randomBytes(6).toString('hex')}`);
-  await createDatabaseIfMissing(url);
-  return url;
-}
 
 export interface WorldOptions extends Partial<Pick<ServerOptions, 'webRoot' | 'publicUrl' | 'trustProxy'>> {
   /** Replaces the recording senders. `sms: undefined` means none. */
@@ -25,9 +18,11 @@ export interface WorldOptions extends Partial<Pick<ServerOptions, 'webRoot' | 'p
   realTime?: boolean;
 }
 
-/** The real server, in this process, on a database of its own. Sweeps run when told, or after `startTimedWork`. */
-export async function startWorld({ providers, realTime, ...options }: WorldOptions = {}) {
-  const databaseUrl = await createTestDatabase();
+/** Starts the real server in this process. Sweeps run only through `sweep(name)` until `startTimedWork()`. */
+export async function startWorld(
+  databaseUrl: string,
+  { providers, realTime, ...options }: WorldOptions = {},
+) {
   const clock = new TestClock();
   const outbox = new Outbox();
   const logLines: string[] = [];
@@ -54,7 +49,7 @@ export async function startWorld({ providers, realTime, ...options }: WorldOptio
     startTimedWork: server.startTimedWork,
     async close() {
       await server.close();
-      await dropDatabase(databaseUrl);
+      await deleteAllRows(databaseUrl);
     },
   };
 }

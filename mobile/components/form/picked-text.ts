@@ -1,5 +1,5 @@
-import { capitalised, formatDate, formatInstant } from '@relevo/domain/format';
 import { isCalendarDate } from '@relevo/domain/calendar-date';
+import { capitalised, formatDate, formatInstant } from '@relevo/domain/format';
 import type { Locale } from '@relevo/domain/wording';
 import type { PickerProps } from './field-binding';
 

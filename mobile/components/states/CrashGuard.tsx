@@ -1,5 +1,5 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { reloadAppAsync } from 'expo';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Component, type ReactNode } from 'react';
 import { useText } from '@/hooks/useText';
 import { Button } from '../Button';

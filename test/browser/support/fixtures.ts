@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Person } from '../../support/seed';
+import { withTestDatabase } from '../../support/test-database';
 import { startWorld, type World, type WorldOptions } from '../../support/world';
 
 // Chromium itself reports each refused or cut request, and tests cause those on purpose.
@@ -29,11 +30,14 @@ export interface Fixtures {
   newDevice: () => Promise<Page>;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { databaseUrl: string }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  databaseUrl: [({}, provide) => withTestDatabase(provide), { scope: 'worker' }],
+
   worldOptions: [{}, { option: true }],
 
-  async world({ worldOptions }, provide) {
-    const world = await startWorld({ webRoot: resolve('mobile/dist'), ...worldOptions });
+  async world({ databaseUrl, worldOptions }, provide) {
+    const world = await startWorld(databaseUrl, { webRoot: resolve('mobile/dist'), ...worldOptions });
     await world.startTimedWork();
     await provide(world);
     const failures = world.logLines.filter((line) => /(request|sweep) failed/.test(line));
