@@ -16,4 +16,35 @@ create table history (
 create index on history (shift_id, seq) where shift_id is not null;
 create index on history (booking_id, seq) where booking_id is not null;
 create index on history (worker_id, seq) where worker_id is not null;
+
+create table reviews (
+  id uuid primary key default gen_random_uuid(),
+  booking_id uuid not null references bookings,
+  user_id uuid not null references users,
+  subject text not null check (subject in ('hours', 'penalty', 'check_in')),
+  message text not null,
+  status text not null default 'pending' check (status in ('pending', 'upheld', 'declined')),
+  answer text,
+  answered_by uuid references users check (answered_by <> user_id),
+  answered_at timestamptz,
+  restored_reliability int not null default 0 check (restored_reliability >= 0),
+  added_minutes int not null default 0 check (added_minutes >= 0),
+  added_cents int not null default 0 check (added_cents >= 0),
+  created_at timestamptz not null,
+  unique (booking_id, subject),
+  check ((status = 'pending') = (answered_at is null))
+);
+create index on reviews (user_id);
+create index reviews_pending on reviews (created_at, id) where status = 'pending';
+create index reviews_answered on reviews (answered_at, id) where status <> 'pending';
+
+create extension if not exists pg_trgm;
+create extension if not exists unaccent;
+
+-- unaccent() is only stable, and an index expression must be immutable. Naming the dictionary makes that safe.
+create function normalize_search_text(input text) returns text language sql immutable parallel safe strict
+  as $$ select lower(public.unaccent('public.unaccent', normalize(input, nfc))) $$;
+create index users_search on users
+  using gin (normalize_search_text(name || ' ' || auth_id) gin_trgm_ops) where name is not null;
+create index users_by_name on users (normalize_search_text(name), id) where name is not null;
 `;

@@ -1,3 +1,4 @@
+import { registerAccountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { authSweeps } from './auth/sweeps';
 import { bookingRoutes } from './bookings/routes';
@@ -5,17 +6,17 @@ import { deletionRoutes } from './deletion/routes';
 import { deletionSweeps } from './deletion/sweeps';
 import { deskRoutes } from './desk/routes';
 import { feedRoutes } from './feed/routes';
-import { historyRoutes } from './history/routes';
+import { registerHistoryRoutes } from './history/routes';
 import { healthRoutes } from './http/health';
 import type { Routes } from './http/routes';
 import type { Sweep } from './jobs/sweep';
-import { noticeRoutes } from './notices/routes';
+import { registerNoticeRoutes } from './notices/routes';
 import { noticeSweeps } from './notices/sweeps';
 import { payoutRoutes } from './payouts/routes';
 import { payoutSweeps } from './payouts/sweeps';
 import { profileRoutes } from './profile/routes';
-import { reputationRoutes } from './reputation/routes';
-import { reviewRoutes } from './reviews/routes';
+import { registerReputationRoutes } from './reputation/routes';
+import { registerReviewRoutes } from './reviews/routes';
 import { roleRoutes } from './roles/routes';
 import { shiftRoutes } from './shifts/routes';
 import { siteRoutes } from './sites/routes';
@@ -23,11 +24,12 @@ import { timesheetRoutes } from './timesheets/routes';
 import { timesheetSweeps } from './timesheets/sweeps';
 import { waitlistRoutes } from './waitlist/routes';
 import { waitlistSweeps } from './waitlist/sweeps';
-import { workerRoutes } from './workers/routes';
+import { registerWorkerRoutes } from './workers/routes';
 
 export const ROUTES: Routes[] = [
   healthRoutes,
   authRoutes,
+  registerAccountRoutes,
   profileRoutes,
   roleRoutes,
   feedRoutes,
@@ -35,15 +37,15 @@ export const ROUTES: Routes[] = [
   shiftRoutes,
   bookingRoutes,
   waitlistRoutes,
-  noticeRoutes,
+  registerNoticeRoutes,
   timesheetRoutes,
-  reputationRoutes,
+  registerReputationRoutes,
   payoutRoutes,
   deletionRoutes,
   deskRoutes,
-  workerRoutes,
-  reviewRoutes,
-  historyRoutes,
+  registerWorkerRoutes,
+  registerReviewRoutes,
+  registerHistoryRoutes,
 ];
 
 export const SWEEPS: Sweep[] = [

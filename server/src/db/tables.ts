@@ -6,6 +6,7 @@ import type { NoticeTables } from '../notices/tables';
 import type { PayoutTables } from '../payouts/tables';
 import type { ProfileTables } from '../profile/tables';
 import type { ReputationTables } from '../reputation/tables';
+import type { ReviewTables } from '../reviews/tables';
 import type { RoleTables } from '../roles/tables';
 import type { ShiftTables } from '../shifts/tables';
 
@@ -18,6 +19,7 @@ export interface Tables
     BookingTables,
     NoticeTables,
     ReputationTables,
+    ReviewTables,
     PayoutTables,
     DeskTables {}
 

@@ -1,3 +1,3 @@
 import type { Routes } from '../http/routes';
 
-export const historyRoutes: Routes = () => undefined;
+export const registerHistoryRoutes: Routes = () => undefined;

@@ -1,12 +1,19 @@
 import type { NoticeEvent } from '@relevo/domain/notice-events';
 import type { Tx } from '../db/transaction';
 
-/** Writes a notice in the same transaction as its cause. The job queue delivers it afterwards. */
-export async function notify(tx: Tx, userId: string, event: NoticeEvent): Promise<void> {
+export type AddressedNotice = NoticeEvent & { userId: string };
+
+/** Inserts `notices` with one statement, in the transaction of their cause. The job queue delivers them. */
+export async function notifyMany(tx: Tx, notices: readonly AddressedNotice[]): Promise<void> {
+  if (notices.length === 0) return;
   await tx.db
     .insertInto('notices')
-    .values({ userId, ...event, createdAt: tx.now })
+    .values(notices.map((notice) => ({ ...notice, createdAt: tx.now })))
     .execute();
-  tx.signals.worker(userId, 'notices');
+  // GET /me returns the unread count, so a new notice also invalidates `me`.
+  for (const { userId } of notices) tx.signals.worker(userId, 'notices', 'me');
   tx.wake('deliver-notices');
 }
+
+export const notify = (tx: Tx, userId: string, event: NoticeEvent): Promise<void> =>
+  notifyMany(tx, [{ userId, ...event }]);

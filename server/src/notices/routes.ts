@@ -1,3 +1,3 @@
 import type { Routes } from '../http/routes';
 
-export const noticeRoutes: Routes = () => undefined;
+export const registerNoticeRoutes: Routes = () => undefined;

@@ -1,3 +1,3 @@
 import type { Routes } from '../http/routes';
 
-export const reputationRoutes: Routes = () => undefined;
+export const registerReputationRoutes: Routes = () => undefined;

@@ -1,3 +1,3 @@
 import type { Routes } from '../http/routes';
 
-export const reviewRoutes: Routes = () => undefined;
+export const registerReviewRoutes: Routes = () => undefined;

@@ -1,3 +1,3 @@
 import type { Routes } from '../http/routes';
 
-export const workerRoutes: Routes = () => undefined;
+export const registerWorkerRoutes: Routes = () => undefined;
