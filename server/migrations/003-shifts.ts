@@ -10,6 +10,8 @@ create table sites (
   instructions text not null default '',
   archived_at timestamptz
 );
+create index sites_active_by_name on sites (lower(name), id) where archived_at is null;
+create index sites_archived_by_name on sites (lower(name), id) where archived_at is not null;
 
 create table shifts (
   id uuid primary key default gen_random_uuid(),
@@ -28,6 +30,7 @@ create table shifts (
   posted_by uuid not null references users,
   created_at timestamptz not null,
   version int not null default 1,
+  revision int not null default 1,
   -- Copied from the site, so that the feed reads one index. They follow when the site moves.
   lat float8 not null,
   lng float8 not null,
@@ -39,7 +42,20 @@ create table shifts (
     status not in ('open', 'full') or (status = 'full') = (booked_count = headcount)
   )
 ) with (fillfactor = 90);
+-- No index contains booked_count, so a booking that leaves the status unchanged is a HOT update.
 create index on shifts (site_id, start_at);
+create index shifts_by_date on shifts (local_date, start_at, id);
+create index shifts_by_status on shifts (status, start_at, id);
+create index shifts_active on shifts (start_at, id, end_at) where status in ('open', 'full');
+
+-- One row per Idempotency-Key of POST /ops/shifts.
+create table shift_postings (
+  posted_by uuid not null references users,
+  idempotency_key text not null,
+  request_hash text not null,
+  shift_ids uuid[] not null,
+  primary key (posted_by, idempotency_key)
+);
 
 create function raise_version() returns trigger language plpgsql as $$
 begin

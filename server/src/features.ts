@@ -4,7 +4,7 @@ import { authSweeps } from './auth/sweeps';
 import { bookingRoutes } from './bookings/routes';
 import { deletionRoutes } from './deletion/routes';
 import { deletionSweeps } from './deletion/sweeps';
-import { deskRoutes } from './desk/routes';
+import { registerDeskRoutes } from './desk/routes';
 import { feedRoutes } from './feed/routes';
 import { registerHistoryRoutes } from './history/routes';
 import { healthRoutes } from './http/health';
@@ -18,8 +18,8 @@ import { profileRoutes } from './profile/routes';
 import { registerReputationRoutes } from './reputation/routes';
 import { registerReviewRoutes } from './reviews/routes';
 import { roleRoutes } from './roles/routes';
-import { shiftRoutes } from './shifts/routes';
-import { siteRoutes } from './sites/routes';
+import { registerShiftRoutes } from './shifts/routes';
+import { registerSiteRoutes } from './sites/routes';
 import { timesheetRoutes } from './timesheets/routes';
 import { timesheetSweeps } from './timesheets/sweeps';
 import { waitlistRoutes } from './waitlist/routes';
@@ -33,8 +33,8 @@ export const ROUTES: Routes[] = [
   profileRoutes,
   roleRoutes,
   feedRoutes,
-  siteRoutes,
-  shiftRoutes,
+  registerSiteRoutes,
+  registerShiftRoutes,
   bookingRoutes,
   waitlistRoutes,
   registerNoticeRoutes,
@@ -42,7 +42,7 @@ export const ROUTES: Routes[] = [
   registerReputationRoutes,
   payoutRoutes,
   deletionRoutes,
-  deskRoutes,
+  registerDeskRoutes,
   registerWorkerRoutes,
   registerReviewRoutes,
   registerHistoryRoutes,

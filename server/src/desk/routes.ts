@@ -1,3 +1,3 @@
 import type { Routes } from '../http/routes';
 
-export const deskRoutes: Routes = () => undefined;
+export const registerDeskRoutes: Routes = () => undefined;

@@ -32,12 +32,15 @@ export interface ShiftTables {
     postedBy: string;
     createdAt: Date;
     version: Generated<number>;
+    revision: Generated<number>;
     lat: number;
     lng: number;
     cell: number;
     localDate: string;
     weekMask: number;
   };
+  shiftPostings: { postedBy: string; idempotencyKey: string; requestHash: string; shiftIds: string[] };
 }
 
 export type ShiftRow = Selectable<ShiftTables['shifts']>;
+export type SiteRow = Selectable<ShiftTables['sites']>;
