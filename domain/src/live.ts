@@ -1,6 +1,5 @@
-import type { Tier } from './reputation';
-import type { RoleId } from './roles';
-import type { ShiftStatus } from './statuses';
+import type { Shift } from './api/shift';
+import type { VisibilityFields } from './visibility';
 
 /** What a screen should fetch again. Each is the first element of the app's query keys. */
 export type Topic =
@@ -23,20 +22,14 @@ export type Topic =
   | 'ops-reviews'
   | 'ops-history';
 
-/** Enough of a changed shift for a screen to patch its row, or to tell that it doesn't care, with no request. */
-export interface ShiftPulse {
-  id: string;
-  /** `spots` means that only the count and status moved. */
-  change: 'posted' | 'edited' | 'spots';
-  /** Rises with every change to the shift, since pulses from two servers can arrive out of order. */
+/** The state of a shift after a change. It lets a screen update its rows and counts without a request. */
+export interface ShiftPulse
+  extends VisibilityFields, Pick<Shift, 'id' | 'bookedCount' | 'headcount' | 'endAt' | 'breakMin'> {
+  /** `spots` is a booking or cancellation on an open shift, and `reopened` a cancellation on a full one. */
+  change: 'posted' | 'edited' | 'spots' | 'reopened';
+  /** The shift's version. Pulses from two server processes can arrive out of order. */
   version: number;
-  status: ShiftStatus;
-  bookedCount: number;
-  headcount: number;
-  roleId: RoleId;
-  minTier: Tier;
-  lat: number;
-  lng: number;
+  changedAt: string;
 }
 
 export interface ServerEvents {

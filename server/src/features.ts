@@ -5,7 +5,7 @@ import { bookingRoutes } from './bookings/routes';
 import { deletionRoutes } from './deletion/routes';
 import { deletionSweeps } from './deletion/sweeps';
 import { registerDeskRoutes } from './desk/routes';
-import { feedRoutes } from './feed/routes';
+import { registerFeedRoutes } from './feed/routes';
 import { registerHistoryRoutes } from './history/routes';
 import { healthRoutes } from './http/health';
 import type { Routes } from './http/routes';
@@ -32,7 +32,7 @@ export const ROUTES: Routes[] = [
   registerAccountRoutes,
   profileRoutes,
   roleRoutes,
-  feedRoutes,
+  registerFeedRoutes,
   registerSiteRoutes,
   registerShiftRoutes,
   bookingRoutes,

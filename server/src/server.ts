@@ -68,7 +68,7 @@ export async function startServer(options: ServerOptions, providers: Providers):
   const socketAdapterPool = openPool(databaseUrl, SOCKET_ADAPTER_CONNECTIONS, onLostConnection);
   const app = createHttpApp(log, options.trustProxy);
   const io = await createSocketServer(app.server, socketAdapterPool, log);
-  const signals = createSignals(io);
+  const signals = createSignals(io, providers.clock);
   const waker = createWaker(jobQueuePool, log);
   const ctx: Context = {
     ...providers,

@@ -21,6 +21,7 @@ export async function releaseBooking(tx: Tx, bookingId: string, cancelCause: Can
     .returningAll()
     .executeTakeFirstOrThrow();
   tx.signals.worker(userId, 'bookings', 'shifts');
-  tx.signals.shift('spots', shift);
+  const wasFull = shift.bookedCount + 1 === shift.headcount;
+  tx.signals.shift(wasFull ? 'reopened' : 'spots', shift);
   tx.wake('offer-spots');
 }

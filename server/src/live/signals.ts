@@ -1,6 +1,9 @@
 import { cellOf, type Point } from '@relevo/domain/geo';
 import type { ClientEvents, ServerEvents, ShiftPulse, Topic } from '@relevo/domain/live';
+import { mergePulsesByShift } from '@relevo/domain/shift-pulse';
 import type { Server } from 'socket.io';
+import type { Clock } from '../providers';
+import type { ShiftRow } from '../shifts/tables';
 
 export interface SocketData {
   token: string;
@@ -8,12 +11,14 @@ export interface SocketData {
 
 export type LiveServer = Server<ClientEvents, ServerEvents, Record<string, never>, SocketData>;
 
+type PulseColumns = Pick<ShiftRow, Exclude<keyof ShiftPulse, 'change' | 'changedAt'>>;
+
 /** Tells open screens, on every server process, what has changed. */
 export interface Signals {
   worker: (userId: string, ...topics: Topic[]) => void;
   ops: (...topics: Topic[]) => void;
   /** Reaches workers in the shift's area, those looking at it, and operations. */
-  shift: (change: ShiftPulse['change'], shift: Omit<ShiftPulse, 'change'>, movedFrom?: Point) => void;
+  shift: (change: ShiftPulse['change'], shift: PulseColumns, movedFrom?: Point) => void;
   /** Closes the sockets of one session, or with a user's id those of all their sessions. */
   signedOut: (sessionOrUserId: string) => void;
 }
@@ -25,44 +30,66 @@ export const rooms = {
   shift: (shiftId: string): string => `shift:${shiftId}`,
 };
 
-/** Signals wait this long, so that a burst becomes one message per audience. */
-const MERGE_MS = 150;
+/** Signals are buffered for this interval, so that a burst becomes one message for each room. */
+const FLUSH_DELAY_MS = 150;
 
-export function createSignals(io: LiveServer): Signals & { flush(): void } {
+function toPulse(change: ShiftPulse['change'], row: PulseColumns, now: Date): ShiftPulse {
+  return {
+    id: row.id,
+    change,
+    changedAt: now.toISOString(),
+    version: row.version,
+    status: row.status,
+    bookedCount: row.bookedCount,
+    headcount: row.headcount,
+    roleId: row.roleId,
+    minTier: row.minTier,
+    startAt: row.startAt.toISOString(),
+    endAt: row.endAt.toISOString(),
+    breakMin: row.breakMin,
+    rateCents: row.rateCents,
+    lat: row.lat,
+    lng: row.lng,
+    localDate: row.localDate,
+    weekMask: row.weekMask,
+  };
+}
+
+export function createSignals(io: LiveServer, clock: Clock): Signals & { flush(): void } {
   const topicsByRoom = new Map<string, Set<Topic>>();
-  const pulsesByCell = new Map<number, Map<string, ShiftPulse>>();
+  const pulsesByCell = new Map<number, ShiftPulse[]>();
   let timer: NodeJS.Timeout | undefined;
 
-  function flush(): void {
+  function flushSignals(): void {
     clearTimeout(timer);
     timer = undefined;
-    for (const [room, topics] of topicsByRoom) io.to(room).emit('stale', [...topics]);
-    for (const [cell, pulses] of pulsesByCell) {
-      io.to([rooms.cell(cell), ...[...pulses.keys()].map(rooms.shift)]).emit('shifts', [...pulses.values()]);
+    for (const [cell, bufferedPulses] of pulsesByCell) {
+      const pulses = mergePulsesByShift(bufferedPulses);
+      const shiftRooms = pulses.map((pulse) => rooms.shift(pulse.id));
+      io.to([rooms.cell(cell), ...shiftRooms]).emit('shifts', pulses);
     }
+    for (const [room, topics] of topicsByRoom) io.to(room).emit('stale', [...topics]);
     topicsByRoom.clear();
     pulsesByCell.clear();
   }
 
   function markStale(room: string, topics: Topic[]): void {
     topicsByRoom.set(room, new Set([...(topicsByRoom.get(room) ?? []), ...topics]));
-    timer ??= setTimeout(flush, MERGE_MS);
+    timer ??= setTimeout(flushSignals, FLUSH_DELAY_MS);
   }
 
   function addPulse(cell: number, pulse: ShiftPulse): void {
-    const pulses = pulsesByCell.get(cell) ?? new Map<string, ShiftPulse>();
-    const waiting = pulses.get(pulse.id) ?? pulse;
-    const latest = waiting.version > pulse.version ? waiting : pulse;
-    pulses.set(pulse.id, { ...latest, change: waiting.change === 'spots' ? pulse.change : waiting.change });
+    const pulses = pulsesByCell.get(cell) ?? [];
+    pulses.push(pulse);
     pulsesByCell.set(cell, pulses);
   }
 
   return {
-    flush,
+    flush: flushSignals,
     worker: (userId, ...topics) => markStale(rooms.holder(userId), topics),
     ops: (...topics) => markStale(rooms.ops, topics),
-    shift(change, { id, version, status, bookedCount, headcount, roleId, minTier, lat, lng }, movedFrom) {
-      const pulse = { id, change, version, status, bookedCount, headcount, roleId, minTier, lat, lng };
+    shift(change, row, movedFrom) {
+      const pulse = toPulse(change, row, clock.now());
       addPulse(cellOf(pulse), pulse);
       if (movedFrom) addPulse(cellOf(movedFrom), pulse);
       markStale(rooms.ops, ['ops-shifts', 'ops-today']);

@@ -1,0 +1,103 @@
+import type { Shift } from './api/shift';
+import type { User } from './api/user';
+import { haversineKm, type Point } from './geo';
+import { profileRequired } from './refusal';
+import { meetsTier, type Tier } from './reputation';
+import { ROLES, type Industry, type RoleId } from './roles';
+import { siteDate } from './site-time';
+import { epochMs, type Instant } from './time';
+import { weekMaskOf, WHOLE_WEEK } from './week';
+
+export interface SearchArea extends Point {
+  radiusKm: number;
+}
+
+export interface FeedFilters {
+  industry?: Industry;
+  /** Inclusive bounds on the start date at the site. */
+  from?: string;
+  to?: string;
+  /** In cents per hour. */
+  minRate?: number;
+  fitsWeek?: boolean;
+}
+
+/** A worker's profile and filters, resolved into the conditions that a listed shift must meet. */
+export interface FeedCriteria extends SearchArea, Pick<FeedFilters, 'from' | 'to'> {
+  roleIds: readonly RoleId[];
+  tier: Tier;
+  minRateCents: number;
+  weekMask: number;
+}
+
+/** The fields of a shift that decide whether it is listed. */
+export interface VisibilityFields
+  extends Point, Pick<Shift, 'status' | 'startAt' | 'roleId' | 'minTier' | 'rateCents'> {
+  localDate: string;
+  weekMask: number;
+}
+
+export function createFeedCriteria(
+  worker: Pick<User, 'lat' | 'lng' | 'radiusKm' | 'roleIds' | 'tier' | 'weekMask'>,
+  filters: FeedFilters & Partial<SearchArea>,
+): FeedCriteria {
+  const lat = filters.lat ?? worker.lat;
+  const lng = filters.lng ?? worker.lng;
+  if (lat === null || lng === null) throw profileRequired();
+  const { industry, from, to } = filters;
+  return {
+    lat,
+    lng,
+    radiusKm: filters.radiusKm ?? worker.radiusKm,
+    roleIds: worker.roleIds.filter((roleId) => !industry || ROLES[roleId].industry === industry),
+    tier: worker.tier,
+    from,
+    to,
+    minRateCents: filters.minRate ?? 0,
+    // A weekMask of 0 means that the worker has stated no preference.
+    weekMask: filters.fitsWeek && worker.weekMask !== 0 ? worker.weekMask : WHOLE_WEEK,
+  };
+}
+
+/** The feed's visibility rule. A property test keeps the server's SQL equivalent to it. */
+export function isShiftVisible(shift: VisibilityFields, criteria: FeedCriteria, now: Instant): boolean {
+  return (
+    shift.status === 'open' &&
+    epochMs(shift.startAt) > epochMs(now) &&
+    criteria.roleIds.includes(shift.roleId) &&
+    meetsTier(criteria.tier, shift.minTier) &&
+    shift.rateCents >= criteria.minRateCents &&
+    (criteria.from === undefined || shift.localDate >= criteria.from) &&
+    (criteria.to === undefined || shift.localDate <= criteria.to) &&
+    (shift.weekMask & criteria.weekMask) === shift.weekMask &&
+    haversineKm(criteria, shift) <= criteria.radiusKm
+  );
+}
+
+export function toVisibilityFields(shift: Shift): VisibilityFields {
+  const { status, startAt, roleId, minTier, rateCents, site } = shift;
+  return {
+    status,
+    startAt,
+    roleId,
+    minTier,
+    rateCents,
+    lat: site.lat,
+    lng: site.lng,
+    localDate: siteDate(startAt, site.timeZone),
+    weekMask: weekMaskOf(shift, site.timeZone),
+  };
+}
+
+/**
+ * Anyone can sign up and open a shared link, and instructions can hold door codes or contact names.
+ * They are removed unless the worker qualifies for the shift or holds it.
+ */
+export function redactInstructions<Detail extends Shift & { bookingId: string | null }>(
+  shift: Detail,
+  worker: Pick<User, 'roleIds' | 'tier'>,
+): Detail {
+  const isQualified = worker.roleIds.includes(shift.roleId) && meetsTier(worker.tier, shift.minTier);
+  if (isQualified || shift.bookingId !== null) return shift;
+  return { ...shift, instructions: '', site: { ...shift.site, instructions: '' } };
+}
