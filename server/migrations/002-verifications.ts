@@ -6,6 +6,7 @@ create table verifications (
   status text not null check (status in ('pending', 'approved', 'rejected')),
   answers jsonb not null default '{}',
   reason text,
+  decided_by uuid references users,
   updated_at timestamptz not null,
   unique (user_id, role_id)
 );

@@ -1,1 +1,8 @@
-export const roles = {};
+export const roles = {
+  status: {
+    none: 'Not verified',
+    pending: 'Pending',
+    approved: 'Verified',
+    rejected: 'Not approved',
+  },
+};

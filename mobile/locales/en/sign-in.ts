@@ -22,4 +22,12 @@ export const signIn = {
   resendIn: 'You can ask for a new code in %{time}',
   resent: 'We sent a new code.',
   locked: 'Too many tries. Try again in %{time}.',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    body: "We'll remove your information from this device. To come back, ask for a code at %{contact}.",
+    revokeFailed:
+      "We can't reach Relevo to end your session. You can still clear this device, but it may keep getting your notifications.",
+    localOnly: 'Sign out anyway',
+  },
 };

@@ -25,4 +25,12 @@ export const signIn: Translation<typeof english> = {
   resendIn: 'Puedes pedir otro código en %{time}',
   resent: 'Te enviamos otro código.',
   locked: 'Demasiados intentos. Inténtalo de nuevo en %{time}.',
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar sesión?',
+    body: 'Quitaremos tu información de este dispositivo. Para volver, pide un código con %{contact}.',
+    revokeFailed:
+      'No podemos conectar con Relevo para terminar tu sesión. Puedes borrar tus datos de este dispositivo, pero podría seguir recibiendo tus notificaciones.',
+    localOnly: 'Salir de todos modos',
+  },
 };

@@ -10,6 +10,7 @@ export interface RoleTables {
     status: Exclude<VerificationStatus, 'none'>;
     answers: Generated<Record<string, boolean>>;
     reason: string | null;
+    decidedBy: string | null;
     updatedAt: Date;
   };
   documents: {

@@ -1,0 +1,63 @@
+import type { ProfileUpdate } from '@relevo/domain/api/profile';
+import type { User } from '@relevo/domain/api/user';
+import { UNKNOWN_POSTCODE_MESSAGE, validateBirthDate } from '@relevo/domain/fields/profile';
+import { assertRecentSignIn } from '@relevo/domain/reauthentication';
+import { invalid } from '@relevo/domain/refusal';
+import type { Wording } from '@relevo/domain/wording';
+import type { Viewer } from '../auth/sessions';
+import { lockWorkers } from '../bookings/locks';
+import type { Context } from '../context';
+import { transact, type Tx } from '../db/transaction';
+import { notify } from '../notices/notify';
+import { findPostcode } from './postcodes';
+import type { UserRow } from './tables';
+import { readUser } from './user-view';
+
+/** Applies the rules that need the clock or the postcode table, and adds the postcode's town and coordinates. */
+function toUserColumns(update: ProfileUpdate, now: Date): Partial<UserRow> {
+  const fieldErrors: Record<string, Wording> = {};
+  if (update.dob !== undefined) {
+    const birthDate = validateBirthDate(update.dob, now);
+    if (!birthDate.ok) fieldErrors.dob = birthDate.problem;
+  }
+  const location = update.postcode ? findPostcode(update.postcode) : undefined;
+  if (update.postcode && !location) fieldErrors.postcode = UNKNOWN_POSTCODE_MESSAGE;
+
+  if (Object.keys(fieldErrors).length > 0) throw invalid(fieldErrors);
+  return { ...update, ...location };
+}
+
+function emitProfileSignals({ signals }: Tx, previous: User, updated: User): void {
+  signals.worker(updated.id, 'me');
+  const affectsFeed =
+    updated.postcode !== previous.postcode ||
+    updated.radiusKm !== previous.radiusKm ||
+    updated.weekMask !== previous.weekMask;
+  if (affectsFeed) signals.worker(updated.id, 'shifts');
+  if (updated.name !== previous.name || updated.dob !== previous.dob) {
+    signals.ops('ops-workers', 'ops-verifications');
+  }
+}
+
+export async function updateProfile(ctx: Context, viewer: Viewer, update: ProfileUpdate): Promise<User> {
+  const userId = viewer.user.id;
+  const columns = toUserColumns(update, ctx.clock.now());
+  if (Object.keys(columns).length === 0) return viewer.user;
+
+  return transact(ctx, async (tx) => {
+    await lockWorkers(tx, [userId]);
+    const previous = await readUser(tx.db, userId);
+    const isPayoutEmailChanged =
+      update.payoutEmail !== undefined && update.payoutEmail !== previous.payoutEmail;
+    if (isPayoutEmailChanged && previous.payoutEmail !== null) {
+      assertRecentSignIn(viewer.signedInAt, tx.now);
+      await notify(tx, userId, { kind: 'payout_email_changed', values: {} });
+    }
+
+    await tx.db.updateTable('users').set(columns).where('id', '=', userId).execute();
+
+    const updated = await readUser(tx.db, userId);
+    emitProfileSignals(tx, previous, updated);
+    return updated;
+  });
+}
