@@ -14,10 +14,10 @@ import { registerNoticeRoutes } from './notices/routes';
 import { noticeSweeps } from './notices/sweeps';
 import { payoutRoutes } from './payouts/routes';
 import { payoutSweeps } from './payouts/sweeps';
-import { profileRoutes } from './profile/routes';
+import { registerProfileRoutes } from './profile/routes';
 import { registerReputationRoutes } from './reputation/routes';
 import { registerReviewRoutes } from './reviews/routes';
-import { roleRoutes } from './roles/routes';
+import { registerRoleRoutes } from './roles/routes';
 import { registerShiftRoutes } from './shifts/routes';
 import { registerSiteRoutes } from './sites/routes';
 import { timesheetRoutes } from './timesheets/routes';
@@ -30,8 +30,8 @@ export const ROUTES: Routes[] = [
   healthRoutes,
   authRoutes,
   registerAccountRoutes,
-  profileRoutes,
-  roleRoutes,
+  registerProfileRoutes,
+  registerRoleRoutes,
   registerFeedRoutes,
   registerSiteRoutes,
   registerShiftRoutes,

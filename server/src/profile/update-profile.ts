@@ -9,6 +9,7 @@ import { lockWorkers } from '../bookings/locks';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
 import { notify } from '../notices/notify';
+import { retryFailedPayouts } from '../payouts/retry';
 import { findPostcode } from './postcodes';
 import type { UserRow } from './tables';
 import { readUser } from './user-view';
@@ -55,6 +56,8 @@ export async function updateProfile(ctx: Context, viewer: Viewer, update: Profil
     }
 
     await tx.db.updateTable('users').set(columns).where('id', '=', userId).execute();
+    // Saving an unchanged address also retries, since the worker may have fixed the account behind it.
+    if (update.payoutEmail !== undefined) await retryFailedPayouts(tx, userId);
 
     const updated = await readUser(tx.db, userId);
     emitProfileSignals(tx, previous, updated);
