@@ -1,7 +1,7 @@
 import { registerAccountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { authSweeps } from './auth/sweeps';
-import { bookingRoutes } from './bookings/routes';
+import { registerBookingRoutes } from './bookings/routes';
 import { deletionRoutes } from './deletion/routes';
 import { deletionSweeps } from './deletion/sweeps';
 import { registerDeskRoutes } from './desk/routes';
@@ -22,7 +22,7 @@ import { registerShiftRoutes } from './shifts/routes';
 import { registerSiteRoutes } from './sites/routes';
 import { timesheetRoutes } from './timesheets/routes';
 import { timesheetSweeps } from './timesheets/sweeps';
-import { waitlistRoutes } from './waitlist/routes';
+import { registerWaitlistRoutes } from './waitlist/routes';
 import { waitlistSweeps } from './waitlist/sweeps';
 import { registerWorkerRoutes } from './workers/routes';
 
@@ -35,8 +35,8 @@ export const ROUTES: Routes[] = [
   registerFeedRoutes,
   registerSiteRoutes,
   registerShiftRoutes,
-  bookingRoutes,
-  waitlistRoutes,
+  registerBookingRoutes,
+  registerWaitlistRoutes,
   registerNoticeRoutes,
   timesheetRoutes,
   registerReputationRoutes,

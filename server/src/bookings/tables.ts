@@ -1,5 +1,5 @@
 import type { BookingStatus, CancelCause } from '@relevo/domain/statuses';
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface BookingTables {
   bookings: {
@@ -24,6 +24,14 @@ export interface BookingTables {
     approvalReason: string | null;
     rating: number | null;
     payCents: number | null;
+  };
+  waitlistEntries: {
+    id: Generated<string>;
+    seq: GeneratedAlways<number>;
+    shiftId: string;
+    userId: string;
+    joinedAt: Date;
+    alertedAt: Date | null;
   };
 }
 

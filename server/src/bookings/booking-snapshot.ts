@@ -1,0 +1,99 @@
+import type { Shift } from '@relevo/domain/api/shift';
+import type { BookingFacts } from '@relevo/domain/eligibility';
+import { notFound } from '@relevo/domain/refusal';
+import type { Tier } from '@relevo/domain/reputation';
+import type { ShiftLabel } from '@relevo/domain/shift-label';
+import { CompiledQuery } from 'kysely';
+import type { Pool, PoolClient } from 'pg';
+import { prepared } from '../db/prepared';
+import type { Tx } from '../db/transaction';
+import { toShift, type ShiftViewRow } from '../shifts/shift-view';
+import { lockShifts, lockWorkers } from './locks';
+
+export interface WorkerShiftIds {
+  userId: string;
+  shiftId: string;
+}
+
+/** Everything that the booking rules need, read in one statement and therefore mutually consistent. */
+export interface BookingSnapshot extends BookingFacts {
+  now: Date;
+  shift: Shift;
+  /** Compared by `create_booking` to detect a concurrent edit of the shift. */
+  shiftTerms: string;
+  /** The worker's active booking of this shift. */
+  bookingId: string | null;
+}
+
+interface SnapshotRow extends ShiftViewRow {
+  shiftTerms: string;
+  tier: Tier;
+  deletionRequestedAt: Date | null;
+  isVerified: boolean;
+  overlap: (ShiftLabel & { bookingId: string }) | null;
+}
+
+/** Parameters: $1 user id, $2 shift id. */
+export const BOOKING_SNAPSHOT_SQL = `
+  select shifts.id, shifts.site_id "siteId", shifts.role_id "roleId", shifts.start_at "startAt",
+    shifts.end_at "endAt", shifts.break_min "breakMin", shifts.rate_cents "rateCents", shifts.headcount,
+    shifts.booked_count "bookedCount", shifts.min_tier "minTier", shifts.status, shifts.dress_code "dressCode",
+    shifts.instructions, shifts.posted_by "postedBy", shifts.created_at "createdAt", shifts.version,
+    sites.name "siteName", sites.address, sites.area_label "areaLabel", sites.lat, sites.lng,
+    sites.time_zone "timeZone", sites.instructions "siteInstructions",
+    serialize_shift_terms(shifts) "shiftTerms", users.tier, users.deletion_requested_at "deletionRequestedAt",
+    exists (
+      select from verifications where user_id = $1 and role_id = shifts.role_id and status = 'approved'
+    ) "isVerified",
+    (
+      select json_build_object(
+        'bookingId', booking.id, 'shiftId', booked_shift.id, 'roleId', booked_shift.role_id,
+        'startAt', booked_shift.start_at, 'endAt', booked_shift.end_at,
+        'siteName', booked_site.name, 'timeZone', booked_site.time_zone
+      )
+      from find_overlapping_booking($1, shifts.start_at, shifts.end_at) booking
+      join shifts booked_shift on booked_shift.id = booking.shift_id
+      join sites booked_site on booked_site.id = booked_shift.site_id
+    ) "overlap"
+  from shifts
+  join sites on sites.id = shifts.site_id
+  join users on users.id = $1
+  where shifts.id = $2`;
+
+const selectSnapshot = prepared<[string, string], SnapshotRow>('booking-snapshot', BOOKING_SNAPSHOT_SQL);
+
+function toSnapshot(row: SnapshotRow | undefined, now: Date): BookingSnapshot {
+  if (!row) throw notFound();
+  const { tier, deletionRequestedAt, overlap } = row;
+  const bookingId = overlap?.shiftId === row.id ? overlap.bookingId : null;
+  return {
+    now,
+    worker: { tier, deletionRequestedAt, roleIds: row.isVerified ? [row.roleId] : [] },
+    shift: toShift(row),
+    shiftTerms: row.shiftTerms,
+    bookingId,
+    clash: bookingId ? null : overlap,
+  };
+}
+
+/** Reads the snapshot without taking a lock. */
+export async function readBookingSnapshot(
+  connection: Pool | PoolClient,
+  { userId, shiftId }: WorkerShiftIds,
+  now: Date,
+): Promise<BookingSnapshot> {
+  const rows = await selectSnapshot(connection, userId, shiftId);
+  return toSnapshot(rows[0], now);
+}
+
+/** Locks the worker and the shift, then reads the snapshot. */
+export async function lockBookingSnapshot(
+  tx: Tx,
+  { userId, shiftId }: WorkerShiftIds,
+): Promise<BookingSnapshot> {
+  await lockWorkers(tx, [userId]);
+  await lockShifts(tx, [shiftId]);
+  const query = CompiledQuery.raw(BOOKING_SNAPSHOT_SQL, [userId, shiftId]);
+  const { rows } = await tx.db.executeQuery<SnapshotRow>(query);
+  return toSnapshot(rows[0], tx.now);
+}

@@ -1,0 +1,33 @@
+import type { Booking } from '@relevo/domain/api/booking';
+import type { BookingListQuery } from '@relevo/domain/api/booking-list';
+import type { Page } from '@relevo/domain/api/common';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { byInstant, readCursor, toPage } from '../http/paging';
+import { selectBookings, toBooking } from './booking-view';
+
+/** Lists upcoming bookings earliest first, or all the others latest first. */
+export async function listBookings(
+  { db, clock }: Context,
+  userId: string,
+  { tab, cursor, limit }: BookingListQuery,
+): Promise<Page<Booking>> {
+  // The SQL form of `isUpcomingBooking`.
+  const isUpcoming = sql<boolean>`(
+    bookings.status = 'checked_in' or (bookings.status = 'booked' and bookings.end_at > ${clock.now()})
+  )`;
+  const direction = tab === 'upcoming' ? 'asc' : 'desc';
+  let query = selectBookings(db)
+    .where('bookings.userId', '=', userId)
+    .where(isUpcoming, '=', tab === 'upcoming')
+    .orderBy('bookings.startAt', direction)
+    .orderBy('bookings.id', direction)
+    .limit(limit + 1);
+
+  const cursorKey = readCursor(byInstant, cursor);
+  if (cursorKey) {
+    const operator = direction === 'asc' ? '>' : '<';
+    query = query.where(sql`(bookings.start_at, bookings.id)`, operator, sql`(${sql.join(cursorKey)})`);
+  }
+  return toPage(await query.execute(), limit, (row) => [row.startAt, row.bookingId], toBooking);
+}
