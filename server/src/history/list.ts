@@ -1,0 +1,53 @@
+import type { Page } from '@relevo/domain/api/common';
+import type { HistoryEntryResponse, HistoryQuery } from '@relevo/domain/api/history';
+import { invalid } from '@relevo/domain/refusal';
+import { sql } from 'kysely';
+import type { Db } from '../db/tables';
+import { bySeq, readCursor, toPage } from '../http/paging';
+import { selectShiftLabel } from '../shifts/shift-label-sql';
+
+const SCOPE_REQUIRED = {
+  en: 'Choose a shift, a booking or a worker.',
+  es: 'Elige un turno, una reserva o una persona.',
+};
+
+export async function listHistory(db: Db, historyQuery: HistoryQuery): Promise<Page<HistoryEntryResponse>> {
+  const { shiftId, bookingId, workerId, cursor, limit } = historyQuery;
+  if (!shiftId && !bookingId && !workerId) throw invalid({ shiftId: SCOPE_REQUIRED });
+  const cursorKey = readCursor(bySeq, cursor);
+  let query = db
+    .selectFrom('history')
+    .leftJoin('users as actor', 'actor.id', 'history.actorId')
+    .leftJoin('users as worker', 'worker.id', 'history.workerId')
+    .selectAll('history')
+    .select([
+      sql<string | null>`
+        case when actor.anonymised_at is null then coalesce(actor.name, actor.auth_id) end
+      `.as('actorName'),
+      'worker.name as workerName',
+      selectShiftLabel('history.shiftId'),
+    ]);
+  if (shiftId) query = query.where('shiftId', '=', shiftId);
+  if (bookingId) query = query.where('bookingId', '=', bookingId);
+  if (workerId) query = query.where('workerId', '=', workerId);
+  if (cursorKey) query = query.where('seq', '<', cursorKey[0]);
+  const rows = await query
+    .orderBy('seq', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.seq],
+    (row) => ({
+      id: row.id,
+      action: row.action,
+      details: row.details,
+      actor: row.actorId === null ? null : { name: row.actorName },
+      worker: row.workerId === null ? null : { name: row.workerName },
+      shift: row.shift,
+      note: row.note,
+      createdAt: row.createdAt.toISOString(),
+    }),
+  );
+}
