@@ -1,3 +1,40 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import type { PushGateway } from '@/device/push-gateway';
+import { openLink } from '@/navigation/links';
+import { saveDeviceToken } from '@/services/notices.service';
+import { refreshTopics } from '@/state/query-client';
+import { showToast } from '@/state/toast';
+import { useMe } from './useMe';
+import { useStage } from './useStage';
+import { useText } from './useText';
 
-export function usePush(_gateway: PushGateway | undefined): void {}
+async function registerDevice(gateway: PushGateway, userId: string): Promise<string> {
+  const token = await gateway.register(userId);
+  await saveDeviceToken({ token, platform: Platform.OS });
+  return token;
+}
+
+/** Registers the device with `gateway`, and shows each incoming message as a toast that opens its screen. */
+export function usePush(gateway: PushGateway | undefined): void {
+  const { t } = useText();
+  const { id: userId } = useMe();
+  // Notices link to worker screens, and a gateway's permission prompt must not interrupt Profile setup.
+  const isWorkerStage = useStage() === 'worker';
+
+  // A query rather than an effect, so that a failed registration is retried on reconnect and on app focus.
+  useQuery({
+    queryKey: ['fixed', 'device-token', userId],
+    queryFn: gateway && isWorkerStage ? () => registerDevice(gateway, userId) : skipToken,
+    staleTime: Infinity,
+  });
+
+  useEffect(() => {
+    if (!isWorkerStage) return undefined;
+    return gateway?.onMessage(({ title, link }) => {
+      void refreshTopics('notices', 'me');
+      showToast(title, 'info', { label: t('notices.open'), onPress: () => openLink(link) });
+    });
+  }, [gateway, isWorkerStage, t]);
+}

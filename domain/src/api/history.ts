@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { HistoryEvent } from '../history-events';
 import { id, instant, pageQuery } from './common';
-import { shiftLabelSchema } from './shift-label';
 
 export const historyEntrySchema = z.object({
   id,
@@ -11,7 +10,7 @@ export const historyEntrySchema = z.object({
   /** Null for a sweep. `name` falls back to the sign-in contact, and is null after anonymisation. */
   actor: z.object({ name: z.string().nullable() }).nullable(),
   worker: z.object({ name: z.string().nullable() }).nullable(),
-  shift: shiftLabelSchema.nullable(),
+  shift: z.object({ siteName: z.string(), timeZone: z.string(), date: z.iso.date() }).nullable(),
   note: z.string().nullable(),
   createdAt: instant,
 });

@@ -1,4 +1,45 @@
 import type { opsHistory as english } from '../en/ops-history';
 import type { Translation } from '../translation';
 
-export const opsHistory: Translation<typeof english> = {};
+export const opsHistory: Translation<typeof english> = {
+  title: 'Historial',
+  empty: 'Aún no hay cambios registrados.',
+  systemActor: 'Automático',
+  emptyValue: 'nada',
+  action: {
+    shift_posted: 'Turno publicado',
+    shift_edited: 'Turno editado',
+    shift_cancelled: 'Turno cancelado',
+    shift_messaged: { one: 'Mensaje enviado a 1 persona', other: 'Mensaje enviado a %{count} personas' },
+    site_moved: '%{site} cambió de ubicación',
+    check_in_recorded: 'Entrada registrada: %{checkIn}',
+    attendance_recorded: 'Asistencia registrada: %{checkIn} – %{checkOut}',
+    auto_submitted: 'Horas enviadas sin marcar la salida',
+    hours_approved: 'Se aprobaron %{duration} por %{pay}, con calificación de %{rating} de 5',
+    no_show_marked: 'Ausencia registrada',
+    verification_approved: 'Verificación aprobada: %{role}',
+    verification_rejected: 'Solicitud rechazada: %{role}',
+    role_revoked: 'Puesto retirado: %{role}',
+    document_opened: 'Documento abierto: %{role}',
+    review_requested: 'Revisión solicitada',
+    review_upheld: 'Revisión aceptada',
+    review_declined: 'Revisión rechazada',
+  },
+  payout: {
+    queued: 'Pago de %{amount} puesto en cola',
+    sent: 'Pago de %{amount} marcado como enviado',
+    paid: 'Pago de %{amount} marcado como pagado',
+    failed: 'Pago de %{amount} marcado como fallido',
+  },
+  term: {
+    site: 'Lugar',
+    role: 'Puesto',
+    schedule: 'Horario',
+    break: 'Descanso',
+    rate: 'Pago por hora',
+    headcount: 'Cupos',
+    minTier: 'Nivel mínimo',
+    dressCode: 'Vestimenta',
+    instructions: 'Instrucciones',
+  },
+};

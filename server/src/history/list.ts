@@ -4,7 +4,6 @@ import { invalid } from '@relevo/domain/refusal';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
-import { selectShiftLabel } from '../shifts/shift-label-sql';
 
 const SCOPE_REQUIRED = {
   en: 'Choose a shift, a booking or a worker.',
@@ -25,7 +24,10 @@ export async function listHistory(db: Db, historyQuery: HistoryQuery): Promise<P
         case when actor.anonymised_at is null then coalesce(actor.name, actor.auth_id) end
       `.as('actorName'),
       'worker.name as workerName',
-      selectShiftLabel('history.shiftId'),
+      sql<HistoryEntryResponse['shift']>`(
+        select json_build_object('siteName', sites.name, 'timeZone', time_zone, 'date', local_date)
+        from shifts join sites on sites.id = shifts.site_id where shifts.id = history.shift_id
+      )`.as('shift'),
     ]);
   if (shiftId) query = query.where('shiftId', '=', shiftId);
   if (bookingId) query = query.where('bookingId', '=', bookingId);

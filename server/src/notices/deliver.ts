@@ -21,7 +21,8 @@ async function sendMessage(ctx: Context, delivery: Delivery): Promise<void> {
 
 /** A rejected send leaves the row in the queue, where the claim has already scheduled its retry. */
 async function processDelivery(ctx: Context, delivery: Delivery): Promise<void> {
-  if (isDeliverable(delivery, ctx.clock.now())) await sendMessage(ctx, delivery);
+  const hasRecipient = delivery.anonymisedAt === null;
+  if (hasRecipient && isDeliverable(delivery, ctx.clock.now())) await sendMessage(ctx, delivery);
   await deleteDelivery(ctx, delivery.id);
 }
 

@@ -13,6 +13,7 @@ export type Delivery = UnsentNotice & {
   authId: string;
   payoutEmail: string | null;
   locale: Locale;
+  anonymisedAt: Date | null;
   /** Null on the `contact` channel. */
   device: { token: string; platform: string } | null;
 };
@@ -72,7 +73,7 @@ export async function claimDeliveries(
       ))
       returning id, notice_id, device_token
     )
-    select claimed.id, kind, "values", notices.created_at, auth_id, payout_email, locale,
+    select claimed.id, kind, "values", notices.created_at, auth_id, payout_email, locale, anonymised_at,
       (
         select json_build_object('token', token, 'platform', platform)
         from device_tokens where token = claimed.device_token
