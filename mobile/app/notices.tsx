@@ -41,7 +41,12 @@ export function NoticesScreen(): ReactNode {
 
   const emptyState =
     filter === 'unread' ? (
-      <EmptyState icon={CheckCheck} tone="good" title={t('notices.noUnread.title')} body={t('notices.noUnread.body')}>
+      <EmptyState
+        icon={CheckCheck}
+        tone="good"
+        title={t('notices.noUnread.title')}
+        body={t('notices.noUnread.body')}
+      >
         <Button variant="tinted" label={t('notices.noUnread.action')} onPress={() => setFilter('all')} />
       </EmptyState>
     ) : (

@@ -5,8 +5,10 @@ import { call } from './client';
 export const fetchNotices = (filter: NoticeFilter, cursor: string | null): Promise<Page<Notice>> =>
   call('GET', '/notices', { query: { filter, cursor } });
 
-export const markNoticeRead = (noticeId: string): Promise<unknown> => call('POST', `/notices/${noticeId}/read`);
+export const markNoticeRead = (noticeId: string): Promise<unknown> =>
+  call('POST', `/notices/${noticeId}/read`);
 
 export const markAllNoticesRead = (): Promise<unknown> => call('POST', '/notices/read');
 
-export const saveDeviceToken = (body: DeviceToken): Promise<unknown> => call('POST', '/me/device-token', { body });
+export const saveDeviceToken = (body: DeviceToken): Promise<unknown> =>
+  call('POST', '/me/device-token', { body });

@@ -1,9 +1,10 @@
+import type { Account } from '@relevo/domain/api/account';
 import type { PostcodeLocation, ProfileUpdate } from '@relevo/domain/api/profile';
 import type { User } from '@relevo/domain/api/user';
 import { hasCode } from './api-error';
 import { call } from './client';
 
-export const fetchMe = (): Promise<User> => call('GET', '/me');
+export const fetchMe = (): Promise<Account> => call('GET', '/me');
 
 export const updateProfile = (update: ProfileUpdate): Promise<User> => call('PATCH', '/me', { body: update });
 

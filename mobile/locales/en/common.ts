@@ -59,5 +59,12 @@ export const common = {
     OpsSites: 'Sites',
     OpsMore: 'More',
   },
+  showMore: 'Show more',
+  age: {
+    now: 'Just now',
+    minutes: '%{minutes} min ago',
+    hours: '%{hours} h ago',
+    days: { one: '1 day ago', other: '%{count} days ago' },
+  },
   tabWaiting: '%{tab}, %{count} waiting',
 };

@@ -62,5 +62,12 @@ export const common: Translation<typeof english> = {
     OpsSites: 'Sitios',
     OpsMore: 'Más',
   },
+  showMore: 'Ver más',
+  age: {
+    now: 'Ahora mismo',
+    minutes: 'Hace %{minutes} min',
+    hours: 'Hace %{hours} h',
+    days: { one: 'Hace 1 día', other: 'Hace %{count} días' },
+  },
   tabWaiting: '%{tab}, %{count} en espera',
 };

@@ -31,7 +31,8 @@ async function processChannel(ctx: Context, channel: DeliveryChannel): Promise<v
     const deliveries = await claimDeliveries(ctx, channel, SEND_BATCH_SIZE);
     const results = await Promise.allSettled(deliveries.map((delivery) => processDelivery(ctx, delivery)));
     const failures = results.filter((result) => result.status === 'rejected');
-    for (const { reason } of failures) ctx.log.warn({ err: reason, channel }, 'notice delivery will be retried');
+    for (const { reason } of failures)
+      ctx.log.warn({ err: reason, channel }, 'notice delivery will be retried');
     if (deliveries.length < SEND_BATCH_SIZE) return;
     if (failures.length === deliveries.length) break;
   }

@@ -16,7 +16,11 @@ export async function saveDeviceToken(
     .where('id', '=', sessionId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(signedOut);
-  await db.deleteFrom('deviceTokens').where('sessionId', '=', sessionId).where('token', '<>', token).execute();
+  await db
+    .deleteFrom('deviceTokens')
+    .where('sessionId', '=', sessionId)
+    .where('token', '<>', token)
+    .execute();
   // Deleting the previous owner's row cascades to their unsent pushes for this device.
   await db.deleteFrom('deviceTokens').where('token', '=', token).where('userId', '<>', user.id).execute();
   const columns = { userId: user.id, sessionId, platform };
