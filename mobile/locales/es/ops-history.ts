@@ -32,7 +32,7 @@ export const opsHistory: Translation<typeof english> = {
     failed: 'Pago de %{amount} marcado como fallido',
   },
   term: {
-    site: 'Lugar',
+    site: 'Sitio',
     role: 'Puesto',
     schedule: 'Horario',
     break: 'Descanso',
