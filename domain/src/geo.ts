@@ -19,15 +19,19 @@ export function haversineKm(a: Point, b: Point): number {
 export const cellOf = ({ lat, lng }: Point): number =>
   (Math.floor(lat) + 90) * 360 + ((Math.floor(lng) + 540) % 360);
 
-/** Every cell that a circle can touch. */
-export function cellsAround(centre: Point, radiusKm: number): number[] {
+/** Returns how many degrees of latitude and longitude a circle extends from its centre. */
+export function getCircleExtent(centre: Point, radiusKm: number): Point {
   const angle = radiusKm / EARTH_RADIUS_KM;
-  const latReach = angle / radians(1);
-  const widening = Math.sin(angle) / Math.cos(radians(centre.lat));
-  const lngReach = widening < 1 ? Math.asin(widening) / radians(1) : 180;
+  const lngSine = Math.sin(angle) / Math.cos(radians(centre.lat));
+  return { lat: angle / radians(1), lng: lngSine < 1 ? Math.asin(lngSine) / radians(1) : 180 };
+}
+
+/** Returns every cell that intersects the bounding box of a circle. */
+export function cellsAround(centre: Point, radiusKm: number): number[] {
+  const extent = getCircleExtent(centre, radiusKm);
   const cells = new Set<number>();
-  for (let lat = Math.floor(centre.lat - latReach); lat <= centre.lat + latReach; lat++) {
-    for (let lng = Math.floor(centre.lng - lngReach); lng <= centre.lng + lngReach; lng++) {
+  for (let lat = Math.floor(centre.lat - extent.lat); lat <= centre.lat + extent.lat; lat++) {
+    for (let lng = Math.floor(centre.lng - extent.lng); lng <= centre.lng + extent.lng; lng++) {
       cells.add(cellOf({ lat, lng }));
     }
   }
