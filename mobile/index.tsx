@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { Root } from '@/app/root';
-import { apiAddress } from '@/device/api-address';
+import { getApiUrl } from '@/device/api-address';
 
-registerRootComponent(() => <Root apiUrl={apiAddress()} />);
+registerRootComponent(() => <Root apiUrl={getApiUrl()} />);

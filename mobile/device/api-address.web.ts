@@ -1,2 +1,2 @@
 /** The server that serves the web app is also its API. */
-export const apiAddress = (): string => window.location.origin;
+export const getApiUrl = (): string => window.location.origin;
