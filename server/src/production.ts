@@ -5,6 +5,7 @@ import { smtpMailer } from './mail/smtp';
 import { systemClock, type Providers } from './providers';
 import { startServer } from './server';
 import { productionSettings, readSettings } from './settings';
+import { STOP_SIGNALS, waitForStopSignal } from './stop-signal';
 
 const DRAIN_MS = 20_000;
 
@@ -27,9 +28,11 @@ export async function runProduction(
     },
     { clock: systemClock, mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM), ...providers },
   );
-  closeWithGrace({ delay: DRAIN_MS, logger: log }, async ({ err }) => {
+  const shutdownOptions = { delay: DRAIN_MS, logger: log, skip: [...STOP_SIGNALS] };
+  const shutdown = closeWithGrace(shutdownOptions, async ({ err }) => {
     if (err) log.fatal({ err }, 'stopping after an unexpected error');
     await server.close();
   });
+  void waitForStopSignal().then(shutdown.close);
   await server.startTimedWork();
 }

@@ -5,7 +5,7 @@ import { dbOn, openPool } from './db/connect';
 import { migrate } from './db/migrate';
 import { ROUTES, SWEEPS } from './features';
 import { createHttpApp, mountRoutes } from './http/app';
-import type { Api } from './http/routes';
+import type { Api, Routes } from './http/routes';
 import { startQueue } from './jobs/queue';
 import { createWaker } from './jobs/waker';
 import { createSignals } from './live/signals';
@@ -28,6 +28,8 @@ export interface ServerOptions {
   trustProxy?: number | string[];
   /** The exported web app's folder. Left out, only the API is served. */
   webRoot?: string;
+  /** Routes and hooks of the entry point, registered before Relevo's own. */
+  extraRoutes?: Routes[];
   log: Logger;
 }
 
@@ -59,7 +61,7 @@ async function listen(app: Api, { host, port }: ServerOptions): Promise<void> {
 
 /** Migrates, then serves the API with the providers that the entry point hands in. */
 export async function startServer(options: ServerOptions, providers: Providers): Promise<RunningServer> {
-  const { databaseUrl, appSecret, publicUrl, log } = options;
+  const { databaseUrl, appSecret, publicUrl, extraRoutes = [], log } = options;
   await migrate(databaseUrl);
 
   const onLostConnection = (err: Error): void => log.warn({ err }, 'database connection lost');
@@ -100,7 +102,7 @@ export async function startServer(options: ServerOptions, providers: Providers):
   }
 
   admitSockets(io, ctx);
-  await mountRoutes(app, ctx, ROUTES, options.webRoot);
+  await mountRoutes(app, ctx, [...extraRoutes, ...ROUTES], options.webRoot);
   await listen(app, options).catch(async (error: unknown) => {
     await close();
     throw error;

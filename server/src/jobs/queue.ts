@@ -4,13 +4,13 @@ import type { Context } from '../context';
 import type { Sweep } from './sweep';
 
 const SCHEDULES = { minute: '* * * * *', hour: '0 * * * *' } as const;
-const CONCURRENT_SWEEPS = 4;
 
 /** Runs the sweeps on their schedules. Processes share one queue, so a scheduled run happens once. */
 export function startQueue(ctx: Context, pool: Pool, sweeps: Sweep[]): Promise<Runner> {
   return run({
     pgPool: pool,
-    concurrency: CONCURRENT_SWEEPS,
+    // graphile-worker logs a warning when concurrency exceeds the pool size.
+    concurrency: pool.options.max,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
       if (level === 'error' || level === 'warning') ctx.log.warn(message);
