@@ -37,18 +37,24 @@ export interface VisibilityFields
   weekMask: number;
 }
 
+/** Returns the worker's home and travel radius, with any `overrides` applied. */
+export function resolveSearchArea(
+  worker: Pick<User, 'lat' | 'lng' | 'radiusKm'>,
+  overrides: Partial<SearchArea> = {},
+): SearchArea {
+  const lat = overrides.lat ?? worker.lat;
+  const lng = overrides.lng ?? worker.lng;
+  if (lat === null || lng === null) throw profileRequired();
+  return { lat, lng, radiusKm: overrides.radiusKm ?? worker.radiusKm };
+}
+
 export function createFeedCriteria(
   worker: Pick<User, 'lat' | 'lng' | 'radiusKm' | 'roleIds' | 'tier' | 'weekMask'>,
   filters: FeedFilters & Partial<SearchArea>,
 ): FeedCriteria {
-  const lat = filters.lat ?? worker.lat;
-  const lng = filters.lng ?? worker.lng;
-  if (lat === null || lng === null) throw profileRequired();
   const { industry, from, to } = filters;
   return {
-    lat,
-    lng,
-    radiusKm: filters.radiusKm ?? worker.radiusKm,
+    ...resolveSearchArea(worker, filters),
     roleIds: worker.roleIds.filter((roleId) => !industry || ROLES[roleId].industry === industry),
     tier: worker.tier,
     from,
@@ -59,13 +65,19 @@ export function createFeedCriteria(
   };
 }
 
+export function isQualifiedForShift(
+  worker: Pick<FeedCriteria, 'roleIds' | 'tier'>,
+  shift: Pick<Shift, 'roleId' | 'minTier'>,
+): boolean {
+  return worker.roleIds.includes(shift.roleId) && meetsTier(worker.tier, shift.minTier);
+}
+
 /** The feed's visibility rule. A property test keeps the server's SQL equivalent to it. */
 export function isShiftVisible(shift: VisibilityFields, criteria: FeedCriteria, now: Instant): boolean {
   return (
     shift.status === 'open' &&
     epochMs(shift.startAt) > epochMs(now) &&
-    criteria.roleIds.includes(shift.roleId) &&
-    meetsTier(criteria.tier, shift.minTier) &&
+    isQualifiedForShift(criteria, shift) &&
     shift.rateCents >= criteria.minRateCents &&
     (criteria.from === undefined || shift.localDate >= criteria.from) &&
     (criteria.to === undefined || shift.localDate <= criteria.to) &&
@@ -97,7 +109,6 @@ export function redactInstructions<Detail extends Shift & { bookingId: string | 
   shift: Detail,
   worker: Pick<User, 'roleIds' | 'tier'>,
 ): Detail {
-  const isQualified = worker.roleIds.includes(shift.roleId) && meetsTier(worker.tier, shift.minTier);
-  if (isQualified || shift.bookingId !== null) return shift;
+  if (isQualifiedForShift(worker, shift) || shift.bookingId !== null) return shift;
   return { ...shift, instructions: '', site: { ...shift.site, instructions: '' } };
 }

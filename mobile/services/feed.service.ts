@@ -1,5 +1,5 @@
 import type { Page } from '@relevo/domain/api/common';
-import type { DayCounts, FeedShift, NearbySummaryRow } from '@relevo/domain/api/feed';
+import type { DayCounts, FeedShift, NearbySummaryRow, ShiftDetail } from '@relevo/domain/api/feed';
 import type { FeedFilters, SearchArea } from '@relevo/domain/visibility';
 import { call } from './client';
 
@@ -19,6 +19,10 @@ export async function fetchNearbySummary({ lat, lng, radiusKm }: SearchArea): Pr
     query: { lat, lng, radiusKm },
   });
   return page.items;
+}
+
+export function fetchShiftDetail(shiftId: string): Promise<ShiftDetail> {
+  return call('GET', getShiftPath(shiftId));
 }
 
 export async function fetchSimilarShifts(shiftId: string): Promise<FeedShift[]> {

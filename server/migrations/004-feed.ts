@@ -1,5 +1,6 @@
 export default `
-create index shifts_feed on shifts (cell, role_id, start_at, id)
-  include (min_tier, rate_cents, lat, lng, local_date, week_mask)
+-- The columns after id do not affect the order. As keys, they are filtered inside the index scan.
+create index shifts_feed on shifts (cell, role_id, start_at, id, lat, lng, min_tier)
+  include (rate_cents, local_date, week_mask)
   where status = 'open';
 `;

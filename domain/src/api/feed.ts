@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { MAX_RADIUS_KM } from '../fields/profile';
 import { INDUSTRIES } from '../roles';
+import { bookingStateSchema } from './booking-state';
 import { calendarDate, instant, pageOf, pageQuery } from './common';
 import { shift } from './shift';
-
-const MAX_SEARCH_RADIUS_KM = 50;
 
 /** Query values are strings. A blank one counts as absent, where coercion alone would make it 0. */
 const allowBlank = <Schema extends z.ZodType>(
@@ -14,7 +14,7 @@ const allowBlank = <Schema extends z.ZodType>(
 const searchAreaShape = {
   lat: allowBlank(z.coerce.number().min(-90).max(90)),
   lng: allowBlank(z.coerce.number().min(-180).max(180)),
-  radiusKm: allowBlank(z.coerce.number().min(1).max(MAX_SEARCH_RADIUS_KM)),
+  radiusKm: allowBlank(z.coerce.number().min(1).max(MAX_RADIUS_KM)),
 };
 
 function hasCompletePoint({ lat, lng }: { lat?: number; lng?: number }): boolean {
@@ -43,6 +43,11 @@ export const feedPageQuerySchema = feedFiltersQuerySchema.safeExtend(pageQuery.s
 export const feedShiftSchema = shift.extend({ distanceKm: z.number() });
 export type FeedShift = z.infer<typeof feedShiftSchema>;
 
+export const feedPageSchema = pageOf(feedShiftSchema);
+
+export const shiftDetailSchema = feedShiftSchema.extend(bookingStateSchema.shape);
+export type ShiftDetail = z.infer<typeof shiftDetailSchema>;
+
 export const dayCountsSchema = z.object({
   /** One item for each date at the site that has a visible shift, in date order. */
   items: z.array(z.object({ date: z.iso.date(), shiftCount: z.int() })),
@@ -58,5 +63,3 @@ const nearbySummaryRowSchema = shift
 export type NearbySummaryRow = z.infer<typeof nearbySummaryRowSchema>;
 
 export const nearbySummarySchema = pageOf(nearbySummaryRowSchema);
-
-export const feedPageSchema = pageOf(feedShiftSchema);

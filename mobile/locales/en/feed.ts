@@ -1,1 +1,77 @@
-export const feed = {};
+export const feed = {
+  area: '%{town} · within %{radiusKm} km',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  allDays: { firstLine: 'All', secondLine: 'days' },
+  fitsWeek: 'Fits my week',
+  newShifts: { one: '1 new shift', other: '%{count} new shifts' },
+  newBadge: 'New',
+  overlap: 'Overlaps your shift at %{site}',
+  filters: {
+    title: 'Filters',
+    titleWithCount: 'Filters · %{count}',
+    industry: 'Industry',
+    from: 'From',
+    to: 'To',
+    anyDate: 'Any day',
+    reversedDates: 'Choose the same day as From, or a later one.',
+    minRate: 'Minimum hourly rate',
+    anyRate: 'Any rate',
+    reset: 'Reset',
+    apply: 'Show shifts',
+    applyWithCount: { one: 'Show 1 shift', other: 'Show %{count} shifts' },
+  },
+  empty: {
+    title: 'No shifts near you yet — new shifts are posted daily.',
+    moreWithin: '%{count} more within %{radiusKm} km',
+    noneWithin: 'There are none for your roles within %{radiusKm} km right now.',
+    widenRadius: 'Widen radius to %{radiusKm} km',
+    changeArea: 'Change my area',
+    addRoles: 'Get verified for more roles',
+  },
+  noMatch: {
+    title: 'No shifts match your filters',
+    body: { one: '1 other shift is open near you.', other: '%{count} other shifts are open near you.' },
+    clear: 'Clear filters',
+  },
+  verification: {
+    none: {
+      title: 'Get verified to see shifts',
+      body: 'Choose the roles you want to work. Once one is approved, you can book its shifts in one tap.',
+      action: 'Choose your roles',
+    },
+    pending: {
+      title: "We're reviewing your request",
+      body: "Pending: %{roles}. Shifts will show up here as soon as you're approved.",
+      action: 'See my roles',
+    },
+    rejected: {
+      title: 'Your request needs another look',
+      body: "We couldn't approve: %{roles}. See why and send it again, or try another role.",
+      action: 'See my roles',
+    },
+    nearby: {
+      one: '1 open shift near you, at %{rate}/h',
+      other: '%{count} open shifts near you, up to %{rate}/h',
+    },
+  },
+  myWeek: {
+    title: 'My week',
+    subtitle: 'When you like to work',
+    instructions:
+      "Tap the times that suit you, or a heading for its whole row or column. It's only a preference: you can still book any shift.",
+    filterHint: 'Show only shifts at these times',
+    saved: 'Your week is saved',
+    notSet: 'Choose when you like to work',
+    anyTime: 'Any day, any time',
+    dayCount: { one: '1 day', other: '%{count} days' },
+    part: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening', night: 'Night' },
+    partPlural: { morning: 'mornings', afternoon: 'afternoons', evening: 'evenings', night: 'nights' },
+    partHours: {
+      morning: '5 AM –\n11 AM',
+      afternoon: '11 AM –\n5 PM',
+      evening: '5 PM –\n11 PM',
+      night: '11 PM –\n5 AM',
+    },
+  },
+};

@@ -2,9 +2,10 @@ import type { Page, PageQuery } from '@relevo/domain/api/common';
 import type { DayCount, DayCounts, FeedShift, NearbySummaryRow } from '@relevo/domain/api/feed';
 import { utcMidnight } from '@relevo/domain/calendar-date';
 import { toFeedShift } from '@relevo/domain/feed-shift';
-import { cellsAround } from '@relevo/domain/geo';
+import { cellsAround, getCircleExtent } from '@relevo/domain/geo';
+import { ROLE_IDS } from '@relevo/domain/roles';
 import { DAY_MS, HOUR_MS } from '@relevo/domain/time';
-import type { FeedCriteria } from '@relevo/domain/visibility';
+import type { FeedCriteria, SearchArea } from '@relevo/domain/visibility';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { byInstant, readCursor, toPage } from '../http/paging';
@@ -19,51 +20,69 @@ const selectFeedPage = prepared<unknown[], ShiftViewRow>('feed-page', FEED_PAGE_
 const selectDayCounts = prepared<unknown[], DayCount>('feed-day-counts', DAY_COUNTS_SQL);
 const selectNearbySummary = prepared<unknown[], NearbySummaryRow>('feed-nearby-summary', NEARBY_SUMMARY_SQL);
 
-interface SortKey {
-  startAt: Date;
-  id: string;
-}
-
-/** Returns the latest of `now`, `from` and `cursor`, because an index scan seeks to only one lower bound. */
-function getLowerBound(now: Date, from: string | undefined, cursor: string | undefined): SortKey {
-  const fromMs = from ? utcMidnight(from) - TIME_ZONE_MARGIN_MS : 0;
-  const filterBound = { startAt: new Date(Math.max(now.getTime(), fromMs)), id: MAX_UUID };
-  const cursorKey = readCursor(byInstant, cursor);
-  if (!cursorKey) return filterBound;
-  const [startAt, id] = cursorKey;
-  return startAt > filterBound.startAt ? { startAt, id } : filterBound;
-}
-
-/** Returns the values of $1 to $13 for the statements in feed-sql.ts. */
-export function toCriteriaParameters(criteria: FeedCriteria, now: Date, cursor?: string): unknown[] {
-  const { from, to } = criteria;
-  const lowerBound = getLowerBound(now, from, cursor);
+/** Returns $1 to $6 of every statement in feed-sql.ts. */
+function toAreaParameters(area: SearchArea): unknown[] {
+  const extent = getCircleExtent(area, area.radiusKm);
+  const crossesAntimeridian = Math.abs(area.lng) + extent.lng >= 180;
   return [
-    cellsAround(criteria, criteria.radiusKm),
+    cellsAround(area, area.radiusKm),
+    area.lat,
+    area.lng,
+    area.radiusKm,
+    extent.lat,
+    crossesAntimeridian ? 360 : extent.lng,
+  ];
+}
+
+function getEarliestStart(criteria: FeedCriteria, now: Date): Date {
+  const fromMs = criteria.from ? utcMidnight(criteria.from) - TIME_ZONE_MARGIN_MS : 0;
+  return new Date(Math.max(now.getTime(), fromMs));
+}
+
+function toCriteriaParameters(criteria: FeedCriteria, afterStartAt: Date): unknown[] {
+  const { from, to } = criteria;
+  return [
+    ...toAreaParameters(criteria),
     criteria.roleIds,
-    criteria.lat,
-    criteria.lng,
-    criteria.radiusKm,
+    afterStartAt,
+    to ? new Date(utcMidnight(to) + DAY_MS + TIME_ZONE_MARGIN_MS) : 'infinity',
+    from ?? '-infinity',
+    to ?? 'infinity',
     criteria.tier,
     criteria.minRateCents,
     criteria.weekMask,
-    from ?? '-infinity',
-    to ?? 'infinity',
-    lowerBound.startAt,
-    lowerBound.id,
-    to ? new Date(utcMidnight(to) + DAY_MS + TIME_ZONE_MARGIN_MS) : 'infinity',
   ];
+}
+
+/** Returns the later of `earliestStart` and `cursor`, because an index scan seeks to only one lower bound. */
+function getLowerBound(earliestStart: Date, cursor: string | undefined): { startAt: Date; id: string } {
+  const cursorKey = readCursor(byInstant, cursor);
+  if (cursorKey) {
+    const [startAt, id] = cursorKey;
+    if (startAt > earliestStart) return { startAt, id };
+  }
+  return { startAt: earliestStart, id: MAX_UUID };
+}
+
+/** Returns the parameters of FEED_PAGE_SQL. */
+export function toFeedPageParameters(
+  criteria: FeedCriteria,
+  now: Date,
+  { cursor, limit }: PageQuery,
+): unknown[] {
+  const lowerBound = getLowerBound(getEarliestStart(criteria, now), cursor);
+  return [...toCriteriaParameters(criteria, lowerBound.startAt), lowerBound.id, limit + 1];
 }
 
 export async function readFeedPage(
   { pool, clock }: Context,
   criteria: FeedCriteria,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<FeedShift>> {
-  const rows = await selectFeedPage(pool, ...toCriteriaParameters(criteria, clock.now(), cursor), limit + 1);
+  const rows = await selectFeedPage(pool, ...toFeedPageParameters(criteria, clock.now(), page));
   return toPage(
     rows,
-    limit,
+    page.limit,
     (row) => [row.startAt, row.id],
     (row) => toFeedShift(toShift(row), criteria),
   );
@@ -71,13 +90,13 @@ export async function readFeedPage(
 
 export async function readDayCounts({ pool, clock }: Context, criteria: FeedCriteria): Promise<DayCounts> {
   const now = clock.now();
-  const items = await selectDayCounts(pool, ...toCriteriaParameters(criteria, now));
+  const items = await selectDayCounts(
+    pool,
+    ...toCriteriaParameters(criteria, getEarliestStart(criteria, now)),
+  );
   return { items, countedAt: now.toISOString() };
 }
 
-export function readNearbySummary(
-  { pool, clock }: Context,
-  criteria: FeedCriteria,
-): Promise<NearbySummaryRow[]> {
-  return selectNearbySummary(pool, ...toCriteriaParameters(criteria, clock.now()));
+export function readNearbySummary({ pool, clock }: Context, area: SearchArea): Promise<NearbySummaryRow[]> {
+  return selectNearbySummary(pool, ...toAreaParameters(area), ROLE_IDS, clock.now());
 }

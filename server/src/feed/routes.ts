@@ -6,12 +6,13 @@ import {
   feedPageSchema,
   nearbySummarySchema,
   searchAreaQuerySchema,
+  shiftDetailSchema,
 } from '@relevo/domain/api/feed';
-import { ROLE_IDS } from '@relevo/domain/roles';
-import { createFeedCriteria } from '@relevo/domain/visibility';
+import { createFeedCriteria, resolveSearchArea } from '@relevo/domain/visibility';
 import type { Routes } from '../http/routes';
 import { readDayCounts, readFeedPage, readNearbySummary } from './feed-queries';
 import { findOtherDayShifts, findSimilarShifts } from './related-shifts';
+import { readShiftDetail } from './shift-detail';
 
 export const registerFeedRoutes: Routes = (api, ctx) => {
   api.get(
@@ -51,9 +52,22 @@ export const registerFeedRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ viewer, query }) => {
-      const criteria = createFeedCriteria({ ...viewer.user, roleIds: [...ROLE_IDS], tier: 'top' }, query);
-      return { items: await readNearbySummary(ctx, criteria), nextCursor: null };
+      const area = resolveSearchArea(viewer.user, query);
+      return { items: await readNearbySummary(ctx, area), nextCursor: null };
     },
+  );
+
+  api.get(
+    '/shifts/:id',
+    {
+      config: { access: 'worker' },
+      schema: {
+        summary: 'Get a shift, and the reason if the worker cannot book it',
+        params: idParams,
+        response: { 200: shiftDetailSchema },
+      },
+    },
+    ({ viewer, params, locale }) => readShiftDetail(ctx, viewer.user, params.id, locale),
   );
 
   api.get(
