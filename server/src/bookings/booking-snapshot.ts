@@ -7,7 +7,7 @@ import { CompiledQuery } from 'kysely';
 import type { Pool, PoolClient } from 'pg';
 import { prepared } from '../db/prepared';
 import type { Tx } from '../db/transaction';
-import { toShift, type ShiftViewRow } from '../shifts/shift-view';
+import { SHIFT_COLUMNS_SQL, toShift, type ShiftViewRow } from '../shifts/shift-view';
 import { lockShifts, lockWorkers } from './locks';
 
 export interface WorkerShiftIds {
@@ -15,18 +15,23 @@ export interface WorkerShiftIds {
   shiftId: string;
 }
 
+interface SnapshotShiftRow extends ShiftViewRow {
+  localDate: string;
+  weekMask: number;
+  /** Compared by `create_booking` to detect a concurrent edit of the shift. */
+  terms: string;
+}
+
 /** Everything that the booking rules need, read in one statement and therefore mutually consistent. */
 export interface BookingSnapshot extends BookingFacts {
   now: Date;
   shift: Shift;
-  /** Compared by `create_booking` to detect a concurrent edit of the shift. */
-  shiftTerms: string;
+  shiftRow: SnapshotShiftRow;
   /** The worker's active booking of this shift. */
   bookingId: string | null;
 }
 
-interface SnapshotRow extends ShiftViewRow {
-  shiftTerms: string;
+interface SnapshotRow extends SnapshotShiftRow {
   tier: Tier;
   deletionRequestedAt: Date | null;
   isVerified: boolean;
@@ -35,13 +40,8 @@ interface SnapshotRow extends ShiftViewRow {
 
 /** Parameters: $1 user id, $2 shift id. */
 export const BOOKING_SNAPSHOT_SQL = `
-  select shifts.id, shifts.site_id "siteId", shifts.role_id "roleId", shifts.start_at "startAt",
-    shifts.end_at "endAt", shifts.break_min "breakMin", shifts.rate_cents "rateCents", shifts.headcount,
-    shifts.booked_count "bookedCount", shifts.min_tier "minTier", shifts.status, shifts.dress_code "dressCode",
-    shifts.instructions, shifts.posted_by "postedBy", shifts.created_at "createdAt", shifts.version,
-    sites.name "siteName", sites.address, sites.area_label "areaLabel", sites.lat, sites.lng,
-    sites.time_zone "timeZone", sites.instructions "siteInstructions",
-    serialize_shift_terms(shifts) "shiftTerms", users.tier, users.deletion_requested_at "deletionRequestedAt",
+  select ${SHIFT_COLUMNS_SQL}, shifts.local_date "localDate", shifts.week_mask "weekMask",
+    serialize_shift_terms(shifts) "terms", users.tier, users.deletion_requested_at "deletionRequestedAt",
     exists (
       select from verifications where user_id = $1 and role_id = shifts.role_id and status = 'approved'
     ) "isVerified",
@@ -70,7 +70,7 @@ function toSnapshot(row: SnapshotRow | undefined, now: Date): BookingSnapshot {
     now,
     worker: { tier, deletionRequestedAt, roleIds: row.isVerified ? [row.roleId] : [] },
     shift: toShift(row),
-    shiftTerms: row.shiftTerms,
+    shiftRow: row,
     bookingId,
     clash: bookingId ? null : overlap,
   };

@@ -55,7 +55,7 @@ export async function createBooking(
   ctx: Context,
   client: PoolClient,
   { userId, shiftId, source }: BookingRequest,
-  { now, worker, shift, shiftTerms }: BookingSnapshot,
+  { now, worker, shift, shiftRow }: BookingSnapshot,
 ): Promise<Booking | null> {
   const bookingId = randomUUID();
   const isFromWaitlist = source === 'waitlist';
@@ -66,7 +66,7 @@ export async function createBooking(
     shiftId,
     now,
     worker.tier,
-    shiftTerms,
+    shiftRow.terms,
     isFromWaitlist,
     isFromWaitlist ? 'waitlist_booked' : 'booked',
     { bookingId, shift: labelOf(shift), estimatedCents: shift.estimatedCents },
@@ -76,10 +76,10 @@ export async function createBooking(
   if (row?.outcome !== 'booked') return null;
 
   const { status, bookedCount, headcount, version } = row;
-  const updatedShift = { ...shift, status, bookedCount, headcount, version };
+  const updatedColumns = { status, bookedCount, headcount, version };
+  ctx.signals.shift('spots', { ...shiftRow, ...updatedColumns });
   ctx.signals.worker(userId, 'bookings', 'shifts', 'notices', 'me');
-  ctx.wake('deliver-notices');
   for (const waitlistUserId of row.waitlistUserIds ?? []) ctx.signals.worker(waitlistUserId, 'waitlist');
-  ctx.signals.shift('spots', { ...updatedShift, lat: shift.site.lat, lng: shift.site.lng });
-  return buildNewBooking(bookingId, userId, updatedShift, now);
+  ctx.wake('deliver-notices');
+  return buildNewBooking(bookingId, userId, { ...shift, ...updatedColumns }, now);
 }

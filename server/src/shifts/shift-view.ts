@@ -31,6 +31,15 @@ export const SHIFT_COLUMNS = [
   'sites.instructions as siteInstructions',
 ] as const;
 
+/** `SHIFT_COLUMNS` as SQL text, for named statements. */
+export const SHIFT_COLUMNS_SQL = `
+  shifts.id, shifts.site_id "siteId", shifts.role_id "roleId", shifts.start_at "startAt",
+  shifts.end_at "endAt", shifts.break_min "breakMin", shifts.rate_cents "rateCents", shifts.headcount,
+  shifts.booked_count "bookedCount", shifts.min_tier "minTier", shifts.status, shifts.dress_code "dressCode",
+  shifts.instructions, shifts.posted_by "postedBy", shifts.created_at "createdAt", shifts.version,
+  sites.name "siteName", sites.address, sites.area_label "areaLabel", sites.lat, sites.lng,
+  sites.time_zone "timeZone", sites.instructions "siteInstructions"`;
+
 export type ShiftViewRow = Selection<Tables, 'shifts' | 'sites', (typeof SHIFT_COLUMNS)[number]>;
 
 export function toShift(row: ShiftViewRow): Shift {

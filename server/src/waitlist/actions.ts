@@ -5,7 +5,7 @@ import { bookShift } from '../bookings/book-shift';
 import { lockShifts } from '../bookings/locks';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
-import { notify } from '../notices/notify';
+import { notifyMany } from '../notices/notify';
 import { readShift } from '../shifts/shift-view';
 
 const ENTRY_BATCH_SIZE = 500;
@@ -53,10 +53,12 @@ async function alertEntryBatch(tx: Tx, shiftId: string): Promise<number> {
     .where('id', 'in', entryIds)
     .returning('userId')
     .execute();
-  for (const { userId } of entries) {
-    await notify(tx, userId, { kind: 'waitlist_spot_open', values: { shift: labelOf(shift) } });
-    tx.signals.worker(userId, 'waitlist');
-  }
+  const values = { shift: labelOf(shift) };
+  await notifyMany(
+    tx,
+    entries.map(({ userId }) => ({ userId, kind: 'waitlist_spot_open', values })),
+  );
+  for (const { userId } of entries) tx.signals.worker(userId, 'waitlist');
   return entries.length;
 }
 
