@@ -1,0 +1,17 @@
+import { getItem } from 'expo-secure-store';
+import { forgetToken, keepToken, readToken } from '@/device/token-store';
+
+beforeEach(() => keepToken('session-token'));
+
+test('the token is written to the secure store', () => {
+  expect(getItem('relevo.token')).toBe('session-token');
+});
+
+test('a stored token is read synchronously', () => {
+  expect(readToken()).toBe('session-token');
+});
+
+test('a deleted token reads as null', async () => {
+  await forgetToken();
+  expect(readToken()).toBeNull();
+});
