@@ -27,7 +27,7 @@ export interface EarningsRecords {
   submittedTimesheets: SubmittedTimesheet[];
 }
 
-function sumCents(amounts: DatedAmount[]): number {
+export function sumCents(amounts: { amountCents: number }[]): number {
   return amounts.reduce((total, { amountCents }) => total + amountCents, 0);
 }
 

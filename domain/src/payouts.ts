@@ -110,3 +110,9 @@ export function createPayeeNotEditableError(): Refusal {
     es: 'Solo la persona titular puede cambiar su correo de pago.',
   });
 }
+
+/** Operations type a reason in one language, which every reader sees unchanged. */
+export function toManualFailureReason(typedReason: string | null | undefined): Wording {
+  if (typedReason) return { en: typedReason, es: typedReason };
+  return { en: 'The payment did not go through.', es: 'No se pudo completar el pago.' };
+}

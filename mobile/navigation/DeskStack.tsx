@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { DataUseScreen } from '@/app/data-use';
+import { DeletionScreen } from '@/app/deletion';
 import { useWaitingCounts } from '@/hooks/useWaitingCounts';
 import { DESK_SCREENS, DESK_TABS } from './desk-screens';
 import { StackNavigator } from './StackNavigator';
@@ -10,5 +11,9 @@ function DeskTabs(): ReactNode {
 }
 
 export default function DeskStack(): ReactNode {
-  return <StackNavigator screens={{ Desk: DeskTabs, ...DESK_SCREENS, DataUse: DataUseScreen }} />;
+  return (
+    <StackNavigator
+      screens={{ Desk: DeskTabs, ...DESK_SCREENS, DataUse: DataUseScreen, Deletion: DeletionScreen }}
+    />
+  );
 }

@@ -3,6 +3,7 @@ import { addEventListener, getLinkingURL } from 'expo-linking';
 import { lazy, Suspense, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { CodeScreen } from '@/app/code';
 import { DataUseScreen } from '@/app/data-use';
+import { DeletionScreen } from '@/app/deletion';
 import { ProfileSetupScreen } from '@/app/profile-setup';
 import { WelcomeScreen } from '@/app/welcome';
 import { Body } from '@/components/layout/Body';
@@ -23,7 +24,7 @@ function WorkerTabs(): ReactNode {
 
 const STACKS = {
   signedOut: { Welcome: WelcomeScreen, Code: CodeScreen, DataUse: DataUseScreen },
-  setup: { ProfileSetup: ProfileSetupScreen, DataUse: DataUseScreen },
+  setup: { ProfileSetup: ProfileSetupScreen, DataUse: DataUseScreen, Deletion: DeletionScreen },
   worker: { Tabs: WorkerTabs, ...WORKER_SCREENS, DataUse: DataUseScreen },
 };
 

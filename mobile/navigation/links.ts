@@ -17,7 +17,7 @@ type Config = NonNullable<LinkingOptions<Params>['config']>;
 const configOf = (initialRouteName: keyof Params, screens: PathConfigMap<Params>): Config => ({
   path: APP_PATH,
   initialRouteName,
-  screens: { ...screens, DataUse: 'your-data' },
+  screens: { ...screens, DataUse: 'your-data', Deletion: 'delete-my-data' },
 });
 
 const CONFIGS: Record<Stage, Config> = {
@@ -44,7 +44,6 @@ const CONFIGS: Record<Stage, Config> = {
     Notices: 'notifications',
     MyWeek: 'my-week',
     Ledger: 'reliability',
-    Deletion: 'delete-my-data',
   }),
   desk: configOf('Desk', {
     Desk: {

@@ -26,7 +26,7 @@ create index payouts_without_attempt on payouts (seq) include (user_id, amount_c
 -- One CSV export.
 create table payout_batches (
   id uuid primary key default gen_random_uuid(),
-  batch_number int generated always as identity unique,
+  batch_number bigint generated always as identity unique,
   exported_by uuid not null references users,
   created_at timestamptz not null
 );

@@ -2,7 +2,7 @@ import { registerAccountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { authSweeps } from './auth/sweeps';
 import { registerBookingRoutes } from './bookings/routes';
-import { deletionRoutes } from './deletion/routes';
+import { registerDeletionRoutes } from './deletion/routes';
 import { deletionSweeps } from './deletion/sweeps';
 import { registerDeskRoutes } from './desk/routes';
 import { registerFeedRoutes } from './feed/routes';
@@ -12,7 +12,7 @@ import type { Routes } from './http/routes';
 import type { Sweep } from './jobs/sweep';
 import { registerNoticeRoutes } from './notices/routes';
 import { noticeSweeps } from './notices/sweeps';
-import { payoutRoutes } from './payouts/routes';
+import { registerPayoutRoutes } from './payouts/routes';
 import { payoutSweeps } from './payouts/sweeps';
 import { registerProfileRoutes } from './profile/routes';
 import { registerReputationRoutes } from './reputation/routes';
@@ -40,8 +40,8 @@ export const ROUTES: Routes[] = [
   registerNoticeRoutes,
   timesheetRoutes,
   registerReputationRoutes,
-  payoutRoutes,
-  deletionRoutes,
+  registerPayoutRoutes,
+  registerDeletionRoutes,
   registerDeskRoutes,
   registerWorkerRoutes,
   registerReviewRoutes,

@@ -1,1 +1,33 @@
-export const earnings = {};
+export const earnings = {
+  paid: 'Paid',
+  pending: 'Pending',
+  pendingHint: 'Hours in review',
+  approved: 'Approved',
+  approvedHint: 'Not paid yet',
+  negativeBalance: 'A shift was corrected after it was paid. %{amount} will come out of your next payout.',
+  byWeek: 'By week',
+  weekAmount: 'Week of %{date}: %{amount}',
+  payouts: 'Payouts',
+  fixEmail: 'Fix e-mail',
+  status: { queued: 'Queued', sent: 'Sent', paid: 'Paid', failed: 'Failed' },
+  empty: {
+    title: 'No payouts yet',
+    body: 'Once your hours are approved, a payout shows up here within the hour.',
+    action: 'Find a shift',
+  },
+  payout: {
+    title: 'Payout',
+    email: 'Payout e-mail',
+    createdAt: 'Created',
+    paidAt: 'Confirmed',
+    reference: 'Reference',
+    shifts: 'Shifts in this payout',
+    correction: 'Correction · %{date}',
+    statusHint: {
+      queued: "This payout is waiting to be sent. You don't need to do anything.",
+      sent: "Your money is on its way. We'll tell you when it's confirmed.",
+      paid: 'This payment is confirmed.',
+      failed: "This money is still yours. Check your payout e-mail and save it, and we'll try again.",
+    },
+  },
+};

@@ -1,4 +1,95 @@
 import type { opsPayouts as english } from '../en/ops-payouts';
 import type { Translation } from '../translation';
 
-export const opsPayouts: Translation<typeof english> = {};
+export const opsPayouts: Translation<typeof english> = {
+  tabs: { payouts: 'Por estado', batches: 'Lotes' },
+  mode: { provider: 'Se envían automáticamente', manual: 'Exporta, paga y registra' },
+  failedCount: { one: '1 pago fallido', other: '%{count} pagos fallidos' },
+  payoutCount: { one: '1 pago', other: '%{count} pagos' },
+  allStatuses: 'Todos',
+  noSelection: 'Elige un pago para ver sus turnos',
+  earlierAttempts: 'Intentos anteriores',
+  channel: { provider: 'Con el proveedor', manual: 'A mano' },
+  providerWarning: 'El proveedor de pagos ya lo tiene e informará el resultado. No lo pagues a mano.',
+  batchWarning: 'Ya se exportó en el lote %{number}. No lo pagues por separado.',
+  empty: {
+    body: 'Cada hora se crean los pagos de las horas aprobadas.',
+    openTimesheets: 'Ver horas por aprobar',
+    showAll: 'Ver todos los pagos',
+    queued: 'No hay pagos en cola',
+    sent: 'No hay pagos por confirmar',
+    paid: 'Aún no hay pagos confirmados',
+    failed: 'No hay pagos fallidos',
+  },
+  queue: {
+    title: { one: '1 persona tiene pago aprobado', other: '%{count} personas tienen pago aprobado' },
+    hint: 'Pasa a la cola cada hora.',
+    all: 'Poner en cola · %{amount}',
+    selected: 'Poner el pago en cola',
+    success: { one: '1 pago en cola · %{amount}', other: '%{count} pagos en cola · %{amount}' },
+    nothingQueued: 'No quedaba nada por poner en cola.',
+  },
+  export: {
+    button: { one: 'Exportar 1 pago', other: 'Exportar %{count} pagos' },
+    note: '%{amount} aún sin lote',
+    title: '¿Exportar un lote nuevo?',
+    body: 'Estos pagos reciben un número de lote, y sus montos y correos quedan fijos. No saldrán en ninguna otra exportación.',
+    confirm: 'Exportar CSV',
+    downloadFailed: 'Se creó el lote, pero el archivo no se descargó. %{reason}',
+  },
+  download: {
+    button: 'Descargar de nuevo',
+    title: '¿Descargar de nuevo el lote %{number}?',
+    body: {
+      one: 'Es una copia, no un lote nuevo. Incluye el pago que aún no tiene resultado. Antes de pagarlo, confirma que nadie lo haya hecho.',
+      other:
+        'Es una copia, no un lote nuevo. Incluye los %{count} pagos que aún no tienen resultado. Antes de pagarlos, confirma que nadie lo haya hecho.',
+    },
+    confirm: 'Descargar copia',
+  },
+  batch: {
+    title: 'Lote %{number}',
+    placeholderTitle: 'Lote',
+    open: 'Abrir lote',
+    exportedBy: 'Exportado por %{name}',
+    instructions:
+      'Paga este archivo una sola vez. Marca por separado los pagos que fallen y luego registra los demás juntos.',
+    recordOutcome: 'Registrar resultado del lote',
+    outcomeScope: {
+      one: 'Lote %{number} · 1 pago abierto',
+      other: 'Lote %{number} · %{count} pagos abiertos',
+    },
+    noSelection: 'Elige un lote para ver sus pagos',
+    emptyTitle: 'Aún no hay lotes',
+    emptyBody: 'Aquí se guarda cada exportación CSV, con el resultado de sus pagos.',
+    showQueued: 'Ver pagos en cola',
+    statusCount: {
+      queued: { one: '1 por pagar', other: '%{count} por pagar' },
+      sent: { one: '1 enviado', other: '%{count} enviados' },
+      paid: { one: '1 pagado', other: '%{count} pagados' },
+      failed: { one: '1 fallido', other: '%{count} fallidos' },
+    },
+  },
+  outcome: {
+    title: 'Registrar resultado',
+    status: 'Resultado',
+    providerRef: 'Referencia del pago (opcional)',
+    failureReason: 'Motivo que verá la persona',
+    success: 'Resultado registrado',
+    submit: { sent: 'Marcar como enviado', paid: 'Marcar como pagado', failed: 'Marcar como fallido' },
+    hint: {
+      sent: 'El dinero ya salió, pero aún no se confirma.',
+      paid: 'Solo cuando el pago esté confirmado. No se puede deshacer.',
+      failed: 'Solo si sabes que el dinero no llegó. Un pago fallido se puede volver a pagar.',
+    },
+  },
+  retry: {
+    button: 'Reintentar pago',
+    title: '¿Reintentar este pago?',
+    body: 'Vuelve a la cola para pagarse a %{email}.',
+    email: 'Otro correo (opcional)',
+    emailHint: 'Esta cuenta se eliminó, así que solo operaciones puede corregir su correo.',
+    confirm: 'Volver a poner en cola',
+    success: 'El pago volvió a la cola',
+  },
+};

@@ -1,0 +1,23 @@
+import type { PayoutBatch } from '@relevo/domain/api/ops-payouts';
+import { PAYOUT_STATUSES } from '@relevo/domain/statuses';
+import type { ReactNode } from 'react';
+import { useText } from '@/hooks/useText';
+import { PAYOUT_STATUS_TONES } from '../earnings/PayoutStatusPill';
+import { Row } from '../layout/Row';
+import { Pill } from '../Pill';
+
+export function BatchStatusPills({ statusCounts }: Pick<PayoutBatch, 'statusCounts'>): ReactNode {
+  const { t } = useText();
+  const statuses = PAYOUT_STATUSES.filter((status) => statusCounts[status] > 0);
+  return (
+    <Row wrap>
+      {statuses.map((status) => (
+        <Pill
+          key={status}
+          tone={PAYOUT_STATUS_TONES[status]}
+          label={t(`opsPayouts.batch.statusCount.${status}`, { count: statusCounts[status] })}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Page, PageQuery } from '@relevo/domain/api/common';
+import type { PayoutAttempt, PayoutBatch } from '@relevo/domain/api/ops-payouts';
+import { notFound } from '@relevo/domain/refusal';
+import type { Locale } from '@relevo/domain/wording';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '../db/tables';
+import { bySeq, readCursor, toPage } from '../http/paging';
+import { toPayoutAttempt } from './attempts';
+
+type BatchTotals = Pick<PayoutBatch, 'payoutCount' | 'amountCents' | 'statusCounts'>;
+
+interface BatchRow extends Pick<PayoutBatch, 'id' | 'batchNumber' | 'exporterName'> {
+  createdAt: Date;
+  totals: BatchTotals;
+}
+
+function selectBatches(db: Db): SelectQueryBuilder<Tables, 'payoutBatches', BatchRow> {
+  return db.selectFrom('payoutBatches').select([
+    'id',
+    'batchNumber',
+    'createdAt',
+    sql<string | null>`(
+      select coalesce(name, auth_id) from users where id = exported_by and anonymised_at is null
+    )`.as('exporterName'),
+    sql<BatchTotals>`(
+      select json_build_object(
+        'payoutCount', count(*), 'amountCents', sum(amount_cents),
+        'statusCounts', json_build_object(
+          'queued', count(*) filter (where status = 'queued'),
+          'sent', count(*) filter (where status = 'sent'),
+          'paid', count(*) filter (where status = 'paid'),
+          'failed', count(*) filter (where status = 'failed')
+        )
+      )
+      from payout_attempts where batch_id = payout_batches.id
+    )`.as('totals'),
+  ]);
+}
+
+function toPayoutBatch({ totals, createdAt, ...batch }: BatchRow): PayoutBatch {
+  return { ...batch, ...totals, createdAt: createdAt.toISOString() };
+}
+
+export async function readBatch(db: Db, batchId: string): Promise<PayoutBatch> {
+  return toPayoutBatch(await selectBatches(db).where('id', '=', batchId).executeTakeFirstOrThrow(notFound));
+}
+
+export async function listBatches(db: Db, { cursor, limit }: PageQuery): Promise<Page<PayoutBatch>> {
+  const cursorKey = readCursor(bySeq, cursor);
+  let query = selectBatches(db)
+    .orderBy('batchNumber', 'desc')
+    .limit(limit + 1);
+  if (cursorKey) query = query.where('batchNumber', '<', cursorKey[0]);
+  return toPage(await query.execute(), limit, (row) => [row.batchNumber], toPayoutBatch);
+}
+
+export async function listBatchAttempts(
+  db: Db,
+  batchId: string,
+  { cursor, limit }: PageQuery,
+  locale: Locale,
+): Promise<Page<PayoutAttempt>> {
+  const cursorKey = readCursor(bySeq, cursor);
+  let query = db
+    .selectFrom('payoutAttempts')
+    .selectAll()
+    .where('batchId', '=', batchId)
+    .orderBy('seq')
+    .limit(limit + 1);
+  if (cursorKey) query = query.where('seq', '>', cursorKey[0]);
+  const rows = await query.execute();
+  // A batch is never empty, so an empty first page means that batchId is unknown.
+  if (rows.length === 0 && !cursorKey) throw notFound();
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.seq],
+    (row) => toPayoutAttempt(row, locale),
+  );
+}
