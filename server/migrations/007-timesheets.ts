@@ -11,4 +11,8 @@ create table reliability_ledger (
   unique (booking_id, reason)
 );
 create index on reliability_ledger (user_id, seq);
+
+create index bookings_unsettled on bookings (status, start_at, id)
+  where status in ('booked', 'checked_in', 'submitted');
+create index bookings_settled on bookings (settled_at, id) where settled_at is not null;
 `;

@@ -1,8 +1,15 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/layout/Screen';
-import { StackHeader } from '@/components/layout/StackHeader';
+import { TimesheetDetail } from '@/components/timesheets/TimesheetDetail';
 
-export function OpsTimesheetScreen(_props: StaticScreenProps<{ id: string }>): ReactNode {
-  return <Screen header={<StackHeader title="OpsTimesheet" />}>{null}</Screen>;
+export function OpsTimesheetScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const navigation = useNavigation();
+  const { id } = route.params;
+
+  function handleApproved(): void {
+    // The user may have left this screen while the request was pending.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <TimesheetDetail key={id} bookingId={id} onApproved={handleApproved} />;
 }

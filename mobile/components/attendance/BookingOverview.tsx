@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { BookingDetail } from '@relevo/domain/api/attendance';
+import { isCurrentBooking } from '@relevo/domain/attendance';
+import { getBookingDisplayStatus } from '@relevo/domain/booking-pay';
+import type { ReactNode } from 'react';
+import { useNow } from '@/hooks/useNow';
+import { useText } from '@/hooks/useText';
+import { Button } from '../Button';
+import { Body } from '../layout/Body';
+import { Footer } from '../layout/Footer';
+import { SiteMap } from '../shift/SiteMap';
+import { BookingFacts } from './BookingFacts';
+import { BookingLinks } from './BookingLinks';
+import { BookingPayCard } from './BookingPayCard';
+import { BookingStatusNotice } from './BookingStatusNotice';
+import { BookingTimeline } from './BookingTimeline';
+
+interface Props {
+  booking: BookingDetail;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function BookingOverview({ booking, onRefresh }: Props): ReactNode {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const now = useNow();
+  const isUpcoming = getBookingDisplayStatus(booking, now) === 'booked';
+
+  return (
+    <>
+      <Body onRefresh={onRefresh}>
+        <BookingStatusNotice booking={booking} />
+        <BookingPayCard booking={booking} />
+        {!isUpcoming && <BookingTimeline booking={booking} />}
+        <BookingLinks booking={booking} />
+        <BookingFacts shift={booking.shift} />
+        <SiteMap site={booking.shift.site} />
+      </Body>
+      {isCurrentBooking(booking, now) && (
+        <Footer>
+          <Button
+            label={t(isUpcoming ? 'attendance.links.checkIn' : 'attendance.links.activeShift')}
+            onPress={() => navigation.navigate('ActiveShift', { id: booking.id })}
+          />
+        </Footer>
+      )}
+    </>
+  );
+}

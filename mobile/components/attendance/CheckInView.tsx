@@ -1,0 +1,34 @@
+import type { Booking } from '@relevo/domain/api/booking';
+import type { ReactNode } from 'react';
+import { useCheckIn } from '@/hooks/useCheckIn';
+import { useLocationDenied } from '@/hooks/useLocationDenied';
+import { Body } from '../layout/Body';
+import { Footer } from '../layout/Footer';
+import { SiteMap } from '../shift/SiteMap';
+import { BookingFacts } from './BookingFacts';
+import { CheckInButton } from './CheckInButton';
+import { CheckInFeedback } from './CheckInFeedback';
+import { StartCountdown } from './StartCountdown';
+
+export function CheckInView({ booking }: { booking: Booking }): ReactNode {
+  const checkIn = useCheckIn(booking);
+  const isLocationDenied = useLocationDenied(checkIn.isPending);
+  return (
+    <>
+      <Body>
+        <CheckInFeedback checkIn={checkIn} isLocationDenied={isLocationDenied} />
+        <StartCountdown shift={booking.shift} />
+        <SiteMap site={booking.shift.site} />
+        <BookingFacts shift={booking.shift} />
+      </Body>
+      <Footer>
+        <CheckInButton
+          booking={booking}
+          isPending={checkIn.isPending}
+          isLocationDenied={isLocationDenied}
+          onPress={checkIn.startCheckIn}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Timesheet } from '@relevo/domain/api/timesheet';
+import { getBookingPay } from '@relevo/domain/booking-pay';
+import {
+  capitalised,
+  formatDuration,
+  formatMetres,
+  formatMoney,
+  formatSchedule,
+  formatTimeRange,
+} from '@relevo/domain/format';
+import { ROLES } from '@relevo/domain/roles';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
+import { useText } from '@/hooks/useText';
+import { Card } from '../Card';
+import { LabelValueRow } from '../LabelValueRow';
+import { Text } from '../Text';
+import { WorkerTitleRow } from '../workers/WorkerTitleRow';
+import { TimesheetPills } from './TimesheetPills';
+
+interface Props {
+  timesheet: Timesheet;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TimesheetPay({ timesheet }: { timesheet: Timesheet }): ReactNode {
+  const { locale } = useText();
+  const pay = getBookingPay(timesheet, useNow());
+  if (!pay || pay.state === 'estimated') return null;
+  return (
+    <View style={styles.pay}>
+      <Text variant="barTitle" color={colors.navy}>
+        {formatMoney(pay.amountCents, locale)}
+      </Text>
+      <Text variant="caption" muted>
+        {formatDuration(pay.minutes)}
+      </Text>
+    </View>
+  );
+}
+
+export function TimesheetCard({ timesheet, isSelected, onPress }: Props): ReactNode {
+  const { t, locale } = useText();
+  const { worker, shift, checkInAt, checkOutAt, checkInDistanceM } = timesheet;
+  const { timeZone } = shift.site;
+
+  return (
+    <Card selected={isSelected} onPress={onPress}>
+      <WorkerTitleRow
+        worker={worker}
+        subtitle={`${ROLES[shift.roleId].name[locale]} · ${shift.site.name}`}
+        trailing={<TimesheetPay timesheet={timesheet} />}
+      />
+      <View style={styles.times}>
+        <LabelValueRow
+          label={t('attendance.hours.scheduled')}
+          value={capitalised(formatSchedule(shift, timeZone, locale))}
+        />
+        {checkInAt !== null && checkOutAt !== null && (
+          <LabelValueRow
+            label={t('attendance.hours.clocked')}
+            value={formatTimeRange({ startAt: checkInAt, endAt: checkOutAt }, timeZone, locale)}
+          />
+        )}
+        {checkInAt !== null && (
+          <LabelValueRow
+            label={t('opsTimesheets.distance')}
+            value={checkInDistanceM === null ? t('opsTimesheets.recordedByOps') : formatMetres(checkInDistanceM, locale)}
+          />
+        )}
+      </View>
+      <TimesheetPills timesheet={timesheet} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ pay: { alignItems: 'flex-end' }, times: { gap: space.xs } });
