@@ -31,7 +31,11 @@ export function createTooEarlyError(shift: Shift, now: Instant): Refusal {
 }
 
 /** Returns the reason that a check-in at `distanceM` from the site is rejected, or null. */
-export function findCheckInError({ status, shift }: Booking, distanceM: number, now: Instant): Refusal | null {
+export function findCheckInError(
+  { status, shift }: Booking,
+  distanceM: number,
+  now: Instant,
+): Refusal | null {
   if (status !== 'booked') return createStatusConflictError(status);
   if (epochMs(now) >= epochMs(shift.endAt)) {
     return new Refusal(409, 'ended', {

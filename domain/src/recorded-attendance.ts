@@ -68,7 +68,10 @@ export function validateRecordedCheckOut(
   if (time === '' && booking.checkInAt === null) return accept(null);
   const result = resolveSiteTime(booking.shift, time, now);
   if (result.ok && result.value <= checkInAt) {
-    return reject({ en: 'Check-out must be after check-in.', es: 'La salida debe ser después de la entrada.' });
+    return reject({
+      en: 'Check-out must be after check-in.',
+      es: 'La salida debe ser después de la entrada.',
+    });
   }
   return result;
 }

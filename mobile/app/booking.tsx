@@ -10,7 +10,9 @@ export function BookingScreen({ route }: StaticScreenProps<{ id: string }>): Rea
   const query = useBookingDetail(route.params.id);
   return (
     <Screen showsSaved={query.data !== undefined} header={<BookingHeader booking={query.data} />}>
-      <Loaded query={query}>{(booking) => <BookingOverview booking={booking} onRefresh={query.refetch} />}</Loaded>
+      <Loaded query={query}>
+        {(booking) => <BookingOverview booking={booking} onRefresh={query.refetch} />}
+      </Loaded>
     </Screen>
   );
 }

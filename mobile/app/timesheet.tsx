@@ -11,8 +11,12 @@ export function TimesheetScreen({ route }: StaticScreenProps<{ id: string }>): R
   const { t } = useText();
   const query = useBookingDetail(route.params.id);
   return (
-    <Screen header={<StackHeader title={t('attendance.timesheet.title')} subtitle={query.data?.shift.site.name} />}>
-      <Loaded query={query}>{(booking) => <TimesheetSummary booking={booking} onRefresh={query.refetch} />}</Loaded>
+    <Screen
+      header={<StackHeader title={t('attendance.timesheet.title')} subtitle={query.data?.shift.site.name} />}
+    >
+      <Loaded query={query}>
+        {(booking) => <TimesheetSummary booking={booking} onRefresh={query.refetch} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,7 +1,12 @@
 import type { Timesheet } from '@relevo/domain/api/timesheet';
 import type { Checked } from '@relevo/domain/fields/checked';
 import { checkOptionalReason } from '@relevo/domain/fields/text';
-import { formatHoursInput, NO_RATING, validateHoursInput, validateRating } from '@relevo/domain/fields/timesheet';
+import {
+  formatHoursInput,
+  NO_RATING,
+  validateHoursInput,
+  validateRating,
+} from '@relevo/domain/fields/timesheet';
 import { formatDuration } from '@relevo/domain/format';
 import { validateApprovalReason } from '@relevo/domain/timesheet';
 import { showToast } from '@/state/toast';
@@ -26,7 +31,9 @@ export function useApprovalForm(timesheet: Timesheet, onApproved: () => void): R
 
   function validateReason(reason: string, values: ApprovalValues): Checked<string> {
     const minutes = validateHoursInput(values.hours);
-    return minutes.ok ? validateApprovalReason(timesheet, minutes.value, reason) : checkOptionalReason(reason);
+    return minutes.ok
+      ? validateApprovalReason(timesheet, minutes.value, reason)
+      : checkOptionalReason(reason);
   }
 
   return useRuledForm({

@@ -4,7 +4,10 @@ import { postCheckOut } from '@/services/attendance.service';
 import { cacheAttendanceResponse } from './useBookingDetail';
 
 /** Calls `onCheckedOut` only after the server has confirmed the check-out. */
-export function useCheckOut(bookingId: string, onCheckedOut: () => void): UseMutationResult<Booking, Error, void> {
+export function useCheckOut(
+  bookingId: string,
+  onCheckedOut: () => void,
+): UseMutationResult<Booking, Error, void> {
   return useMutation({
     mutationFn: () => postCheckOut(bookingId),
     onSuccess(booking) {

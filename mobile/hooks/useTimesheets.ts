@@ -18,6 +18,7 @@ import {
   recordAttendance,
 } from '@/services/timesheets.service';
 import { refreshTopics } from '@/state/query-client';
+import { showToast } from '@/state/toast';
 import { usePages, type Pages } from './usePages';
 
 export function useTimesheets(tab: TimesheetTab): Pages<Timesheet> {

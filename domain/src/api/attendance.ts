@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PAY_LINE_KINDS } from '../payouts';
 import { PAYOUT_STATUSES } from '../statuses';
 import { booking } from './booking';
 import { id, instant } from './common';
@@ -15,7 +16,7 @@ export type CheckInRequest = z.infer<typeof checkInRequestSchema>;
 
 const bookingPayLineSchema = z.object({
   id,
-  kind: z.enum(['shift', 'correction']),
+  kind: z.enum(PAY_LINE_KINDS),
   minutes: z.int(),
   amountCents: z.int(),
   createdAt: instant,

@@ -27,7 +27,8 @@ export function OpsTimesheetsScreen(): ReactNode {
   const timesheets = itemsOf(query.data);
   const { selectedId, openItem, clearSelection } = useListSelection('OpsTimesheet');
   const waitingCount = useWaitingCounts().OpsTimesheets;
-  const subtitle = waitingCount === undefined ? undefined : t('opsTimesheets.waitingCount', { count: waitingCount });
+  const subtitle =
+    waitingCount === undefined ? undefined : t('opsTimesheets.waitingCount', { count: waitingCount });
 
   const detail = selectedId ? (
     <TimesheetDetail key={selectedId} bookingId={selectedId} onApproved={clearSelection} />

@@ -14,7 +14,9 @@ export function BookingLinks({ booking }: { booking: BookingDetail }): ReactNode
   const payoutIds = new Set(booking.payLines.map((line) => line.payoutId).filter((id) => id !== null));
 
   function renderPayoutLink(payoutId: string): ReactNode {
-    const hasFailed = booking.payLines.some((line) => line.payoutId === payoutId && line.payoutStatus === 'failed');
+    const hasFailed = booking.payLines.some(
+      (line) => line.payoutId === payoutId && line.payoutStatus === 'failed',
+    );
     return (
       <MenuRow
         key={payoutId}

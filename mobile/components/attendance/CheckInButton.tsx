@@ -15,7 +15,12 @@ interface Props {
   onPress: () => void;
 }
 
-export function CheckInButton({ booking: { shift }, isPending, isLocationDenied, onPress }: Props): ReactNode {
+export function CheckInButton({
+  booking: { shift },
+  isPending,
+  isLocationDenied,
+  onPress,
+}: Props): ReactNode {
   const { t, locale } = useText();
   const now = useNow();
   const isOffline = useOffline();

@@ -73,7 +73,11 @@ export function CheckOutButton({ booking, onCheckedOut }: Props): ReactNode {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <CheckOutDialog booking={booking} onCheckedOut={handleCheckedOut} onClose={() => setIsDialogOpen(false)} />
+        <CheckOutDialog
+          booking={booking}
+          onCheckedOut={handleCheckedOut}
+          onClose={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   );

@@ -36,7 +36,13 @@ function ComparisonRow({ label, scheduled, clocked }: ComparisonRowProps): React
 }
 
 /** Scheduled against clocked times. Workers and operations see the same table. */
-export function ClockedHoursCard({ booking, children }: { booking: Booking; children?: ReactNode }): ReactNode {
+export function ClockedHoursCard({
+  booking,
+  children,
+}: {
+  booking: Booking;
+  children?: ReactNode;
+}): ReactNode {
   const { t, locale } = useText();
   const { shift, checkInAt, checkOutAt } = booking;
   const { timeZone } = shift.site;
@@ -48,7 +54,11 @@ export function ClockedHoursCard({ booking, children }: { booking: Booking; chil
   return (
     <Card>
       <SectionTitle>{capitalised(formatInstant(shift.startAt, timeZone, 'longDay', locale))}</SectionTitle>
-      <ComparisonRow label="" scheduled={t('attendance.hours.scheduled')} clocked={t('attendance.hours.clocked')} />
+      <ComparisonRow
+        label=""
+        scheduled={t('attendance.hours.scheduled')}
+        clocked={t('attendance.hours.clocked')}
+      />
       <View style={styles.divider} />
       <ComparisonRow
         label={t('attendance.hours.checkIn')}

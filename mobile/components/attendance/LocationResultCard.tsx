@@ -55,7 +55,10 @@ export function LocationResultCard(props: Props): ReactNode {
         <View style={styles.measurements}>
           <Measurement label={t('attendance.location.distance')} value={formatMetres(distanceM, locale)} />
           {accuracyM !== null && (
-            <Measurement label={t('attendance.location.accuracy')} value={`±${formatMetres(accuracyM, locale)}`} />
+            <Measurement
+              label={t('attendance.location.accuracy')}
+              value={`±${formatMetres(accuracyM, locale)}`}
+            />
           )}
         </View>
       )}

@@ -12,5 +12,7 @@ export function LocationSettingsButton(): ReactNode {
     openSettings().catch((error: unknown) => showToast(explain(error), 'bad'));
   }
 
-  return <Button compact icon={Settings} label={t('attendance.location.openSettings')} onPress={handlePress} />;
+  return (
+    <Button compact icon={Settings} label={t('attendance.location.openSettings')} onPress={handlePress} />
+  );
 }

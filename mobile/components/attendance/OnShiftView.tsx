@@ -26,7 +26,9 @@ export function OnShiftView({ booking, checkInAt }: { booking: Booking; checkInA
           icon={Check}
           tone="good"
           title={t('attendance.checkIn.success')}
-          body={attendanceReason ? t('attendance.hours.recordedByOps', { reason: attendanceReason }) : undefined}
+          body={
+            attendanceReason ? t('attendance.hours.recordedByOps', { reason: attendanceReason }) : undefined
+          }
           distanceM={booking.checkInDistanceM}
           accuracyM={booking.checkInAccuracyM}
         />

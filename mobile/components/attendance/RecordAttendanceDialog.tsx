@@ -63,7 +63,12 @@ export function RecordAttendanceDialog({ booking, workerName, onClose }: Props):
       onClose={onClose}
     >
       {booking.checkInAt === null ? (
-        <PickerField mode="time" icon={LogIn} label={t('opsTimesheets.record.checkIn')} {...form.field('checkIn')} />
+        <PickerField
+          mode="time"
+          icon={LogIn}
+          label={t('opsTimesheets.record.checkIn')}
+          {...form.field('checkIn')}
+        />
       ) : (
         <LabelValueRow
           label={t('opsTimesheets.record.checkIn')}
@@ -71,7 +76,12 @@ export function RecordAttendanceDialog({ booking, workerName, onClose }: Props):
         />
       )}
       {defaults.checkOut !== '' && (
-        <PickerField mode="time" icon={LogOut} label={t('opsTimesheets.record.checkOut')} {...form.field('checkOut')} />
+        <PickerField
+          mode="time"
+          icon={LogOut}
+          label={t('opsTimesheets.record.checkOut')}
+          {...form.field('checkOut')}
+        />
       )}
       <TextField
         label={t('opsTimesheets.reason')}

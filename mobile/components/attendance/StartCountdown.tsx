@@ -29,7 +29,9 @@ export function StartCountdown({ shift }: { shift: Shift }): ReactNode {
         <Text role="timer" variant="money" color={colors.card} style={styles.digits}>
           {formatCountdown(seconds)}
         </Text>
-        <Text color={colors.onNavyMuted}>{capitalised(formatSchedule(shift, shift.site.timeZone, locale))}</Text>
+        <Text color={colors.onNavyMuted}>
+          {capitalised(formatSchedule(shift, shift.site.timeZone, locale))}
+        </Text>
       </View>
     </Card>
   );

@@ -20,7 +20,11 @@ export interface TimelineStep {
   details: string[];
 }
 
-function createStep(kind: TimelineStep['kind'], occurredAt: string | null, details: string[] = []): TimelineStep {
+function createStep(
+  kind: TimelineStep['kind'],
+  occurredAt: string | null,
+  details: string[] = [],
+): TimelineStep {
   return { kind, state: occurredAt === null ? 'pending' : 'complete', occurredAt, details };
 }
 
@@ -28,7 +32,9 @@ function createCheckInStep(booking: BookingDetail, locale: Locale): TimelineStep
   const t = translators[locale];
   const details: string[] = [];
   if (booking.checkInDistanceM !== null) {
-    details.push(t('attendance.timeline.distance', { distance: formatMetres(booking.checkInDistanceM, locale) }));
+    details.push(
+      t('attendance.timeline.distance', { distance: formatMetres(booking.checkInDistanceM, locale) }),
+    );
   } else if (booking.attendanceReason) {
     details.push(t('attendance.hours.recordedByOps', { reason: booking.attendanceReason }));
   }
@@ -40,7 +46,8 @@ function createCheckOutStep(booking: BookingDetail, locale: Locale): TimelineSte
   const extraMinutes = getMinutesPastEnd(booking);
   const details: string[] = [];
   if (booking.autoSubmitted) details.push(t('attendance.hours.autoSubmitted'));
-  if (extraMinutes > 0) details.push(t('attendance.hours.pastEnd', { duration: formatDuration(extraMinutes) }));
+  if (extraMinutes > 0)
+    details.push(t('attendance.hours.pastEnd', { duration: formatDuration(extraMinutes) }));
   // A measured check-in was the worker's own, so the recorded time is the check-out.
   if (booking.attendanceReason && booking.checkInDistanceM !== null) {
     details.push(t('attendance.hours.recordedByOps', { reason: booking.attendanceReason }));
@@ -73,7 +80,8 @@ function createPayoutStep(line: BookingPayLine, locale: Locale): TimelineStep {
   const t = translators[locale];
   const amount = formatMoney(line.amountCents, locale);
   const details = [t(`attendance.timeline.payoutStatus.${line.payoutStatus ?? 'unbatched'}`, { amount })];
-  if (line.payoutStatus === 'failed') return { kind: 'payoutFailed', state: 'failed', occurredAt: null, details };
+  if (line.payoutStatus === 'failed')
+    return { kind: 'payoutFailed', state: 'failed', occurredAt: null, details };
   return createStep('payout', line.paidAt, details);
 }
 

@@ -91,7 +91,11 @@ export function ApprovalView({ timesheet, onApproved, children }: Props): ReactN
         <RatingField label={t('opsTimesheets.approval.rating')} {...form.field('rating')} />
         <FormError error={form.error} />
         <Button
-          label={preview ? t('opsTimesheets.approval.actionWithAmount', preview) : t('opsTimesheets.approval.action')}
+          label={
+            preview
+              ? t('opsTimesheets.approval.actionWithAmount', preview)
+              : t('opsTimesheets.approval.action')
+          }
           loading={form.submitting}
           disabled={isOffline}
           note={isOffline ? t('common.needsConnection') : undefined}

@@ -47,10 +47,19 @@ function showResultToast({ approvedIds, skipped }: BulkApprovalResult, t: Transl
     return;
   }
   const causes = [...new Set(skipped.map((item) => item.message))].join(' ');
-  showToast(`${approvedMessage} ${t('opsTimesheets.bulk.skipped', { count: skipped.length, causes })}`, 'info');
+  showToast(
+    `${approvedMessage} ${t('opsTimesheets.bulk.skipped', { count: skipped.length, causes })}`,
+    'info',
+  );
 }
 
-export function BulkApprovalSheet({ timesheets, onClose }: { timesheets: Timesheet[]; onClose: () => void }): ReactNode {
+export function BulkApprovalSheet({
+  timesheets,
+  onClose,
+}: {
+  timesheets: Timesheet[];
+  onClose: () => void;
+}): ReactNode {
   const { t } = useText();
   const { mutateAsync } = useApproveTimesheets();
   const [bookingIds, setBookingIds] = useState(() => timesheets.map((timesheet) => timesheet.id));
@@ -65,7 +74,9 @@ export function BulkApprovalSheet({ timesheets, onClose }: { timesheets: Timeshe
 
   function toggleBooking(bookingId: string): void {
     setBookingIds(
-      bookingIds.includes(bookingId) ? bookingIds.filter((id) => id !== bookingId) : [...bookingIds, bookingId],
+      bookingIds.includes(bookingId)
+        ? bookingIds.filter((id) => id !== bookingId)
+        : [...bookingIds, bookingId],
     );
   }
 
@@ -84,7 +95,12 @@ export function BulkApprovalSheet({ timesheets, onClose }: { timesheets: Timeshe
   );
 
   return (
-    <Sheet title={t('opsTimesheets.bulk.title')} subtitle={t('opsTimesheets.bulk.subtitle')} footer={footer} onClose={onClose}>
+    <Sheet
+      title={t('opsTimesheets.bulk.title')}
+      subtitle={t('opsTimesheets.bulk.subtitle')}
+      footer={footer}
+      onClose={onClose}
+    >
       {timesheets.map((timesheet) => (
         <TimesheetOption
           key={timesheet.id}

@@ -9,7 +9,12 @@ import type { FieldBinding } from '../form/field-binding';
 import { Row } from '../layout/Row';
 import { Tappable } from '../Tappable';
 
-export function RatingField({ label, value, onChange, error }: FieldBinding<number> & { label: string }): ReactNode {
+export function RatingField({
+  label,
+  value,
+  onChange,
+  error,
+}: FieldBinding<number> & { label: string }): ReactNode {
   const { t } = useText();
   return (
     <Field label={label} error={error}>

@@ -68,7 +68,11 @@ export function TimesheetCard({ timesheet, isSelected, onPress }: Props): ReactN
         {checkInAt !== null && (
           <LabelValueRow
             label={t('opsTimesheets.distance')}
-            value={checkInDistanceM === null ? t('opsTimesheets.recordedByOps') : formatMetres(checkInDistanceM, locale)}
+            value={
+              checkInDistanceM === null
+                ? t('opsTimesheets.recordedByOps')
+                : formatMetres(checkInDistanceM, locale)
+            }
           />
         )}
       </View>

@@ -14,6 +14,7 @@ import { BookingTimeline } from '../attendance/BookingTimeline';
 import { MarkNoShowDialog } from '../attendance/MarkNoShowDialog';
 import { RecordAttendanceDialog } from '../attendance/RecordAttendanceDialog';
 import { Button } from '../Button';
+import { HistoryList } from '../history/HistoryList';
 import { Body } from '../layout/Body';
 import { Footer } from '../layout/Footer';
 import { Screen } from '../layout/Screen';
@@ -27,7 +28,13 @@ interface Props {
   onApproved: () => void;
 }
 
-function TimesheetContent({ timesheet, onApproved }: { timesheet: Timesheet; onApproved: () => void }): ReactNode {
+function TimesheetContent({
+  timesheet,
+  onApproved,
+}: {
+  timesheet: Timesheet;
+  onApproved: () => void;
+}): ReactNode {
   const { t } = useText();
   const now = useNow();
   const isOffline = useOffline();
@@ -54,12 +61,14 @@ function TimesheetContent({ timesheet, onApproved }: { timesheet: Timesheet; onA
       {timesheet.status === 'submitted' ? (
         <ApprovalView timesheet={timesheet} onApproved={onApproved}>
           {noShowButton}
+          <HistoryList bookingId={timesheet.id} />
         </ApprovalView>
       ) : (
         <Body>
           <TimesheetFacts timesheet={timesheet} />
           {timesheet.settledAt !== null && <BookingTimeline booking={timesheet} />}
           {noShowButton}
+          <HistoryList bookingId={timesheet.id} />
         </Body>
       )}
       {canRecordAttendance(timesheet, now) && (
@@ -92,9 +101,17 @@ export function TimesheetDetail({ bookingId, onApproved }: Props): ReactNode {
 
   return (
     <Screen
-      header={<StackHeader title={t('attendance.timesheet.title')} subtitle={shift?.site.name} action={openShiftAction} />}
+      header={
+        <StackHeader
+          title={t('attendance.timesheet.title')}
+          subtitle={shift?.site.name}
+          action={openShiftAction}
+        />
+      }
     >
-      <Loaded query={query}>{(timesheet) => <TimesheetContent timesheet={timesheet} onApproved={onApproved} />}</Loaded>
+      <Loaded query={query}>
+        {(timesheet) => <TimesheetContent timesheet={timesheet} onApproved={onApproved} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -28,7 +28,9 @@ export function TimesheetPills({ timesheet }: { timesheet: Timesheet }): ReactNo
   return (
     <Row wrap gap={6}>
       {!isWaiting && <BookingStatusPill status={status} />}
-      {isWaiting && flags.length === 0 && <Pill tone="good" icon={Check} label={t('opsTimesheets.noFlags')} />}
+      {isWaiting && flags.length === 0 && (
+        <Pill tone="good" icon={Check} label={t('opsTimesheets.noFlags')} />
+      )}
       {flags.map((flag) => (
         <Pill key={flag} tone={FLAG_TONES[flag]} label={t(`opsTimesheets.flag.${flag}`, durations)} />
       ))}

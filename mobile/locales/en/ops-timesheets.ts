@@ -49,7 +49,8 @@ export const opsTimesheets = {
   noShow: {
     action: 'Mark no-show',
     title: 'Mark %{name} as a no-show?',
-    consequence: "They aren't paid for this shift and lose %{points} reliability points. We tell them, and they can ask for a review.",
+    consequence:
+      "They aren't paid for this shift and lose %{points} reliability points. We tell them, and they can ask for a review.",
     hasCheckIn: "This worker did check in. Go ahead only if they didn't work.",
     confirm: 'Yes, mark no-show',
     success: '%{name} was marked as a no-show.',

@@ -128,7 +128,8 @@ export const attendance: Translation<typeof english> = {
   notice: {
     noShow: 'Nuestro equipo registró que faltaste a este turno.',
     missed: 'Este turno terminó sin que marcaras entrada. Si lo trabajaste, pide una revisión.',
-    shiftChanged: 'El horario o el lugar cambió después de tu reserva. Puedes cancelar gratis hasta que empiece.',
+    shiftChanged:
+      'El horario o el lugar cambió después de tu reserva. Puedes cancelar gratis hasta que empiece.',
   },
   links: {
     checkIn: 'Ir a marcar entrada',

@@ -52,7 +52,8 @@ export const opsTimesheets: Translation<typeof english> = {
   noShow: {
     action: 'Marcar ausencia',
     title: '¿Marcar la ausencia de %{name}?',
-    consequence: 'No cobra este turno y pierde %{points} puntos de confiabilidad. Le avisamos y puede pedir una revisión.',
+    consequence:
+      'No cobra este turno y pierde %{points} puntos de confiabilidad. Le avisamos y puede pedir una revisión.',
     hasCheckIn: 'Esta persona sí marcó entrada. Continúa solo si no trabajó.',
     confirm: 'Sí, marcar ausencia',
     success: 'Se marcó la ausencia de %{name}.',

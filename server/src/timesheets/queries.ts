@@ -60,7 +60,10 @@ function selectSettledKeys({ cursor, limit }: TimesheetQuery): RawBuilder<PageKe
   )`;
 }
 
-export async function listTimesheets({ db, clock }: Context, query: TimesheetQuery): Promise<Page<Timesheet>> {
+export async function listTimesheets(
+  { db, clock }: Context,
+  query: TimesheetQuery,
+): Promise<Page<Timesheet>> {
   const now = clock.now();
   const pageKeys = query.tab === 'waiting' ? selectWaitingKeys(query, now) : selectSettledKeys(query);
   const direction = query.tab === 'waiting' ? 'asc' : 'desc';
@@ -79,6 +82,8 @@ export async function listTimesheets({ db, clock }: Context, query: TimesheetQue
 }
 
 export async function readTimesheet({ db, clock }: Context, bookingId: string): Promise<Timesheet> {
-  const row = await selectTimesheets(db).where('bookings.id', '=', bookingId).executeTakeFirstOrThrow(notFound);
+  const row = await selectTimesheets(db)
+    .where('bookings.id', '=', bookingId)
+    .executeTakeFirstOrThrow(notFound);
   return toTimesheet(row, clock.now());
 }

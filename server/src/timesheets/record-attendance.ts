@@ -39,7 +39,8 @@ export async function recordAttendance(
   const error = findRecordAttendanceError(booking, tx.now);
   if (error) throw error;
   // The worker or a colleague checked in first, and that time is never overwritten.
-  if (booking.status === 'checked_in' && request.checkIn !== '') throw createStatusConflictError('checked_in');
+  if (booking.status === 'checked_in' && request.checkIn !== '')
+    throw createStatusConflictError('checked_in');
 
   const { checkInAt, checkOutAt } = resolveTimes(booking, request, tx.now);
   await notify(tx, booking.userId, {

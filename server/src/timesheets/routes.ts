@@ -49,7 +49,8 @@ export const registerTimesheetRoutes: Routes = (api, ctx) => {
         response: { 200: booking },
       },
     },
-    ({ viewer, params, body }) => transact(ctx, (tx) => approveTimesheet(tx, viewer.user.id, params.id, body)),
+    ({ viewer, params, body }) =>
+      transact(ctx, (tx) => approveTimesheet(tx, viewer.user.id, params.id, body)),
   );
 
   api.post(
@@ -85,6 +86,7 @@ export const registerTimesheetRoutes: Routes = (api, ctx) => {
         response: { 200: booking },
       },
     },
-    ({ viewer, params, body }) => transact(ctx, (tx) => recordAttendance(tx, viewer.user.id, params.id, body)),
+    ({ viewer, params, body }) =>
+      transact(ctx, (tx) => recordAttendance(tx, viewer.user.id, params.id, body)),
   );
 };

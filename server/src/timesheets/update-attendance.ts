@@ -17,6 +17,10 @@ export async function updateAttendance(
 }
 
 /** The ids under which a history entry about `booking` is listed. */
-export function getHistorySubject(booking: Booking): { shiftId: string; bookingId: string; workerId: string } {
+export function getHistorySubject(booking: Booking): {
+  shiftId: string;
+  bookingId: string;
+  workerId: string;
+} {
   return { shiftId: booking.shiftId, bookingId: booking.id, workerId: booking.userId };
 }
