@@ -8,7 +8,9 @@ import { upcomingBookingsQuery } from './useUpcomingBookings';
 const getQueryKey = (bookingId: string): QueryKey => ['bookings', 'detail', bookingId];
 
 function findUpcomingBooking(bookingId: string): BookingDetail | undefined {
-  const booking = queryClient.getQueryData(upcomingBookingsQuery.queryKey)?.find(({ id }) => id === bookingId);
+  const booking = queryClient
+    .getQueryData(upcomingBookingsQuery.queryKey)
+    ?.find(({ id }) => id === bookingId);
   return booking && { ...booking, payLines: [] };
 }
 

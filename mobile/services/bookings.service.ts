@@ -1,3 +1,4 @@
+import type { BookingDetail } from '@relevo/domain/api/attendance';
 import type { Booking } from '@relevo/domain/api/booking';
 import type { Page } from '@relevo/domain/api/common';
 import { fetchAllPages } from './all-pages';
@@ -11,7 +12,7 @@ export const cancelBooking = (bookingId: string): Promise<Booking> =>
 export const fetchUpcomingBookings = (): Promise<Booking[]> =>
   fetchAllPages('/bookings', { tab: 'upcoming' });
 
-export const fetchPastBookings = (cursor: string | null): Promise<Page<Booking>> =>
+export const fetchPastBookings = (cursor: string | null): Promise<Page<BookingDetail>> =>
   call('GET', '/bookings', { query: { tab: 'past', cursor } });
 
 export const downloadCalendarFile = (bookingId: string): Promise<Download> =>

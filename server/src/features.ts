@@ -20,8 +20,9 @@ import { registerReviewRoutes } from './reviews/routes';
 import { registerRoleRoutes } from './roles/routes';
 import { registerShiftRoutes } from './shifts/routes';
 import { registerSiteRoutes } from './sites/routes';
-import { timesheetRoutes } from './timesheets/routes';
+import { registerTimesheetRoutes } from './timesheets/routes';
 import { timesheetSweeps } from './timesheets/sweeps';
+import { registerAttendanceRoutes } from './timesheets/worker-routes';
 import { registerWaitlistRoutes } from './waitlist/routes';
 import { waitlistSweeps } from './waitlist/sweeps';
 import { registerWorkerRoutes } from './workers/routes';
@@ -38,7 +39,8 @@ export const ROUTES: Routes[] = [
   registerBookingRoutes,
   registerWaitlistRoutes,
   registerNoticeRoutes,
-  timesheetRoutes,
+  registerAttendanceRoutes,
+  registerTimesheetRoutes,
   registerReputationRoutes,
   registerPayoutRoutes,
   registerDeletionRoutes,

@@ -1,23 +1,25 @@
-import type { Booking } from '@relevo/domain/api/booking';
+import type { BookingDetail } from '@relevo/domain/api/attendance';
 import type { BookingListQuery } from '@relevo/domain/api/booking-list';
 import type { Page } from '@relevo/domain/api/common';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { byInstant, readCursor, toPage } from '../http/paging';
-import { selectBookings, toBooking } from './booking-view';
+import { selectPayLines, toBookingDetail } from '../timesheets/booking-detail';
+import { selectBookings } from './booking-view';
 
 /** Lists upcoming bookings earliest first, or all the others latest first. */
 export async function listBookings(
   { db, clock }: Context,
   userId: string,
   { tab, cursor, limit }: BookingListQuery,
-): Promise<Page<Booking>> {
+): Promise<Page<BookingDetail>> {
   // The SQL form of `isUpcomingBooking`.
   const isUpcoming = sql<boolean>`(
     bookings.status = 'checked_in' or (bookings.status = 'booked' and bookings.end_at > ${clock.now()})
   )`;
   const direction = tab === 'upcoming' ? 'asc' : 'desc';
   let query = selectBookings(db)
+    .select(selectPayLines())
     .where('bookings.userId', '=', userId)
     .where(isUpcoming, '=', tab === 'upcoming')
     .orderBy('bookings.startAt', direction)
@@ -29,5 +31,5 @@ export async function listBookings(
     const operator = direction === 'asc' ? '>' : '<';
     query = query.where(sql`(bookings.start_at, bookings.id)`, operator, sql`(${sql.join(cursorKey)})`);
   }
-  return toPage(await query.execute(), limit, (row) => [row.startAt, row.bookingId], toBooking);
+  return toPage(await query.execute(), limit, (row) => [row.startAt, row.bookingId], toBookingDetail);
 }

@@ -1,3 +1,4 @@
+import { bookingDetailSchema } from '@relevo/domain/api/attendance';
 import { booking as bookingSchema } from '@relevo/domain/api/booking';
 import { bookingListQuerySchema } from '@relevo/domain/api/booking-list';
 import { idParams, pageOf } from '@relevo/domain/api/common';
@@ -31,7 +32,7 @@ export const registerBookingRoutes: Routes = (api, ctx) => {
       schema: {
         summary: "List the caller's upcoming or past bookings",
         querystring: bookingListQuerySchema,
-        response: { 200: pageOf(bookingSchema) },
+        response: { 200: pageOf(bookingDetailSchema) },
       },
     },
     ({ viewer, query }) => listBookings(ctx, viewer.user.id, query),
