@@ -13,6 +13,7 @@ import { CrashGuard } from '@/components/states/CrashGuard';
 import { colors } from '@/constants/theme';
 import type { PushGateway } from '@/device/push-gateway';
 import { useAccountSync } from '@/hooks/useAccountSync';
+import { useBookingRecovery } from '@/hooks/useBookShift';
 import { useConnectionWatch } from '@/hooks/useConnectionWatch';
 import { useLiveSignals } from '@/hooks/useLiveSignals';
 import { usePush } from '@/hooks/usePush';
@@ -31,6 +32,7 @@ interface Props {
 /** What runs for as long as someone is signed in. */
 function SessionWork({ token, pushGateway }: { token: string; pushGateway?: PushGateway }): ReactNode {
   useAccountSync();
+  useBookingRecovery();
   useLiveSignals(token);
   usePush(pushGateway);
   useEffect(() => keepSavingAnswers(), []);

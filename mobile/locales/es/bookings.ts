@@ -1,4 +1,79 @@
 import type { bookings as english } from '../en/bookings';
 import type { Translation } from '../translation';
 
-export const bookings: Translation<typeof english> = {};
+export const bookings: Translation<typeof english> = {
+  book: {
+    action: 'Reservar · %{amount}',
+    booked: 'Reservado',
+    bookedBody: 'Este lugar es tuyo.',
+    viewBooking: 'Ver mi reserva',
+    freeUntil: 'Cancela gratis antes del %{deadline}',
+    freeAfterChange: 'Este turno cambió después de que lo reservaste, así que cancelar es gratis.',
+    lateCost: 'Empieza en 24 horas o menos. Cancelar te resta %{points} puntos de confiabilidad.',
+    getVerified: 'Ir a mis puestos',
+    reviewDeletion: 'Ver mi solicitud',
+    success: 'Reservaste tu turno en %{site}.',
+    unconfirmedTitle: 'Revisando tu reserva',
+    unconfirmedBody: 'Se cortó la conexión. En cuanto vuelva, te diremos si conseguiste el lugar.',
+    recovered: 'Se cortó la conexión, pero tu reserva en %{site} sí se hizo.',
+    notBooked: 'Se cortó la conexión y tu reserva en %{site} no se hizo.',
+  },
+  travel: {
+    before: 'Poco tiempo para llegar: tu turno en %{site}, a %{distance}, termina solo %{gap} antes de este.',
+    after:
+      'Poco tiempo para llegar: tu turno en %{site}, a %{distance}, empieza solo %{gap} después de este.',
+    noGap: 'Sin tiempo para trasladarte: este turno queda pegado al que tienes en %{site}, a %{distance}.',
+  },
+  filled: {
+    subtitle: 'Alguien tomó el último lugar.',
+    showOptions: 'Lista de espera y otros turnos',
+    showSimilar: 'Turnos parecidos',
+    sameDay: 'Aún disponibles ese día',
+    similar: 'Turnos parecidos disponibles',
+    noSimilar: 'Por ahora no hay turnos parecidos. Publicamos nuevos todos los días.',
+    backToFeed: 'Volver a los turnos',
+  },
+  waitlist: {
+    title: 'Lista de espera',
+    join: 'Unirme a la lista de espera',
+    position: 'Tienes el lugar %{position} en la fila',
+    autoBook:
+      'Si se libera un lugar antes del %{deadline}, se reserva automáticamente para quien vaya primero. Después, avisamos a todos y lo gana quien reserve antes.',
+    alertOnly: 'Si se libera un lugar, avisamos a toda la fila y lo gana quien reserve primero.',
+    spotOpen: 'Se liberó un lugar',
+    viewShift: 'Ver el turno',
+    leaveShort: 'Salir',
+    leave: 'Salir de la lista',
+    leaveTitle: '¿Salir de la lista de espera?',
+    leaveBody: 'Tienes el lugar %{position} en la fila de %{site}. Si vuelves a unirte, irás al final.',
+    stay: 'Conservar mi lugar',
+    leaveSuccess: 'Saliste de la lista de espera.',
+    bookedBeforeLeaving:
+      'Justo antes de que salieras se liberó un lugar y te lo reservamos. Cancélalo si no puedes ir.',
+  },
+  cancel: {
+    title: '¿Cancelar este turno?',
+    free: 'Cancelar ahora es gratis y no afecta tu confiabilidad.',
+    late: 'Este turno empieza en 24 horas o menos, así que cancelar baja tu confiabilidad.',
+    reliabilityChange: 'Confiabilidad %{from} → %{to}',
+    tierKept: 'Recuperas %{points} puntos con cada turno que completes.',
+    tierLost: 'Bajarás de %{from} a %{to} y no podrás reservar turnos de nivel %{from}.',
+    confirm: 'Cancelar turno',
+    keep: 'Conservar turno',
+    success: 'Turno cancelado.',
+  },
+  calendar: { add: 'Agregar al calendario' },
+  confirmation: { title: '¡Turno reservado!', pay: '%{amount} estimados, antes de impuestos' },
+  list: {
+    upcoming: 'Próximos',
+    past: 'Anteriores',
+    next: 'Lo que sigue',
+    summary: { one: '1 reservado · %{amount} estimados', other: '%{count} reservados · %{amount} estimados' },
+    emptySummary: 'Sin reservas por ahora',
+    upcomingEmptyTitle: 'No tienes turnos próximos',
+    upcomingEmptyBody: 'Reserva un turno con un toque y aparecerá aquí.',
+    pastEmptyTitle: 'Aún no tienes turnos anteriores',
+    pastEmptyBody: 'Cuando trabajes un turno, aquí verás sus horas, tu calificación y tu pago.',
+    findShifts: 'Buscar un turno',
+  },
+};

@@ -10,6 +10,7 @@ import { labelOf } from '@relevo/domain/shift-label';
 import type { PoolClient } from 'pg';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
+import { signalNotice } from '../notices/notify';
 import type { BookingSnapshot, WorkerShiftIds } from './booking-snapshot';
 
 export interface BookingRequest extends WorkerShiftIds {
@@ -78,8 +79,8 @@ export async function createBooking(
   const { status, bookedCount, headcount, version } = row;
   const updatedColumns = { status, bookedCount, headcount, version };
   ctx.signals.shift('spots', { ...shiftRow, ...updatedColumns });
-  ctx.signals.worker(userId, 'bookings', 'shifts', 'notices', 'me');
+  ctx.signals.worker(userId, 'bookings', 'shifts');
   for (const waitlistUserId of row.waitlistUserIds ?? []) ctx.signals.worker(waitlistUserId, 'waitlist');
-  ctx.wake('deliver-notices');
+  signalNotice(ctx, userId);
   return buildNewBooking(bookingId, userId, { ...shift, ...updatedColumns }, now);
 }
