@@ -1,23 +1,32 @@
 import { SECOND_MS } from '@relevo/domain/time';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ApiError } from '@/services/api-error';
-import { verifyCode } from '@/services/auth.service';
+import { ApiError, isUnanswered } from '@/services/api-error';
+import { revokeToken, verifyCode } from '@/services/auth.service';
 import { queryClient } from '@/state/query-client';
 import { serverNow } from '@/state/server-clock';
-import { startSession } from '@/state/session';
+import { startSession, useSession } from '@/state/session';
 
-/** Trades a code for a session, and remembers how long a lock lasts. */
+const MAX_REVOKE_RETRIES = 5;
+
+/** Exchanges a code for a session and revokes any session that it replaces. `lockedUntil` is in epoch ms. */
 export function useCodeEntry(contact: string): {
   entry: UseMutationResult<void, Error, string>;
   lockedUntil: number;
 } {
   const [lockedUntil, setLockedUntil] = useState(0);
+  const revocation = useMutation({
+    mutationFn: revokeToken,
+    retry: (failureCount, error) => isUnanswered(error) && failureCount < MAX_REVOKE_RETRIES,
+  });
   const entry = useMutation({
     async mutationFn(code: string) {
+      const previousToken = useSession.getState().token;
       const { token, user } = await verifyCode(contact, code);
       queryClient.setQueryData(['me'], user);
       await startSession(token, user);
+      // Revoked only once the new token is stored, so that a lost response cannot sign the user out.
+      if (previousToken) revocation.mutate(previousToken);
     },
     onError(error) {
       if (error instanceof ApiError && error.status < 500 && error.retryAfterSeconds) {

@@ -9,4 +9,5 @@ export const requestCode = (contact: string): Promise<unknown> =>
 export const verifyCode = (contact: string, code: string): Promise<SignIn> =>
   call('POST', '/auth/otp/verify', { body: { contact, code } });
 
-export const revokeToken = (): Promise<unknown> => call('POST', '/auth/sign-out');
+/** `token` defaults to the current session's. */
+export const revokeToken = (token?: string): Promise<unknown> => call('POST', '/auth/sign-out', { token });

@@ -1,8 +1,13 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/layout/Screen';
-import { StackHeader } from '@/components/layout/StackHeader';
+import { VerificationReview } from '@/components/ops-verify/VerificationReview';
 
-export function OpsVerificationScreen(_props: StaticScreenProps<{ id: string }>): ReactNode {
-  return <Screen header={<StackHeader title="OpsVerification" />}>{null}</Screen>;
+export function OpsVerificationScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const navigation = useNavigation();
+
+  function handleDecided(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <VerificationReview id={route.params.id} onDecided={handleDecided} />;
 }

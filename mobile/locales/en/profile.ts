@@ -1,1 +1,28 @@
-export const profile = {};
+export const profile = {
+  setupTitle: 'Your profile',
+  setupStep: 'Step %{step} of %{stepCount}',
+  settingsTitle: 'Settings',
+  name: 'Legal name',
+  namePlaceholder: 'As it appears on your ID',
+  dob: 'Date of birth',
+  dobPlaceholder: 'Choose a date',
+  postcode: 'Home ZIP code',
+  radius: 'Travel radius',
+  radiusValue: '%{radiusKm} km',
+  radiusPreview: {
+    needsPostcode: 'Add your ZIP code to see shifts in range.',
+    loading: 'Counting open shifts…',
+    error: "We couldn't count the shifts in range.",
+    empty: 'No open shifts in range yet. New ones are posted daily.',
+    rateRange: 'in range, %{rateRange}/h',
+  },
+  payoutEmail: 'Payout e-mail',
+  payoutEmailHint: 'We send your pay to this address.',
+  shiftAlerts: 'New shift alerts',
+  shiftAlertsHint: 'For shifts that fit you. At most one an hour, and never at night.',
+  saved: 'Your settings are saved.',
+  codePrompt: {
+    title: "Confirm it's you",
+    subtitle: 'This changes where your pay goes.',
+  },
+};

@@ -1,0 +1,44 @@
+import type { NearbySummaryRow } from './api/feed';
+import { formatShortMoney } from './format';
+import { meetsTier, type Tier } from './reputation';
+import type { RoleId } from './roles';
+import type { Locale } from './wording';
+
+export interface ShiftDemand {
+  shiftCount: number;
+  minRateCents: number;
+  maxRateCents: number;
+}
+
+/** Totals the `rows` that `tier` can book, for `roleId` or for every role. Returns null when there are none. */
+export function summarizeDemand(rows: NearbySummaryRow[], tier: Tier, roleId?: RoleId): ShiftDemand | null {
+  const matchingRows = rows
+    .filter((row) => meetsTier(tier, row.minTier))
+    .filter((row) => roleId === undefined || row.roleId === roleId);
+  if (matchingRows.length === 0) return null;
+  return {
+    shiftCount: matchingRows.reduce((total, row) => total + row.shiftCount, 0),
+    minRateCents: Math.min(...matchingRows.map((row) => row.minRateCents)),
+    maxRateCents: Math.max(...matchingRows.map((row) => row.maxRateCents)),
+  };
+}
+
+/** Returns the role with the most shifts that `tier` can book, or undefined when no role has any. */
+export function findHighestDemandRole(rows: NearbySummaryRow[], tier: Tier): RoleId | undefined {
+  let highestRoleId: RoleId | undefined;
+  let highestShiftCount = 0;
+  for (const { roleId } of rows) {
+    const shiftCount = summarizeDemand(rows, tier, roleId)?.shiftCount ?? 0;
+    if (shiftCount > highestShiftCount) {
+      highestRoleId = roleId;
+      highestShiftCount = shiftCount;
+    }
+  }
+  return highestRoleId;
+}
+
+/** "$16–$28", or "$18" when every shift pays the same rate. */
+export function formatRateRange({ minRateCents, maxRateCents }: ShiftDemand, locale: Locale): string {
+  const maxRate = formatShortMoney(maxRateCents, locale);
+  return minRateCents === maxRateCents ? maxRate : `${formatShortMoney(minRateCents, locale)}–${maxRate}`;
+}

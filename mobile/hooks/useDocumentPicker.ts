@@ -1,0 +1,64 @@
+import {
+  formatTooLargeMessage,
+  formatUnreadableMessage,
+  MAX_DOCUMENT_BYTES,
+  MAX_DOCUMENT_COUNT,
+  TOO_MANY_DOCUMENTS_MESSAGE,
+} from '@relevo/domain/documents';
+import { accept, reject, type Checked } from '@relevo/domain/fields/checked';
+import type { Wording } from '@relevo/domain/wording';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  pickFiles,
+  requestCameraPermission,
+  type DocumentSource,
+  type PickedFile,
+} from '@/device/document-pickers';
+import { prepareDocument, type LocalDocument } from '@/device/prepare-document';
+import { useText } from './useText';
+
+interface PickResult {
+  documents: LocalDocument[];
+  /** Why some of the selected files were not added. */
+  errors: Wording[];
+  isCameraDenied: boolean;
+}
+
+async function importFile(file: PickedFile, displayName: string): Promise<Checked<LocalDocument>> {
+  try {
+    const document = await prepareDocument(file, displayName);
+    if (document.sizeBytes > MAX_DOCUMENT_BYTES) return reject(formatTooLargeMessage(displayName));
+    return accept(document);
+  } catch {
+    return reject(formatUnreadableMessage(displayName));
+  }
+}
+
+/** Opens a picker and prepares as many files as fit beside the `attachedCount` already in the form. */
+export function useDocumentPicker(
+  attachedCount: number,
+): UseMutationResult<PickResult, Error, DocumentSource> {
+  const { t } = useText();
+
+  async function pickDocuments(source: DocumentSource): Promise<PickResult> {
+    if (source === 'camera' && !(await requestCameraPermission())) {
+      return { documents: [], errors: [], isCameraDenied: true };
+    }
+
+    const documents: LocalDocument[] = [];
+    const errors: Wording[] = [];
+    for (const file of await pickFiles(source, MAX_DOCUMENT_COUNT - attachedCount)) {
+      const documentNumber = attachedCount + documents.length + 1;
+      if (documentNumber > MAX_DOCUMENT_COUNT) {
+        errors.push(TOO_MANY_DOCUMENTS_MESSAGE);
+        break;
+      }
+      const result = await importFile(file, file.name ?? t('roles.documents.photoName', { documentNumber }));
+      if (result.ok) documents.push(result.value);
+      else errors.push(result.problem);
+    }
+    return { documents, errors, isCameraDenied: false };
+  }
+
+  return useMutation({ mutationFn: pickDocuments });
+}
