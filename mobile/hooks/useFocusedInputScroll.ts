@@ -1,5 +1,5 @@
 import { useRef, type RefObject } from 'react';
-import { TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
+import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
 import { space } from '@/constants/theme';
 
 /** Leaves room for the error or hint under the input. */
@@ -15,6 +15,7 @@ export function useFocusedInputScroll(): ScrollProps {
   const scrollOffset = useRef(0);
 
   function scrollToFocusedInput(): void {
+    if (!Keyboard.isVisible()) return;
     const scrollView = scrollViewRef.current;
     const input = TextInput.State.currentlyFocusedInput();
     if (!scrollView || !input) return;

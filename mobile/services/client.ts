@@ -15,6 +15,8 @@ interface CallOptions {
   query?: Query;
   body?: unknown;
   headers?: Record<string, string>;
+  /** The bearer token. Defaults to the current session's. */
+  token?: string | null;
 }
 
 export interface Download {
@@ -43,10 +45,9 @@ function addressOf(path: string, query: Query = {}): string {
 async function send<Result>(
   method: Method,
   path: string,
-  { query, body, headers }: CallOptions,
+  { query, body, headers, token = useSession.getState().token }: CallOptions,
   read: (response: Response) => Promise<Result>,
 ): Promise<Result> {
-  const { token } = useSession.getState();
   const isUpload = body instanceof FormData;
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);

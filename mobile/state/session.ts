@@ -1,5 +1,6 @@
 import type { User } from '@relevo/domain/api/user';
 import { create } from 'zustand';
+import { clearDocumentCache } from '@/device/document-cache';
 import { forgetHandedOverFiles } from '@/device/hand-over-file';
 import { forgetToken, keepToken, readToken } from '@/device/token-store';
 import { queryClient } from './query-client';
@@ -35,5 +36,6 @@ export async function endSession(): Promise<void> {
   queryClient.clear();
   clearPersonalStores();
   forgetHandedOverFiles();
+  clearDocumentCache();
   await forgetToken();
 }

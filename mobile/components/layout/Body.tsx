@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/theme';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { column } from './column';
 
@@ -14,8 +15,10 @@ export function Body({
   onRefresh?: () => Promise<unknown>;
 }): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const focusedInputScrollProps = useFocusedInputScroll();
   return (
     <ScrollView
+      {...focusedInputScrollProps}
       // Focusable, so that a page with no control in it can still be scrolled by keyboard.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
