@@ -7,9 +7,8 @@ type Settings = Record<string, string | undefined>;
 
 /** Starts a program with no setting but those in `settings`, and stops it when the test ends. */
 export function startProcess(command: string, args: string[], settings: Settings) {
-  const { PATH, HOME, TMPDIR } = process.env;
   const child = spawn(command, args, {
-    env: { PATH, HOME, TMPDIR, ...settings },
+    env: { PATH: process.env.PATH, HOME: process.env.HOME, TMPDIR: process.env.TMPDIR, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let output = '';
