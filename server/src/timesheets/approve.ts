@@ -33,7 +33,8 @@ async function creditCompletedShift(tx: Tx, booking: Booking, rating: number): P
   });
 }
 
-async function applyApproval(
+/** Pays, rates and completes `booking` without checking its status. The caller holds its locks. */
+export async function applyApproval(
   tx: Tx,
   actorId: string,
   booking: Booking,
