@@ -8,6 +8,7 @@ import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { SplitView } from '@/components/layout/SplitView';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { QueuePayoutsButton } from '@/components/payouts/QueuePayoutsButton';
 import { EmptyState } from '@/components/states/EmptyState';
 import { BulkApprovalButton } from '@/components/timesheets/BulkApprovalButton';
 import { TimesheetCard } from '@/components/timesheets/TimesheetCard';
@@ -50,6 +51,7 @@ export function OpsTimesheetsScreen(): ReactNode {
         onChange={setTab}
       />
       <BulkApprovalButton timesheets={timesheets} />
+      <QueuePayoutsButton />
     </>
   );
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { BookingDetail } from '@relevo/domain/api/attendance';
-import { hasCheckedOut } from '@relevo/domain/check-in';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -32,7 +31,7 @@ export function BookingLinks({ booking }: { booking: BookingDetail }): ReactNode
   return (
     <>
       {[...payoutIds].map(renderPayoutLink)}
-      {hasCheckedOut(booking) && (
+      {booking.checkOutAt !== null && (
         <MenuRow
           icon={ClipboardCheck}
           tone="info"

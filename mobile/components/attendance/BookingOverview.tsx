@@ -14,6 +14,7 @@ import { BookingLinks } from './BookingLinks';
 import { BookingPayCard } from './BookingPayCard';
 import { BookingStatusNotice } from './BookingStatusNotice';
 import { BookingTimeline } from './BookingTimeline';
+import { UpcomingBookingActions } from './UpcomingBookingActions';
 
 interface Props {
   booking: BookingDetail;
@@ -35,6 +36,7 @@ export function BookingOverview({ booking, onRefresh }: Props): ReactNode {
         <BookingLinks booking={booking} />
         <BookingFacts shift={booking.shift} />
         <SiteMap site={booking.shift.site} />
+        {isUpcoming && <UpcomingBookingActions booking={booking} />}
       </Body>
       {isCurrentBooking(booking, now) && (
         <Footer>

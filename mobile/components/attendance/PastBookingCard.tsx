@@ -17,7 +17,7 @@ export function PastBookingCard({ booking }: { booking: BookingDetail }): ReactN
   const navigation = useNavigation();
   const now = useNow();
   const pay = getBookingPay(booking, now);
-  const isAdjusted = pay?.minutes !== getWorkedMinutes(booking);
+  const isAdjusted = booking.checkOutAt !== null && pay?.minutes !== getWorkedMinutes(booking);
 
   return (
     <ShiftCard

@@ -62,7 +62,7 @@ function createApprovalStep(booking: BookingDetail, locale: Locale): TimelineSte
 
   const workedMinutes = getWorkedMinutes(booking);
   const details = [`${formatDuration(approvedMinutes)} · ${formatMoney(payCents, locale)}`];
-  if (approvedMinutes !== workedMinutes) {
+  if (booking.checkOutAt !== null && approvedMinutes !== workedMinutes) {
     details.push(t('attendance.timeline.changedFrom', { duration: formatDuration(workedMinutes) }));
   }
   if (approvalReason) details.push(t('attendance.timeline.reason', { reason: approvalReason }));
@@ -89,12 +89,12 @@ function createAttendanceSteps(booking: BookingDetail, locale: Locale): Timeline
   if (booking.status === 'cancelled') {
     return [{ kind: 'cancelled', state: 'failed', occurredAt: booking.cancelledAt, details: [] }];
   }
-  const clockSteps = [createCheckInStep(booking, locale), createCheckOutStep(booking, locale)];
+  // A no-show or an upheld review settles a booking whose missing clock times will never arrive.
+  const clockSteps = [createCheckInStep(booking, locale), createCheckOutStep(booking, locale)].filter(
+    (step) => step.state === 'complete' || booking.settledAt === null,
+  );
   if (booking.status === 'no_show') {
-    return [
-      ...clockSteps.filter((step) => step.state === 'complete'),
-      { kind: 'noShow', state: 'failed', occurredAt: booking.settledAt, details: [] },
-    ];
+    return [...clockSteps, { kind: 'noShow', state: 'failed', occurredAt: booking.settledAt, details: [] }];
   }
   const steps = [...clockSteps, createApprovalStep(booking, locale)];
   if (booking.payLines.length === 0) steps.push(createStep('payout', null));

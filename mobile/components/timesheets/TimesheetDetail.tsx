@@ -19,6 +19,7 @@ import { Body } from '../layout/Body';
 import { Footer } from '../layout/Footer';
 import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
+import { QueuePayoutsButton } from '../payouts/QueuePayoutsButton';
 import { Loaded } from '../states/Loaded';
 import { ApprovalView } from './ApprovalView';
 import { TimesheetFacts } from './TimesheetFacts';
@@ -39,6 +40,7 @@ function TimesheetContent({
   const now = useNow();
   const isOffline = useOffline();
   const [openDialog, setOpenDialog] = useState<'no_show' | 'attendance'>();
+  const hasUnbatchedPay = timesheet.payLines.some((line) => line.payoutId === null && line.amountCents > 0);
   const dialogProps = {
     booking: timesheet,
     workerName: timesheet.worker.name,
@@ -67,6 +69,7 @@ function TimesheetContent({
         <Body>
           <TimesheetFacts timesheet={timesheet} />
           {timesheet.settledAt !== null && <BookingTimeline booking={timesheet} />}
+          {hasUnbatchedPay && <QueuePayoutsButton bookingIds={[timesheet.id]} />}
           {noShowButton}
           <HistoryList bookingId={timesheet.id} />
         </Body>

@@ -1,5 +1,6 @@
 export const attendance = {
   title: 'Your shift',
+  cancelBooking: 'Cancel this booking',
   stars: { one: '1 star', other: '%{count} stars' },
   status: {
     booked: 'Booked',

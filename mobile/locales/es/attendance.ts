@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const attendance: Translation<typeof english> = {
   title: 'Tu turno',
+  cancelBooking: 'Cancelar esta reserva',
   stars: { one: '1 estrella', other: '%{count} estrellas' },
   status: {
     booked: 'Reservado',
