@@ -1,4 +1,3 @@
-import type { DayCount, DayCounts } from './api/feed';
 import type { Shift } from './api/shift';
 import type { ShiftPulse } from './live';
 import { estimatedCents } from './pay';
@@ -6,7 +5,7 @@ import { epochMs, type Instant } from './time';
 import { isShiftVisible, type FeedCriteria } from './visibility';
 
 /** Combines two pulses of one shift, in either order: the later state, and the change that leads up to it. */
-export function mergePulses(a: ShiftPulse, b: ShiftPulse): ShiftPulse {
+function mergePulses(a: ShiftPulse, b: ShiftPulse): ShiftPulse {
   const earlier = a.version <= b.version ? a : b;
   const later = earlier === a ? b : a;
   const isEditOfExistingShift = later.change === 'edited' && earlier.change !== 'posted';
@@ -40,32 +39,6 @@ export function applyPulse<Row extends Shift>(shift: Row, pulse: ShiftPulse | un
     rateCents: pulse.rateCents,
     estimatedCents: estimatedCents(pulse),
   };
-}
-
-/** Returns 1 if the merged `pulse` added its shift to the feed, -1 if it removed it, and 0 otherwise. */
-function getCountDelta(pulse: ShiftPulse, criteria: FeedCriteria, now: Instant): number {
-  const wasVisible = pulse.change === 'spots' && isShiftVisible({ ...pulse, status: 'open' }, criteria, now);
-  return Number(isShiftVisible(pulse, criteria, now)) - Number(wasVisible);
-}
-
-/** Updates `counts` with later pulses. Edits are skipped: they do not say what the shift was, so they need a refetch. */
-export function applyPulsesToDayCounts(
-  counts: DayCounts,
-  pulses: readonly ShiftPulse[],
-  criteria: FeedCriteria,
-): DayCount[] {
-  const countsByDate = new Map(counts.items.map(({ date, shiftCount }) => [date, shiftCount]));
-  const laterPulses = pulses.filter(
-    (pulse) => pulse.changedAt > counts.countedAt && pulse.change !== 'edited',
-  );
-  for (const pulse of mergePulsesByShift(laterPulses)) {
-    const delta = getCountDelta(pulse, criteria, counts.countedAt);
-    countsByDate.set(pulse.localDate, (countsByDate.get(pulse.localDate) ?? 0) + delta);
-  }
-  return [...countsByDate]
-    .map(([date, shiftCount]) => ({ date, shiftCount }))
-    .filter(({ shiftCount }) => shiftCount > 0)
-    .sort((a, b) => (a.date < b.date ? -1 : 1));
 }
 
 interface LoadedFeed {

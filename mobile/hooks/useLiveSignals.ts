@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { probeApi } from '@/services/health.service';
-import { connectLive, refollow } from '@/services/live.service';
+import { connectLive, onShiftPulses, refollow } from '@/services/live.service';
 import { queryClient, refreshTopics } from '@/state/query-client';
 import { useAccount } from '@/state/session';
+import { clearShiftPulses, recordShiftPulses } from '@/state/shift-pulses';
 
-/** Keeps the socket open for a session. It only says what to fetch again. */
+/** Keeps the session's socket open, and routes its events to the query cache and the pulse store. */
 export function useLiveSignals(token: string): void {
   useEffect(
     () =>
@@ -16,6 +17,9 @@ export function useLiveSignals(token: string): void {
       }),
     [token],
   );
+
+  useEffect(() => onShiftPulses(recordShiftPulses), []);
+  useEffect(() => clearShiftPulses, []);
 
   useEffect(
     () =>

@@ -4,7 +4,7 @@ import { fetchSimilarShifts } from '@/services/feed.service';
 
 export function useSimilarShifts(shiftId: string): UseQueryResult<FeedShift[]> {
   return useQuery({
-    queryKey: ['shifts', 'similar', shiftId],
+    queryKey: ['shifts', 'related', 'similar', shiftId],
     queryFn: () => fetchSimilarShifts(shiftId),
     // The rows are offered as bookable, so a cached result is never reused.
     gcTime: 0,

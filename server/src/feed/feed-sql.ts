@@ -1,3 +1,4 @@
+import { SHIFT_COLUMNS_SQL } from '../shifts/shift-view';
 import { buildDistanceKmSql } from './distance-sql';
 
 // PostgreSQL replans a named statement on every call while its parameter values promise a cheaper plan, and
@@ -52,16 +53,11 @@ page as (
   ) as candidate
   order by candidate.start_at, candidate.id limit (select row_limit from criteria)
 )
-select
-  shifts.id, site_id "siteId", role_id "roleId", shifts.start_at "startAt", end_at "endAt", break_min "breakMin",
-  rate_cents "rateCents", headcount, booked_count "bookedCount", min_tier "minTier", status,
-  dress_code "dressCode", shifts.instructions, posted_by "postedBy", shifts.created_at "createdAt", shifts.version,
-  sites.name "siteName", address, area_label "areaLabel", sites.lat, sites.lng, time_zone "timeZone",
-  sites.instructions "siteInstructions"
+select ${SHIFT_COLUMNS_SQL}
 from page join shifts on shifts.id = page.id join sites on sites.id = shifts.site_id
 order by page.start_at, page.id`;
 
-// In both counts, "offset 0" keeps the subquery from being flattened into a join that scans other indexes.
+/** `offset 0` keeps the planner from flattening the subquery into a join that scans another index. */
 export const DAY_COUNTS_SQL = `
 with criteria as materialized (select ${AREA_COLUMNS}, ${FILTER_COLUMNS})
 select local_date "date", count(*) "shiftCount"

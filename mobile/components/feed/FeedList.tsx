@@ -1,0 +1,98 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { ShiftPulse } from '@relevo/domain/live';
+import { siteDate } from '@relevo/domain/site-time';
+import type { FeedFilters } from '@relevo/domain/visibility';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFeed } from '@/hooks/useFeed';
+import { useNow } from '@/hooks/useNow';
+import { useUpcomingBookings } from '@/hooks/useUpcomingBookings';
+import { replaceFeedFilters, useFeedFilters } from '@/state/feed-filters';
+import { DeletionPendingBanner } from '../deletion/DeletionPendingBanner';
+import { PagedList } from '../layout/PagedList';
+import { DayHeading } from './DayHeading';
+import { DayStrip } from './DayStrip';
+import { EmptyFeed } from './EmptyFeed';
+import { buildFeedRows, type FeedRow } from './feed-rows';
+import { FeedShiftRow } from './FeedShiftRow';
+import { FilterChips } from './FilterChips';
+import { FilterSheet } from './FilterSheet';
+import { NewShiftsButton } from './NewShiftsButton';
+import { useScrollToShift } from './useScrollToShift';
+
+export function FeedList(): ReactNode {
+  const now = useNow();
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
+  const savedFilters = useFeedFilters();
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [newShiftIds, setNewShiftIds] = useState<string[]>([]);
+
+  const filters = useMemo(
+    () => (selectedDate ? { ...savedFilters, from: selectedDate, to: selectedDate } : savedFilters),
+    [savedFilters, selectedDate],
+  );
+  const feed = useFeed(filters);
+  const { data: bookings } = useUpcomingBookings();
+  const rows = useMemo(() => buildFeedRows(feed.shifts, now), [feed.shifts, now]);
+  const scrollToShift = useScrollToShift(listRef, feed, rows);
+  useScrollToTop(listRef);
+
+  // The sheet's result count is for all days, and its date range can exclude the selected day.
+  function handleApplyFilters(appliedFilters: FeedFilters): void {
+    replaceFeedFilters(appliedFilters);
+    setSelectedDate(undefined);
+    setIsFilterSheetOpen(false);
+  }
+
+  function handleRefresh(): Promise<void> {
+    setNewShiftIds([]);
+    return feed.refreshFeed();
+  }
+
+  async function handleShowNewShifts(newShifts: ShiftPulse[]): Promise<void> {
+    const [firstShift] = newShifts;
+    if (!firstShift) return;
+    // Selecting the day of a shift that is beyond the loaded rows avoids requesting every page before it.
+    const lastStartAt = feed.shifts.at(-1)?.startAt ?? '';
+    if (feed.query.hasNextPage && firstShift.startAt > lastStartAt) setSelectedDate(firstShift.localDate);
+    setNewShiftIds(newShifts.map((shift) => shift.id));
+    await feed.refreshFeed();
+    scrollToShift({ id: firstShift.id, startAt: firstShift.startAt });
+  }
+
+  function renderRow(row: FeedRow): ReactNode {
+    if (row.type === 'heading') return <DayHeading date={row.date} today={siteDate(now, row.timeZone)} />;
+    return <FeedShiftRow shift={row.shift} bookings={bookings} isNew={newShiftIds.includes(row.id)} />;
+  }
+
+  const header = (
+    <>
+      <DeletionPendingBanner />
+      <DayStrip loadedShifts={feed.shifts} now={now} selectedDate={selectedDate} onSelect={setSelectedDate} />
+      <FilterChips onOpenFilters={() => setIsFilterSheetOpen(true)} />
+    </>
+  );
+
+  return (
+    <View style={styles.container}>
+      <PagedList
+        ref={listRef}
+        query={feed.query}
+        rows={rows}
+        kindOf={(row) => row.type}
+        renderRow={renderRow}
+        header={header}
+        empty={<EmptyFeed filters={filters} onClearFilters={() => handleApplyFilters({})} />}
+        onRefresh={handleRefresh}
+      />
+      <NewShiftsButton feed={feed} now={now} onPress={(newShifts) => void handleShowNewShifts(newShifts)} />
+      {isFilterSheetOpen && (
+        <FilterSheet onApply={handleApplyFilters} onClose={() => setIsFilterSheetOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ShiftPulse } from '@relevo/domain/live';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Feed } from '@/hooks/useFeed';
+import { useNewShifts } from '@/hooks/useNewShifts';
+import { useText } from '@/hooks/useText';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+interface Props {
+  feed: Feed;
+  now: number;
+  onPress: (newShifts: ShiftPulse[]) => void;
+}
+
+/** Floats over the list, so that new shifts move no row until the worker asks for them. */
+export function NewShiftsButton({ feed, now, onPress }: Props): ReactNode {
+  const { t } = useText();
+  const newShifts = useNewShifts(feed, now);
+  const label = newShifts.length > 0 ? t('feed.newShifts', { count: newShifts.length }) : undefined;
+  useAnnouncement(useIsFocused() ? label : undefined);
+  return (
+    <View aria-live="polite" style={styles.overlay}>
+      {label ? (
+        <Tappable onPress={() => onPress(newShifts)} style={styles.button}>
+          {feed.query.isRefetching ? (
+            <ActivityIndicator color={colors.money} aria-hidden />
+          ) : (
+            <Sparkles size={20} color={colors.money} />
+          )}
+          <Text variant="label" color={colors.card}>
+            {label}
+          </Text>
+        </Tappable>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    borderRadius: radii.round,
+    backgroundColor: colors.navy,
+    boxShadow: shadows.overlay,
+  },
+});
