@@ -1,0 +1,127 @@
+import { readShift } from '@relevo/server/shifts/shift-view';
+import { expect } from 'vitest';
+import { apiClient, type Answer } from '../support/api-client';
+import { countOutcomes, findBookedUserIds, findInvariantViolations } from '../support/booking-assertions';
+import type { Person } from '../support/seed';
+import { startServerProcess } from '../support/server-process';
+import { createServerTest } from '../support/server-test';
+import type { World } from '../support/world';
+
+type SendPost = (worker: Person, path: string) => Promise<Answer>;
+
+/** The `sendPost` fixture alternates its requests between two production server processes. */
+const test = createServerTest({ realTime: true }).extend<{ sendPost: SendPost }>({
+  async sendPost({ world }, provide) {
+    const { databaseUrl } = world;
+    const servers = await Promise.all([startServerProcess(databaseUrl), startServerProcess(databaseUrl)]);
+    let requestCount = 0;
+    await provide((worker, path) => {
+      requestCount += 1;
+      return apiClient(servers[requestCount % servers.length].url, worker.token).post(path);
+    });
+    await Promise.all(servers.map((server) => server.stop()));
+  },
+});
+
+const addWorkers = (world: World, workerCount: number) =>
+  Promise.all(Array.from({ length: workerCount }, () => world.addWorker()));
+
+test.for([1, 50])(
+  '200 workers racing for a headcount of %i fill it exactly',
+  async (headcount, { world, sendPost }) => {
+    const workers = await addWorkers(world, 200);
+    const shift = await world.addShift({ headcount });
+
+    const responses = await Promise.all(
+      workers.map((worker) => sendPost(worker, `/shifts/${shift.id}/book`)),
+    );
+
+    const acknowledgedUserIds = responses
+      .filter(({ status }) => status === 200)
+      .map(({ body }) => body.userId);
+    expect(countOutcomes(responses)).toEqual({ ok: headcount, full: 200 - headcount });
+    expect(await findBookedUserIds(world.db, shift.id)).toEqual(acknowledgedUserIds.sort());
+    expect(await readShift(world.db, shift.id)).toMatchObject({ status: 'full', bookedCount: headcount });
+  },
+);
+
+test('a worker racing for two overlapping shifts gets exactly one', async ({ world, sendPost }) => {
+  const workers = await addWorkers(world, 40);
+  const shifts = [
+    await world.addShift({ headcount: 50 }),
+    await world.addShift({ headcount: 50, inHours: 100 }),
+  ];
+
+  for (const worker of workers) {
+    const responses = await Promise.all(shifts.map((shift) => sendPost(worker, `/shifts/${shift.id}/book`)));
+    expect(countOutcomes(responses)).toEqual({ ok: 1, overlap: 1 });
+  }
+
+  expect(await world.db.selectFrom('bookings').select('id').execute()).toHaveLength(workers.length);
+  expect(await findInvariantViolations(world.db)).toEqual([]);
+});
+
+test('a double tap on the last spot returns one booking to both requests', async ({ world, sendPost }) => {
+  for (const worker of await addWorkers(world, 40)) {
+    const shift = await world.addShift({ headcount: 1 });
+    const path = `/shifts/${shift.id}/book`;
+
+    const responses = await Promise.all([sendPost(worker, path), sendPost(worker, path)]);
+
+    expect(countOutcomes(responses)).toEqual({ ok: 2 });
+    expect(responses[0].body.id).toBe(responses[1].body.id);
+    expect(await findBookedUserIds(world.db, shift.id)).toEqual([worker.id]);
+  }
+});
+
+test('book and cancel churn keeps the count equal to the acknowledged bookings', async ({
+  world,
+  sendPost,
+}) => {
+  const workers = await addWorkers(world, 20);
+  const shift = await world.addShift({ headcount: 5 });
+  const bookPath = `/shifts/${shift.id}/book`;
+  const responses: Answer[] = [];
+  const expectedUserIds: string[] = [];
+
+  async function runChurn(worker: Person) {
+    for (let iteration = 0; iteration < 20; iteration++) {
+      const response = await sendPost(worker, bookPath);
+      responses.push(response);
+      if (response.status === 200)
+        responses.push(await sendPost(worker, `/bookings/${response.body.id}/cancel`));
+    }
+    const finalResponse = await sendPost(worker, bookPath);
+    responses.push(finalResponse);
+    if (finalResponse.status === 200) expectedUserIds.push(worker.id);
+  }
+  await Promise.all(workers.map(runChurn));
+
+  expect(Object.keys(countOutcomes(responses)).sort()).toEqual(['full', 'ok']);
+  expect(await findBookedUserIds(world.db, shift.id)).toEqual(expectedUserIds.sort());
+  expect(await findInvariantViolations(world.db)).toEqual([]);
+});
+
+test('control: an unguarded check followed by an insert overbooks the shift', async ({ world }) => {
+  const workers = await addWorkers(world, 20);
+  const { id: shiftId } = await world.addShift({ headcount: 1 });
+
+  async function bookWithoutGuard({ id: userId }: Person) {
+    const { bookedCount, headcount, startAt, endAt } = await world.db
+      .selectFrom('shifts')
+      .selectAll()
+      .executeTakeFirstOrThrow();
+    if (bookedCount >= headcount) return;
+    await world.db
+      .insertInto('bookings')
+      .values({ shiftId, userId, startAt, endAt, bookedAt: world.clock.now() })
+      .execute();
+    await world.db
+      .updateTable('shifts')
+      .set({ bookedCount: bookedCount + 1, status: 'full' })
+      .execute();
+  }
+  await Promise.all(workers.map(bookWithoutGuard));
+
+  expect(await findInvariantViolations(world.db)).toContainEqual({ violation: 'overbooked', id: shiftId });
+});
