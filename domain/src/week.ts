@@ -25,7 +25,9 @@ export function weekMaskOf(range: TimeRange, timeZone: string): number {
   // Counted from the Monday before last, so that the small hours of a Monday are never negative.
   const hours = (isoWeekday(date) + 6) * 24 + Number(time.slice(0, 2)) - FIRST_PART_HOUR;
   const start = hours * 60 + Number(time.slice(3));
-  const end = start + minutesBetween(range.startAt, range.endAt);
+  // Uses wall-clock minutes, which differ from elapsed minutes across a DST transition.
+  const endClock = wallClock(range.endAt, timeZone);
+  const end = start + minutesBetween(`${date}T${time}Z`, `${endClock.date}T${endClock.time}Z`);
   let mask = 1 << (Math.floor((start + end) / 2 / PART_MIN) % SLOTS);
   for (let slot = Math.floor(start / PART_MIN); slot * PART_MIN < end; slot++) {
     const inside = Math.min(end, (slot + 1) * PART_MIN) - Math.max(start, slot * PART_MIN);
