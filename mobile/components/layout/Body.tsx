@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/theme';
@@ -6,16 +6,23 @@ import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { column } from './column';
 
-/** A screen's scrolling column. */
-export function Body({
-  children,
-  onRefresh,
-}: {
+export interface BodyHandle {
+  scrollToTop: () => void;
+}
+
+interface Props {
   children: ReactNode;
   onRefresh?: () => Promise<unknown>;
-}): ReactNode {
+  ref?: Ref<BodyHandle>;
+}
+
+/** A screen's scrolling column. */
+export function Body({ children, onRefresh, ref }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const focusedInputScrollProps = useFocusedInputScroll();
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => focusedInputScrollProps.ref.current?.scrollTo({ y: 0 }),
+  }));
   return (
     <ScrollView
       {...focusedInputScrollProps}

@@ -1,4 +1,4 @@
-import type { FeedShift } from '@relevo/domain/api/feed';
+import type { Shift } from '@relevo/domain/api/shift';
 import { getCheckInOpensAt } from '@relevo/domain/attendance';
 import { capitalised, formatInstant, formatKm, formatTimeRange } from '@relevo/domain/format';
 import { TIER_NAMES } from '@relevo/domain/reputation';
@@ -14,10 +14,10 @@ import { useMe } from '@/hooks/useMe';
 import { useText } from '@/hooks/useText';
 import { FactList } from '../FactList';
 
-export function ShiftFacts({ shift }: { shift: FeedShift }): ReactNode {
+export function ShiftFacts({ shift }: { shift: Shift & { distanceKm: number | null } }): ReactNode {
   const { t, locale } = useText();
   const me = useMe();
-  const { site, minTier, dressCode, instructions } = shift;
+  const { site, minTier, dressCode, instructions, distanceKm } = shift;
   const day = capitalised(formatInstant(shift.startAt, site.timeZone, 'day', locale));
   const checkInTime = formatInstant(getCheckInOpensAt(shift), site.timeZone, 'time', locale);
   const tierRequirement =
@@ -35,7 +35,7 @@ export function ShiftFacts({ shift }: { shift: FeedShift }): ReactNode {
         },
         {
           icon: MapPin,
-          title: `${site.areaLabel} · ${formatKm(shift.distanceKm, locale)}`,
+          title: distanceKm === null ? site.areaLabel : `${site.areaLabel} · ${formatKm(distanceKm, locale)}`,
           detail: site.instructions,
         },
         { icon: Shirt, title: t('shift.facts.dressCode'), detail: dressCode || t('shift.facts.noDressCode') },
