@@ -24,6 +24,8 @@ interface PickResult {
   isCameraDenied: boolean;
 }
 
+export type DocumentPicker = UseMutationResult<PickResult, Error, DocumentSource>;
+
 async function importFile(file: PickedFile, displayName: string): Promise<Checked<LocalDocument>> {
   try {
     const document = await prepareDocument(file, displayName);
@@ -35,9 +37,7 @@ async function importFile(file: PickedFile, displayName: string): Promise<Checke
 }
 
 /** Opens a picker and prepares as many files as fit beside the `attachedCount` already in the form. */
-export function useDocumentPicker(
-  attachedCount: number,
-): UseMutationResult<PickResult, Error, DocumentSource> {
+export function useDocumentPicker(attachedCount: number): DocumentPicker {
   const { t } = useText();
 
   async function pickDocuments(source: DocumentSource): Promise<PickResult> {

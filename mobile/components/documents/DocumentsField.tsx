@@ -4,7 +4,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState, type ReactNode } from 'react';
 import type { DocumentSource } from '@/device/document-pickers';
 import type { LocalDocument } from '@/device/prepare-document';
-import { useDocumentPicker } from '@/hooks/useDocumentPicker';
+import type { DocumentPicker } from '@/hooks/useDocumentPicker';
 import { useText } from '@/hooks/useText';
 import { Callout } from '../Callout';
 import type { FieldBinding } from '../form/field-binding';
@@ -13,13 +13,12 @@ import { DocumentCard } from './DocumentCard';
 import { DocumentViewer } from './DocumentViewer';
 import { UploadTarget } from './UploadTarget';
 
-export function DocumentsField({
-  value: documents,
-  onChange,
-  error,
-}: FieldBinding<LocalDocument[]>): ReactNode {
+interface Props extends FieldBinding<LocalDocument[]> {
+  picker: DocumentPicker;
+}
+
+export function DocumentsField({ picker, value: documents, onChange, error }: Props): ReactNode {
   const { t, locale } = useText();
-  const picker = useDocumentPicker(documents.length);
   const [openDocument, setOpenDocument] = useState<LocalDocument>();
 
   function addDocuments(source: DocumentSource): void {

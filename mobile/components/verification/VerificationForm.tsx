@@ -7,6 +7,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import type { LocalDocument } from '@/device/prepare-document';
+import { useDocumentPicker } from '@/hooks/useDocumentPicker';
 import { useRuledForm } from '@/hooks/useRuledForm';
 import { useSubmitVerification } from '@/hooks/useSubmitVerification';
 import { useText } from '@/hooks/useText';
@@ -60,6 +61,7 @@ export function VerificationForm({ roleId, rejectedRequest }: Props): ReactNode 
   });
   const answersField = form.field('answers');
   const documentsField = form.field('documents');
+  const picker = useDocumentPicker(documentsField.value.length);
   const hadDocuments = rejectedRequest !== null && rejectedRequest.documents.length > 0;
 
   return (
@@ -87,13 +89,13 @@ export function VerificationForm({ roleId, rejectedRequest }: Props): ReactNode 
         <Callout icon={Lightbulb} title={documentHint[locale]}>
           {t(hadDocuments ? 'roles.rejected.documentsHint' : 'roles.documents.photoHint')}
         </Callout>
-        <DocumentsField {...documentsField} />
+        <DocumentsField {...documentsField} picker={picker} />
       </Body>
       <Footer>
         <FormError error={answersField.error ?? documentsField.error ?? form.error} />
         <Button
           label={t(rejectedRequest ? 'roles.resubmit' : 'roles.submit')}
-          loading={form.submitting}
+          loading={form.submitting || picker.isPending}
           onPress={form.submit}
         />
       </Footer>
