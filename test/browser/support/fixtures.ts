@@ -6,7 +6,8 @@ import { startWorld, type World, type WorldOptions } from '../../support/world';
 
 // Chromium itself reports each refused or cut request, and tests cause those on purpose.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
-const OURS = /^(http:\/\/127\.0\.0\.1:|data:|blob:)/;
+// The chrome schemes load Chromium's built-in PDF viewer from the browser's own files.
+const LOCAL_URL_PATTERN = /^(http:\/\/127\.0\.0\.1:|data:|blob:|chrome:|chrome-extension:)/;
 
 function watchForFaults(context: BrowserContext, faults: string[]) {
   context.on('console', (message) => {
@@ -14,7 +15,7 @@ function watchForFaults(context: BrowserContext, faults: string[]) {
   });
   context.on('weberror', (error) => faults.push(String(error.error().stack)));
   context.on('request', (request) => {
-    if (!OURS.test(request.url())) faults.push(`Outside request: ${request.url()}`);
+    if (!LOCAL_URL_PATTERN.test(request.url())) faults.push(`Outside request: ${request.url()}`);
   });
 }
 
