@@ -1,6 +1,7 @@
 import type { Booking } from '@relevo/domain/api/booking';
 import { getCheckInDistanceM } from '@relevo/domain/check-in';
 import { useMutation, useMutationState, type MutationState } from '@tanstack/react-query';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getCurrentLocation } from '@/device/location';
 import type { LocationFailure } from '@/device/location-result';
 import { hasCode } from '@/services/api-error';
@@ -26,6 +27,7 @@ async function attemptCheckIn(booking: Booking): Promise<CheckInOutcome> {
   const fix = { distanceM: getCheckInDistanceM(position, booking.shift.site), accuracyM: position.accuracyM };
   try {
     cacheAttendanceResponse(await postCheckIn(booking.id, position));
+    void notificationAsync(NotificationFeedbackType.Success);
     return { status: 'checked_in' };
   } catch (error) {
     if (hasCode(error, 'too_far')) return { status: 'too_far', message: error.message, ...fix };

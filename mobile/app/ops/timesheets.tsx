@@ -31,8 +31,15 @@ export function OpsTimesheetsScreen(): ReactNode {
   const subtitle =
     waitingCount === undefined ? undefined : t('opsTimesheets.waitingCount', { count: waitingCount });
 
+  function selectNextTimesheet(): void {
+    const nextIndex = timesheets.findIndex(({ id }) => id === selectedId) + 1;
+    const nextTimesheet = timesheets[nextIndex];
+    if (nextTimesheet) openItem(nextTimesheet.id);
+    else clearSelection();
+  }
+
   const detail = selectedId ? (
-    <TimesheetDetail key={selectedId} bookingId={selectedId} onApproved={clearSelection} />
+    <TimesheetDetail key={selectedId} bookingId={selectedId} onApproved={selectNextTimesheet} />
   ) : (
     <EmptyState
       icon={ClipboardList}

@@ -1,8 +1,8 @@
 import type { Booking } from '@relevo/domain/api/booking';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useCheckIn } from '@/hooks/useCheckIn';
 import { useLocationDenied } from '@/hooks/useLocationDenied';
-import { Body } from '../layout/Body';
+import { Body, type BodyHandle } from '../layout/Body';
 import { Footer } from '../layout/Footer';
 import { SiteMap } from '../shift/SiteMap';
 import { BookingFacts } from './BookingFacts';
@@ -13,9 +13,17 @@ import { StartCountdown } from './StartCountdown';
 export function CheckInView({ booking }: { booking: Booking }): ReactNode {
   const checkIn = useCheckIn(booking);
   const isLocationDenied = useLocationDenied(checkIn.isPending);
+  const bodyRef = useRef<BodyHandle>(null);
+
+  function handleCheckIn(): void {
+    // The result is rendered at the top of the body.
+    bodyRef.current?.scrollToTop();
+    checkIn.startCheckIn();
+  }
+
   return (
     <>
-      <Body>
+      <Body ref={bodyRef}>
         <CheckInFeedback checkIn={checkIn} isLocationDenied={isLocationDenied} />
         <StartCountdown shift={booking.shift} />
         <SiteMap site={booking.shift.site} />
@@ -26,7 +34,7 @@ export function CheckInView({ booking }: { booking: Booking }): ReactNode {
           booking={booking}
           isPending={checkIn.isPending}
           isLocationDenied={isLocationDenied}
-          onPress={checkIn.startCheckIn}
+          onPress={handleCheckIn}
         />
       </Footer>
     </>

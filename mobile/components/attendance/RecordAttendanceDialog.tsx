@@ -4,7 +4,6 @@ import { checkReason } from '@relevo/domain/fields/text';
 import { formatInstant } from '@relevo/domain/format';
 import { wallClock } from '@relevo/domain/site-time';
 import { epochMs } from '@relevo/domain/time';
-import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
@@ -13,10 +12,12 @@ import { useText } from '@/hooks/useText';
 import { useRecordAttendance } from '@/hooks/useTimesheets';
 import { serverNow } from '@/state/server-clock';
 import { showToast } from '@/state/toast';
+import { Button } from '../Button';
+import { FormError } from '../form/FormError';
 import { PickerField } from '../form/PickerField';
 import { TextField } from '../form/TextField';
 import { LabelValueRow } from '../LabelValueRow';
-import { ConfirmDialog } from '../overlay/ConfirmDialog';
+import { Sheet } from '../overlay/Sheet';
 
 interface Props {
   booking: Booking;
@@ -51,15 +52,18 @@ export function RecordAttendanceDialog({ booking, workerName, onClose }: Props):
     },
   });
 
+  const footer = (
+    <>
+      <FormError error={form.error} />
+      <Button label={t('opsTimesheets.record.confirm')} loading={form.submitting} onPress={form.submit} />
+    </>
+  );
+
   return (
-    <ConfirmDialog
-      icon={ClipboardPen}
-      title={t('opsTimesheets.record.title', { name })}
-      consequence={t('opsTimesheets.record.consequence')}
-      confirmLabel={t('opsTimesheets.record.confirm')}
-      busy={form.submitting}
-      error={form.error}
-      onConfirm={form.submit}
+    <Sheet
+      title={t('opsTimesheets.record.action')}
+      subtitle={t('opsTimesheets.record.subtitle', { name })}
+      footer={footer}
       onClose={onClose}
     >
       {booking.checkInAt === null ? (
@@ -86,9 +90,10 @@ export function RecordAttendanceDialog({ booking, workerName, onClose }: Props):
       <TextField
         label={t('opsTimesheets.reason')}
         placeholder={t('opsTimesheets.record.reasonExample')}
+        hint={t('opsTimesheets.record.reasonHint')}
         enterKeyHint="done"
         {...form.field('reason')}
       />
-    </ConfirmDialog>
+    </Sheet>
   );
 }

@@ -5,10 +5,9 @@ import {
   formatDuration,
   formatMetres,
   formatMoney,
-  formatSchedule,
+  formatInstant,
   formatTimeRange,
 } from '@relevo/domain/format';
-import { ROLES } from '@relevo/domain/roles';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
@@ -46,18 +45,19 @@ export function TimesheetCard({ timesheet, isSelected, onPress }: Props): ReactN
   const { t, locale } = useText();
   const { worker, shift, checkInAt, checkOutAt, checkInDistanceM } = timesheet;
   const { timeZone } = shift.site;
+  const day = capitalised(formatInstant(shift.startAt, timeZone, 'day', locale));
 
   return (
     <Card selected={isSelected} onPress={onPress}>
       <WorkerTitleRow
         worker={worker}
-        subtitle={`${ROLES[shift.roleId].name[locale]} · ${shift.site.name}`}
+        subtitle={`${shift.site.name}\n${day}`}
         trailing={<TimesheetPay timesheet={timesheet} />}
       />
       <View style={styles.times}>
         <LabelValueRow
           label={t('attendance.hours.scheduled')}
-          value={capitalised(formatSchedule(shift, timeZone, locale))}
+          value={formatTimeRange(shift, timeZone, locale)}
         />
         {checkInAt !== null && checkOutAt !== null && (
           <LabelValueRow

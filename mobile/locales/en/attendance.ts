@@ -14,13 +14,11 @@ export const attendance = {
     no_show: 'No-show',
   },
   pay: {
-    estimated: 'Estimated earnings',
     pending: 'Expected pay',
     approved: 'Your pay',
     paid: 'You were paid',
     formula: '%{duration} × %{rate}/h · before taxes',
   },
-  facts: { dressCode: 'Dress code', instructions: 'Instructions' },
   checkIn: {
     action: 'Check in',
     untilStart: 'Starts in',

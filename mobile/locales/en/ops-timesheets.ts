@@ -57,8 +57,8 @@ export const opsTimesheets = {
   },
   record: {
     action: 'Record attendance',
-    title: 'Record attendance for %{name}',
-    consequence: "Use the site's local time. The worker sees the times and your reason.",
+    subtitle: "%{name} · site's local time",
+    reasonHint: 'The worker sees the times and your reason.',
     checkIn: 'Check-in time',
     checkOut: 'Check-out time',
     reasonExample: 'Their phone died',

@@ -17,13 +17,11 @@ export const attendance: Translation<typeof english> = {
     no_show: 'Ausencia',
   },
   pay: {
-    estimated: 'Ganancia estimada',
     pending: 'Pago previsto',
     approved: 'Tu pago',
     paid: 'Recibiste',
     formula: '%{duration} × %{rate}/h · antes de impuestos',
   },
-  facts: { dressCode: 'Vestimenta', instructions: 'Instrucciones' },
   checkIn: {
     action: 'Marcar entrada',
     untilStart: 'Empieza en',

@@ -60,8 +60,8 @@ export const opsTimesheets: Translation<typeof english> = {
   },
   record: {
     action: 'Registrar asistencia',
-    title: 'Registrar asistencia de %{name}',
-    consequence: 'Usa la hora local del sitio. La persona verá las horas y tu motivo.',
+    subtitle: '%{name} · hora local del sitio',
+    reasonHint: 'La persona verá las horas y tu motivo.',
     checkIn: 'Hora de entrada',
     checkOut: 'Hora de salida',
     reasonExample: 'Se quedó sin batería',
