@@ -39,7 +39,11 @@ export function PagedList<Row extends { id: string }>({
 
   function placeholder(): ReactNode {
     if (query.data) return empty;
-    return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
+    return query.isError ? (
+      <ErrorState error={query.error} onRetry={onRefresh ?? query.refetch} />
+    ) : (
+      <Skeleton />
+    );
   }
 
   function loadMore(): void {

@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 
 /** One line of chips that scrolls sideways, out to the edges of the screen. */
-export function Strip({ children }: { children: ReactNode }): ReactNode {
+export function Strip({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactNode {
   // A mouse can't swipe, so a wide screen shows the scroll bar.
   const { wide } = useLayout();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={wide}
       keyboardShouldPersistTaps="handled"
