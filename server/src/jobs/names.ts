@@ -6,6 +6,7 @@ export type SweepName =
   | 'offer-spots'
   | 'auto-submit'
   | 'complete-shifts'
+  | 'signal-late-workers'
   | 'batch-payouts'
   | 'send-payouts'
   | 'anonymise';
