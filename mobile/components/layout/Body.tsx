@@ -8,6 +8,7 @@ import { column } from './column';
 
 export interface BodyHandle {
   scrollToTop: () => void;
+  scrollToEnd: () => void;
 }
 
 interface Props {
@@ -22,6 +23,7 @@ export function Body({ children, onRefresh, ref }: Props): ReactNode {
   const focusedInputScrollProps = useFocusedInputScroll();
   useImperativeHandle(ref, () => ({
     scrollToTop: () => focusedInputScrollProps.ref.current?.scrollTo({ y: 0 }),
+    scrollToEnd: () => focusedInputScrollProps.ref.current?.scrollToEnd(),
   }));
   return (
     <ScrollView
