@@ -11,7 +11,9 @@ import { deleteAllRows } from './test-database';
 
 export const TEST_SECRET = 'a-secret-that-only-the-tests-ever-use';
 
-export interface WorldOptions extends Partial<Pick<ServerOptions, 'webRoot' | 'publicUrl' | 'trustProxy'>> {
+export interface WorldOptions extends Partial<
+  Pick<ServerOptions, 'webRoot' | 'publicUrl' | 'trustProxy' | 'extraRoutes'>
+> {
   /** Replaces the recording senders. `sms: undefined` means none. */
   providers?: Partial<Providers>;
   /** Keeps the machine's time, as a server in another process does. */
