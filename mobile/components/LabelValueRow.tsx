@@ -23,4 +23,4 @@ export function LabelValueRow({ label, value, valueColor }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { flexShrink: 1, maxWidth: '100%' } });

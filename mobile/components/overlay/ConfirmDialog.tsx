@@ -49,7 +49,7 @@ export function ConfirmDialog(props: Props): ReactNode {
           <Text variant="amount" role="heading" centered>
             {title}
           </Text>
-          <Text muted centered>
+          <Text muted centered style={styles.consequence}>
             {consequence}
           </Text>
         </View>
@@ -71,4 +71,5 @@ const styles = StyleSheet.create({
   dialog: { width: '90%', maxWidth: 400, marginBottom: space.xxl, borderRadius: radii.dialog },
   content: { gap: space.md, padding: space.xl },
   heading: { alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
+  consequence: { alignSelf: 'stretch' },
 });
