@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { appLink } from '@relevo/domain/links';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import { DeletionPendingBanner } from '@/components/deletion/DeletionPendingBanner';
 import { FormError } from '@/components/form/FormError';
 import { Body } from '@/components/layout/Body';
 import { Footer } from '@/components/layout/Footer';
@@ -46,6 +47,7 @@ export function ProfileSetupScreen(): ReactNode {
       }
     >
       <Body>
+        <DeletionPendingBanner />
         <ProfileFields form={form} />
         <LanguageSwitch />
         <TextButton label={t('signIn.dataUse')} onPress={() => navigation.navigate('DataUse')} />

@@ -18,6 +18,7 @@ import { prepareDocument, type LocalDocument } from '@/device/prepare-document';
 import { useText } from './useText';
 
 interface PickResult {
+  /** The previously attached documents, followed by the new ones. */
   documents: LocalDocument[];
   /** Why some of the selected files were not added. */
   errors: Wording[];
@@ -36,24 +37,24 @@ async function importFile(file: PickedFile, displayName: string): Promise<Checke
   }
 }
 
-/** Opens a picker and prepares as many files as fit beside the `attachedCount` already in the form. */
-export function useDocumentPicker(attachedCount: number): DocumentPicker {
+/** Opens a picker and prepares as many files as fit beside the `attachedDocuments` already in the form. */
+export function useDocumentPicker(attachedDocuments: LocalDocument[]): DocumentPicker {
   const { t } = useText();
 
   async function pickDocuments(source: DocumentSource): Promise<PickResult> {
     if (source === 'camera' && !(await requestCameraPermission())) {
-      return { documents: [], errors: [], isCameraDenied: true };
+      return { documents: attachedDocuments, errors: [], isCameraDenied: true };
     }
 
-    const documents: LocalDocument[] = [];
+    const documents = [...attachedDocuments];
     const errors: Wording[] = [];
-    for (const file of await pickFiles(source, MAX_DOCUMENT_COUNT - attachedCount)) {
-      const documentNumber = attachedCount + documents.length + 1;
-      if (documentNumber > MAX_DOCUMENT_COUNT) {
+    for (const file of await pickFiles(source, MAX_DOCUMENT_COUNT - documents.length)) {
+      if (documents.length >= MAX_DOCUMENT_COUNT) {
         errors.push(TOO_MANY_DOCUMENTS_MESSAGE);
         break;
       }
-      const result = await importFile(file, file.name ?? t('roles.documents.photoName', { documentNumber }));
+      const photoNumber = documents.filter(({ contentType }) => contentType === 'image/jpeg').length + 1;
+      const result = await importFile(file, file.name ?? t('roles.documents.photoName', { photoNumber }));
       if (result.ok) documents.push(result.value);
       else errors.push(result.problem);
     }

@@ -1,7 +1,7 @@
+import type { NearbySummaryRow } from '@relevo/domain/api/feed';
 import { sanitizeFileName } from '@relevo/domain/documents';
 import { findHighestDemandRole, summarizeDemand } from '@relevo/domain/shift-demand';
 import { validateAnswers } from '@relevo/domain/verification';
-import type { NearbySummaryRow } from '@relevo/domain/api/feed';
 import { assert, property, string } from 'fast-check';
 import { describe, expect, test } from 'vitest';
 

@@ -21,10 +21,14 @@ scene('requesting verification', async ({ page, world, openAs, t, capture }) => 
   await capture('verification');
 
   await button(page, t('roles.submit')).click();
-  await shown(page, t('roles.documents.limits')).scrollIntoViewIfNeeded();
+  await expect(shown(page, t('roles.answerRequired'))).toHaveCount(3);
   await capture('verification-errors');
 
   await answerAllQuestions(page, t('common.yes'));
+  await button(page, t('roles.submit')).click();
+  await expect(shown(page, t('roles.documents.limits'))).toBeInViewport();
+  await capture('verification-document-required');
+
   await attachFiles(page, t('roles.documents.source.files'), [
     createPdfPayload('Ana_Rivera_BASSET_certificate_2026.pdf'),
   ]);
@@ -38,6 +42,9 @@ scene('requesting verification', async ({ page, world, openAs, t, capture }) => 
   await button(page, /JPG ·/).click();
   await button(page, t('roles.documents.zoomIn')).waitFor();
   await capture('document-photo');
+
+  await button(page, t('roles.documents.zoomIn')).click();
+  await capture('document-photo-zoomed');
 });
 
 scene('role statuses', async ({ page, world, openAs, locale, t, capture }) => {

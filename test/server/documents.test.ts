@@ -29,6 +29,11 @@ describe('upload', () => {
     expect(body.fields.documents).toContain('"resume.pdf" is over 5 MB');
   });
 
+  test('rejects a body over the total limit from its Content-Length', async ({ world }) => {
+    const { body } = await uploadDocument(world, createPdf('Resume', 4 * MAX_DOCUMENT_BYTES), 'resume.pdf');
+    expect(body.fields.documents).toBe('Send up to 3 documents of 5 MB or less each.');
+  });
+
   test('rejects a fourth document', async ({ world }) => {
     const worker = await world.addWorker({ roles: [] });
     const documents = Array.from({ length: 4 }, () => new File([createPdf()], 'card.pdf'));

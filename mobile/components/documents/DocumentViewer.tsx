@@ -26,9 +26,10 @@ export function DocumentViewer({ document, uri, placeholder, onClose }: Props): 
   const ContentView = document.contentType === 'application/pdf' ? PdfView : PhotoView;
   return (
     <Overlay
+      atBottom
       label={document.fileName}
       onClose={onClose}
-      style={[styles.panel, { marginBottom: bottom + space.xxl }]}
+      style={[styles.panel, { paddingBottom: Math.max(bottom, space.lg) }]}
     >
       <Row>
         <Text variant="rowTitle" role="heading" numberOfLines={1} style={styles.title}>
@@ -46,11 +47,13 @@ export function DocumentViewer({ document, uri, placeholder, onClose }: Props): 
 const styles = StyleSheet.create({
   panel: {
     flex: 1,
-    width: '96%',
+    width: '100%',
     maxWidth: 960,
     gap: space.sm,
-    padding: space.md,
-    borderRadius: radii.dialog,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopLeftRadius: radii.dialog,
+    borderTopRightRadius: radii.dialog,
   },
   title: { flex: 1, paddingLeft: space.xs },
   content: { flex: 1, justifyContent: 'center', gap: space.md },

@@ -24,7 +24,7 @@ export function DocumentsField({ picker, value: documents, onChange, error }: Pr
   function addDocuments(source: DocumentSource): void {
     picker.mutate(source, {
       onSuccess(result) {
-        if (result.documents.length > 0) onChange([...documents, ...result.documents]);
+        if (result.documents.length > documents.length) onChange(result.documents);
       },
     });
   }

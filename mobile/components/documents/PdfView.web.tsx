@@ -16,7 +16,7 @@ export function PdfView({ uri, fileName }: { uri: string; fileName: string }): R
   const { t } = useText();
   return (
     <>
-      <iframe title={fileName} src={`${uri}#navpanes=0&view=FitH`} style={FRAME_STYLE} />
+      <iframe title={fileName} src={`${uri}#toolbar=0&view=FitH`} style={FRAME_STYLE} />
       <Button
         compact
         variant="tinted"

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Verification } from '@relevo/domain/api/verification';
 import { ROLE_CRITERIA } from '@relevo/domain/role-criteria';
 import type { RoleId } from '@relevo/domain/roles';
-import type { Verification } from '@relevo/domain/api/verification';
 import { validateAnswers, validateDocumentCount, type Answers } from '@relevo/domain/verification';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import type { LocalDocument } from '@/device/prepare-document';
 import { useDocumentPicker } from '@/hooks/useDocumentPicker';
 import { useRuledForm } from '@/hooks/useRuledForm';
@@ -17,7 +17,7 @@ import { Callout } from '../Callout';
 import { Card } from '../Card';
 import { DocumentsField } from '../documents/DocumentsField';
 import { FormError } from '../form/FormError';
-import { Body } from '../layout/Body';
+import { Body, type BodyHandle } from '../layout/Body';
 import { Footer } from '../layout/Footer';
 import { Row } from '../layout/Row';
 import { DiscardGuard } from '../overlay/DiscardGuard';
@@ -61,12 +61,15 @@ export function VerificationForm({ roleId, rejectedRequest }: Props): ReactNode 
   });
   const answersField = form.field('answers');
   const documentsField = form.field('documents');
-  const picker = useDocumentPicker(documentsField.value.length);
+  const picker = useDocumentPicker(documentsField.value);
+  const bodyRef = useRef<BodyHandle>(null);
+  // The documents section has no input to focus, so an error there scrolls to it.
+  useImperativeHandle(documentsField.inputRef, () => ({ focus: () => bodyRef.current?.scrollToEnd() }));
   const hadDocuments = rejectedRequest !== null && rejectedRequest.documents.length > 0;
 
   return (
     <>
-      <Body>
+      <Body ref={bodyRef}>
         {rejectedRequest && (
           <Callout tone="bad" icon={CircleAlert} title={t('roles.rejected.title')}>
             {rejectedRequest.reason}

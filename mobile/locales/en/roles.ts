@@ -59,7 +59,7 @@ export const roles = {
       photoLibrary: 'Choose photo',
       files: 'Add PDF',
     },
-    photoName: 'Photo %{documentNumber}',
+    photoName: 'Photo %{photoNumber}',
     remove: 'Remove %{fileName}',
     empty: 'No documents were added.',
     pickerFailed: "That didn't work. Try again, or add your document another way.",

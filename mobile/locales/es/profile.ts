@@ -17,7 +17,7 @@ export const profile: Translation<typeof english> = {
     loading: 'Contando turnos…',
     error: 'No pudimos contar los turnos de tu zona.',
     empty: 'Aún no hay turnos a esta distancia. Publicamos nuevos a diario.',
-    rateRange: 'en tu zona, %{rateRange}/h',
+    rateRange: 'cerca, %{rateRange}/h',
   },
   payoutEmail: 'Correo para pagos',
   payoutEmailHint: 'Enviamos tu pago a este correo.',
@@ -25,7 +25,7 @@ export const profile: Translation<typeof english> = {
   shiftAlertsHint: 'De turnos que te convienen. Uno por hora como máximo, nunca de noche.',
   saved: 'Guardamos tus ajustes.',
   codePrompt: {
-    title: 'Confirma que eres tú',
-    subtitle: 'Esto cambia a dónde va tu pago.',
+    title: '¿Eres tú?',
+    subtitle: 'Confírmalo para proteger tu pago.',
   },
 };

@@ -7,8 +7,8 @@ export const roles: Translation<typeof english> = {
   intro: 'Verifícate una vez en un puesto y reserva sus turnos con un toque.',
   searchArea: 'A %{radiusKm} km o menos de %{town}',
   openShiftCount: {
-    one: '1 turno libre',
-    other: '%{count} turnos libres',
+    one: '1 turno disponible',
+    other: '%{count} turnos disponibles',
   },
   highestDemand: 'Con más turnos: %{role}',
   nearbyShiftCount: {
@@ -63,7 +63,7 @@ export const roles: Translation<typeof english> = {
       photoLibrary: 'Elegir foto',
       files: 'Subir PDF',
     },
-    photoName: 'Foto %{documentNumber}',
+    photoName: 'Foto %{photoNumber}',
     remove: 'Quitar %{fileName}',
     empty: 'No se agregaron documentos.',
     pickerFailed: 'No funcionó. Inténtalo de nuevo o agrega tu documento de otra forma.',

@@ -10,8 +10,8 @@ import { invalid, type Refusal } from '@relevo/domain/refusal';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 
-/** Allows a 50-megapixel camera. sharp checks the JPEG header against it before decoding. */
-const MAX_INPUT_MEGAPIXELS = 52;
+/** Checked against the header before decoding, which takes about 4 MB per megapixel for a progressive JPEG. */
+const MAX_INPUT_MEGAPIXELS = 25;
 
 // Each photo is processed once, so the libvips operation cache would only retain memory.
 sharp.cache(false);

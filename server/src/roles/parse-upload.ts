@@ -11,6 +11,8 @@ import type { FastifyRequest } from 'fastify';
 import { errorCode } from '../startup-error';
 
 const UPLOAD_LIMITS = { fileSize: MAX_DOCUMENT_BYTES, files: MAX_DOCUMENT_COUNT, fields: 8, fieldSize: 4096 };
+const MAX_FORM_OVERHEAD_BYTES = 64 * 1024;
+const MAX_UPLOAD_BYTES = MAX_DOCUMENT_COUNT * MAX_DOCUMENT_BYTES + MAX_FORM_OVERHEAD_BYTES;
 
 async function readFilePart(part: MultipartFile): Promise<File> {
   // Expo's fetch percent-encodes the file name. An application/octet-stream part may have none.
@@ -41,6 +43,15 @@ function toUploadError(error: unknown): Refusal {
 
 /** A `preValidation` hook that reads the multipart stream into `request.body`. */
 export async function parseVerificationUpload(request: FastifyRequest): Promise<void> {
+  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES) {
+    throw invalid({
+      documents: {
+        en: `Send up to ${MAX_DOCUMENT_COUNT} documents of 5 MB or less each.`,
+        es: `Envía hasta ${MAX_DOCUMENT_COUNT} documentos de 5 MB o menos cada uno.`,
+      },
+    });
+  }
+
   const fields = new Map<string, unknown>();
   const documents: unknown[] = [];
   try {
