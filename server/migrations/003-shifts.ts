@@ -1,4 +1,11 @@
 export default `
+create extension if not exists pg_trgm;
+create extension if not exists unaccent;
+
+-- unaccent() is only stable, and an index expression must be immutable. Naming the dictionary makes that safe.
+create function normalize_search_text(input text) returns text language sql immutable parallel safe strict
+  as $$ select lower(public.unaccent('public.unaccent', normalize(input, nfc))) $$;
+
 create table sites (
   id uuid primary key default gen_random_uuid(),
   name text not null,
@@ -8,8 +15,10 @@ create table sites (
   lng float8 not null,
   time_zone text not null,
   instructions text not null default '',
-  archived_at timestamptz
+  archived_at timestamptz,
+  search_text text generated always as (normalize_search_text(' ' || name || ' ' || address || ' ' || area_label)) stored
 );
+create index sites_search on sites using gin (search_text gin_trgm_ops);
 create index sites_active_by_name on sites (lower(name), id) where archived_at is null;
 create index sites_archived_by_name on sites (lower(name), id) where archived_at is not null;
 
@@ -47,6 +56,11 @@ create index on shifts (site_id, start_at);
 create index shifts_by_date on shifts (local_date, start_at, id);
 create index shifts_by_status on shifts (status, start_at, id);
 create index shifts_active on shifts (start_at, id, end_at) where status in ('open', 'full');
+
+-- The reach count joins these two with index-only scans.
+create index users_by_location on users (lat, lng) include (id, radius_km, tier)
+  where deletion_requested_at is null;
+create index verifications_approved on verifications (role_id, user_id) where status = 'approved';
 
 -- One row per Idempotency-Key of POST /ops/shifts.
 create table shift_postings (

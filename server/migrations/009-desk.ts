@@ -42,7 +42,7 @@ create extension if not exists pg_trgm;
 create extension if not exists unaccent;
 
 -- unaccent() is only stable, and an index expression must be immutable. Naming the dictionary makes that safe.
-create function normalize_search_text(input text) returns text language sql immutable parallel safe strict
+create or replace function normalize_search_text(input text) returns text language sql immutable parallel safe strict
   as $$ select lower(public.unaccent('public.unaccent', normalize(input, nfc))) $$;
 create index users_search on users
   using gin (normalize_search_text(name || ' ' || auth_id) gin_trgm_ops) where name is not null;

@@ -1,3 +1,5 @@
+import { isCalendarDate } from '../calendar-date';
+import type { RoleId } from '../roles';
 import { accept, reject, type Checked } from './checked';
 import { textRule } from './text';
 
@@ -51,8 +53,8 @@ export function validateBreakMinutes(breakMin: number): Checked<number> {
 /** Normalises a 24-hour time to HH:mm. */
 export function validateTimeOfDay(input: string): Checked<string> {
   if (input.trim() === '') return reject({ en: 'Choose a time.', es: 'Elige una hora.' });
-  const time = input.trim().padStart(5, '0');
-  if (/^([01]\d|2[0-3]):[0-5]\d$/.test(time)) return accept(time);
+  const time = input.trim();
+  if (/^([01]?\d|2[0-3]):[0-5]\d$/.test(time)) return accept(time.padStart(5, '0'));
   return reject({ en: 'Enter a time from 00:00 to 23:59.', es: 'Escribe una hora de 00:00 a 23:59.' });
 }
 
@@ -65,3 +67,15 @@ export const validateRosterMessage = textRule({
   multiline: true,
   required: { en: 'Write a message.', es: 'Escribe un mensaje.' },
 });
+
+export function validateShiftDate(date: string): Checked<string> {
+  return isCalendarDate(date) ? accept(date) : reject({ en: 'Choose a date.', es: 'Elige una fecha.' });
+}
+
+export function validateSiteSelection(siteId: string | null): Checked<string> {
+  return siteId ? accept(siteId) : reject({ en: 'Choose a site.', es: 'Elige un sitio.' });
+}
+
+export function validateRoleSelection(roleId: RoleId | null): Checked<RoleId> {
+  return roleId ? accept(roleId) : reject({ en: 'Choose a role.', es: 'Elige un puesto.' });
+}

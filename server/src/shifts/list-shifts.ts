@@ -1,0 +1,55 @@
+import type { Page } from '@relevo/domain/api/common';
+import type { ShiftFilter, ShiftListQuery } from '@relevo/domain/api/ops-shifts';
+import type { Shift } from '@relevo/domain/api/shift';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../db/tables';
+import { byInstant, readCursor, toPage } from '../http/paging';
+import {
+  buildInProgressCondition,
+  buildNotEndedCondition,
+  buildUnfilledCondition,
+  buildUpcomingCondition,
+} from './shift-conditions';
+import { SHIFT_COLUMNS, toShift } from './shift-view';
+
+/** Without a `date`, open and full shifts are listed only until they end. */
+function buildStatusCondition({ status, date }: ShiftFilter, now: Date): RawBuilder<boolean> {
+  switch (status) {
+    case undefined:
+      return date ? sql`true` : buildUpcomingCondition(now);
+    case 'in_progress':
+      return buildInProgressCondition(now);
+    case 'unfilled':
+      return buildUnfilledCondition(now);
+    case 'open':
+    case 'full':
+      if (date) return sql`shifts.status = ${status}`;
+      return sql`shifts.status = ${status} and ${buildNotEndedCondition('shifts', now)}`;
+    case 'cancelled':
+    case 'completed':
+      return sql`shifts.status = ${status}`;
+  }
+}
+
+/** Lists shifts by start time. Cancelled and completed shifts are listed latest first. */
+export async function listShifts(db: Db, listQuery: ShiftListQuery, now: Date): Promise<Page<Shift>> {
+  const { date, siteId, status, cursor, limit } = listQuery;
+  const direction = status === 'cancelled' || status === 'completed' ? 'desc' : 'asc';
+  const cursorKey = readCursor(byInstant, cursor);
+
+  let query = db
+    .selectFrom('shifts')
+    .innerJoin('sites', 'sites.id', 'shifts.siteId')
+    .select(SHIFT_COLUMNS)
+    .where(buildStatusCondition(listQuery, now))
+    .orderBy('shifts.startAt', direction)
+    .orderBy('shifts.id', direction)
+    .limit(limit + 1);
+  if (date) query = query.where('shifts.localDate', '=', date);
+  if (siteId) query = query.where('shifts.siteId', '=', siteId);
+  if (cursorKey) {
+    const operator = direction === 'asc' ? '>' : '<';
+    query = query.where(sql`(shifts.start_at, shifts.id)`, operator, sql`(${sql.join(cursorKey)})`);
+  }
+  return toPage(await query.execute(), limit, (row) => [row.startAt, row.id], toShift);
+}
