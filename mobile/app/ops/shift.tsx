@@ -1,8 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/layout/Screen';
-import { StackHeader } from '@/components/layout/StackHeader';
+import { OpsShiftDetail } from '@/components/ops-shifts/OpsShiftDetail';
 
-export function OpsShiftScreen(_props: StaticScreenProps<{ id: string }>): ReactNode {
-  return <Screen header={<StackHeader title="OpsShift" />}>{null}</Screen>;
+export function OpsShiftScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  return <OpsShiftDetail shiftId={route.params.id} />;
 }

@@ -1,0 +1,48 @@
+import type { OpsShift } from '@relevo/domain/api/ops-shifts';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useText } from '@/hooks/useText';
+import { Callout } from '../Callout';
+import { Card } from '../Card';
+import { Row } from '../layout/Row';
+import { Pill } from '../Pill';
+import { SectionTitle } from '../SectionTitle';
+import { Text } from '../Text';
+import { TierPill } from '../TierPill';
+import { RosterActionDialog, type RosterAction } from './RosterActionDialog';
+import { RosterCard } from './RosterCard';
+import { WorkerContactRow } from './WorkerContactRow';
+
+export function ShiftRoster({ shift, nowMs }: { shift: OpsShift; nowMs: number }): ReactNode {
+  const { t } = useText();
+  const [action, setAction] = useState<RosterAction>();
+  const { roster, waitlist, waitlistCount } = shift;
+  const unlistedCount = waitlistCount - waitlist.length;
+  return (
+    <>
+      <SectionTitle>{t('opsShifts.roster.title')}</SectionTitle>
+      {roster.length === 0 && <Callout icon={Users}>{t('opsShifts.roster.empty')}</Callout>}
+      {roster.map((entry) => (
+        <RosterCard key={entry.id} entry={entry} nowMs={nowMs} onAction={setAction} />
+      ))}
+      {waitlistCount > 0 && (
+        <SectionTitle>{t('opsShifts.roster.waitlist', { count: waitlistCount })}</SectionTitle>
+      )}
+      {waitlist.map((worker, index) => (
+        <Card key={worker.id}>
+          <WorkerContactRow worker={worker} />
+          <Row wrap>
+            <TierPill tier={worker.tier} />
+            <Pill tone="warning" label={t('opsShifts.roster.waitlistPosition', { position: index + 1 })} />
+          </Row>
+        </Card>
+      ))}
+      {unlistedCount > 0 && (
+        <Text muted centered>
+          {t('opsShifts.roster.waitlistOverflow', { count: unlistedCount })}
+        </Text>
+      )}
+      {action && <RosterActionDialog action={action} onClose={() => setAction(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TodaySummary } from '@relevo/domain/api/ops-today';
+import { UNFILLED_WINDOW_HOURS } from '@relevo/domain/ops-today';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { useText } from '@/hooks/useText';
+import { DeletionPendingBanner } from '../deletion/DeletionPendingBanner';
+import { MenuRow } from '../MenuRow';
+import { SectionTitle } from '../SectionTitle';
+import { AttendanceSummaryCard } from './AttendanceSummaryCard';
+import { formatCappedCount } from './capped-count';
+import { WaitingWorkGrid } from './WaitingWorkGrid';
+
+export function TodayOverview({ summary }: { summary: TodaySummary }): ReactNode {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const count = summary.unfilledSpotCount;
+  return (
+    <>
+      <DeletionPendingBanner />
+      <AttendanceSummaryCard summary={summary} />
+      <MenuRow
+        icon={UserPlus}
+        tone={count > 0 ? 'warning' : 'good'}
+        title={t('opsToday.unfilledCount', { count, formattedCount: formatCappedCount(count) })}
+        status={t('opsToday.unfilledWindow', { hours: UNFILLED_WINDOW_HOURS })}
+        onPress={() => navigation.navigate('Desk', { screen: 'OpsShifts', params: { status: 'unfilled' } })}
+      />
+      <SectionTitle>{t('opsToday.waiting.title')}</SectionTitle>
+      <WaitingWorkGrid />
+    </>
+  );
+}
