@@ -4,6 +4,7 @@ import { mergePulsesByShift } from '@relevo/domain/shift-pulse';
 import type { Server } from 'socket.io';
 import type { Clock } from '../providers';
 import type { ShiftRow } from '../shifts/tables';
+import { groupStaleMessages } from './stale-messages';
 
 export interface SocketData {
   token: string;
@@ -68,7 +69,8 @@ export function createSignals(io: LiveServer, clock: Clock): Signals & { flush()
       const shiftRooms = pulses.map((pulse) => rooms.shift(pulse.id));
       io.to([rooms.cell(cell), ...shiftRooms]).emit('shifts', pulses);
     }
-    for (const [room, topics] of topicsByRoom) io.to(room).emit('stale', [...topics]);
+    for (const message of groupStaleMessages(topicsByRoom))
+      io.to(message.rooms).emit('stale', message.topics);
     topicsByRoom.clear();
     pulsesByCell.clear();
   }
