@@ -1,7 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { appLink } from '@relevo/domain/links';
+import { STARTING_RELIABILITY } from '@relevo/domain/reputation';
+import { REVIEW_WINDOW_DAYS } from '@relevo/domain/reviews/types';
+import History from 'lucide-react-native/icons/history';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { LedgerRow } from '@/components/reputation/LedgerRow';
+import { ReliabilityCard } from '@/components/reputation/ReliabilityCard';
+import { EmptyState } from '@/components/states/EmptyState';
+import { useLedger } from '@/hooks/useLedger';
+import { useMe } from '@/hooks/useMe';
+import { itemsOf } from '@/hooks/usePages';
+import { useText } from '@/hooks/useText';
+import { openLink } from '@/navigation/links';
 
 export function LedgerScreen(): ReactNode {
-  return <Screen header={<StackHeader title="Ledger" />}>{null}</Screen>;
+  const { t } = useText();
+  const navigation = useNavigation();
+  const { reliability } = useMe();
+  const ledgerQuery = useLedger();
+  return (
+    <Screen header={<StackHeader title={t('reputation.ledger.title')} />}>
+      <PagedList
+        query={ledgerQuery}
+        rows={itemsOf(ledgerQuery.data)}
+        renderRow={(entry) => (
+          <LedgerRow entry={entry} onPress={() => navigation.navigate('Booking', { id: entry.bookingId })} />
+        )}
+        header={
+          <>
+            <ReliabilityCard reliability={reliability} />
+            <Callout icon={Info}>{t('reputation.ledger.hint', { days: REVIEW_WINDOW_DAYS })}</Callout>
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={History}
+            title={t('reputation.ledger.emptyTitle')}
+            body={t('reputation.ledger.emptyBody', { reliability: STARTING_RELIABILITY })}
+          >
+            <Button variant="tinted" label={t('reputation.findShifts')} onPress={() => openLink(appLink('feed'))} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
 }

@@ -44,7 +44,10 @@ create extension if not exists unaccent;
 -- unaccent() is only stable, and an index expression must be immutable. Naming the dictionary makes that safe.
 create or replace function normalize_search_text(input text) returns text language sql immutable parallel safe strict
   as $$ select lower(public.unaccent('public.unaccent', normalize(input, nfc))) $$;
-create index users_search on users
-  using gin (normalize_search_text(name || ' ' || auth_id) gin_trgm_ops) where name is not null;
-create index users_by_name on users (normalize_search_text(name), id) where name is not null;
+
+-- Every word follows a space, so '% an%' matches a word prefix. Null for an account with no name.
+alter table users add column search_text text collate "C"
+  generated always as (normalize_search_text(' ' || name || '  ' || auth_id)) stored;
+create index users_search on users using gin (search_text gin_trgm_ops);
+create index users_by_search_text on users (search_text, id);
 `;

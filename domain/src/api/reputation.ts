@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { LEDGER_REASONS } from '../reputation';
-import { ROLE_IDS } from '../roles';
 import { id, instant } from './common';
 
 export const ledgerEntrySchema = z.object({
@@ -10,7 +9,6 @@ export const ledgerEntrySchema = z.object({
   /** The change that was applied, after clamping reliability to 0–100. */
   change: z.int(),
   reliabilityAfter: z.int(),
-  roleId: z.enum(ROLE_IDS),
   siteName: z.string(),
   timeZone: z.string(),
   createdAt: instant,

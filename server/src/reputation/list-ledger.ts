@@ -15,7 +15,7 @@ export async function listLedgerEntries(
     .innerJoin('shifts', 'shifts.id', 'bookings.shiftId')
     .innerJoin('sites', 'sites.id', 'shifts.siteId')
     .selectAll('ledger')
-    .select(['shifts.roleId', 'sites.name as siteName', 'sites.timeZone'])
+    .select(['sites.name as siteName', 'sites.timeZone'])
     .where('ledger.userId', '=', userId);
   if (cursorKey) query = query.where('ledger.seq', '<', cursorKey[0]);
   const rows = await query
@@ -32,7 +32,6 @@ export async function listLedgerEntries(
       reason: row.reason,
       change: row.change,
       reliabilityAfter: row.reliabilityAfter,
-      roleId: row.roleId,
       siteName: row.siteName,
       timeZone: row.timeZone,
       createdAt: row.createdAt.toISOString(),

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useMe } from '@/hooks/useMe';
+import { useText } from '@/hooks/useText';
+import { Card } from '../Card';
+import { MenuRow } from '../MenuRow';
+import { SectionTitle } from '../SectionTitle';
+import { LanguageSwitch } from './LanguageSwitch';
+import { SignOutButton } from './SignOutButton';
+
+export function AccountMenu(): ReactNode {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const { deletionRequestedAt } = useMe();
+  return (
+    <>
+      <SectionTitle>{t('reputation.menu.account')}</SectionTitle>
+      <Card>
+        <LanguageSwitch />
+      </Card>
+      <MenuRow
+        icon={Settings}
+        title={t('reputation.menu.settings')}
+        status={t('reputation.menu.settingsHint')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+      <MenuRow
+        icon={ShieldCheck}
+        tone="facilities"
+        title={t('reputation.menu.dataUse')}
+        status={t('reputation.menu.dataUseHint')}
+        onPress={() => navigation.navigate('DataUse')}
+      />
+      <MenuRow
+        icon={Trash}
+        tone="bad"
+        title={t('reputation.menu.deletion')}
+        status={t(deletionRequestedAt ? 'reputation.menu.deletionPending' : 'reputation.menu.deletionHint')}
+        onPress={() => navigation.navigate('Deletion')}
+      />
+      <SignOutButton />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { id, type Page } from '@relevo/domain/api/common';
+import type { WorkerSearchQuery } from '@relevo/domain/api/ops-workers';
+import type { WorkerSummary } from '@relevo/domain/api/user';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Db } from '../db/tables';
+import { readCursor, toPage } from '../http/paging';
+
+const TRIGRAM_LENGTH = 3;
+const SEARCH_TEXT = sql<string>`search_text`;
+const cursorSchema = z.tuple([z.string(), id]);
+
+/** A formatted phone number becomes one term of digits. Any other input is split into words. */
+function splitSearchTerms(search: string): string[] {
+  const isPhoneNumber = /\d/.test(search) && !/\p{L}/u.test(search);
+  if (isPhoneNumber) return [search.replace(/\D/g, '')];
+  return search.split(/[\s,]+/).filter((term) => term !== '');
+}
+
+/** A term shorter than a trigram can use the index only as a word prefix. */
+function toLikePattern(term: string): string {
+  const escapedTerm = term.replace(/[\\%_]/g, '\\$&');
+  return term.length < TRIGRAM_LENGTH ? `% ${escapedTerm}%` : `%${escapedTerm}%`;
+}
+
+/** Lists, in name order, the workers whose name or contact contains every term, ignoring case and accents. */
+export async function searchWorkers(
+  db: Db,
+  { search, cursor, limit }: WorkerSearchQuery,
+): Promise<Page<WorkerSummary>> {
+  let query = db
+    .selectFrom('users')
+    .select(['id', 'authId', 'name', 'tier', 'reliability', SEARCH_TEXT.as('searchText')])
+    .where(SEARCH_TEXT, 'is not', null);
+  for (const term of splitSearchTerms(search)) {
+    query = query.where(SEARCH_TEXT, 'like', sql<string>`normalize_search_text(${toLikePattern(term)})`);
+  }
+  const cursorKey = readCursor(cursorSchema, cursor);
+  if (cursorKey) query = query.where(sql`(search_text, id)`, '>', sql`(${sql.join(cursorKey)})`);
+  const rows = await query
+    .orderBy(SEARCH_TEXT)
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.searchText, row.id],
+    (row) => ({ id: row.id, authId: row.authId, name: row.name, tier: row.tier, reliability: row.reliability }),
+  );
+}
