@@ -44,7 +44,11 @@ export function LedgerScreen(): ReactNode {
             title={t('reputation.ledger.emptyTitle')}
             body={t('reputation.ledger.emptyBody', { reliability: STARTING_RELIABILITY })}
           >
-            <Button variant="tinted" label={t('reputation.findShifts')} onPress={() => openLink(appLink('feed'))} />
+            <Button
+              variant="tinted"
+              label={t('reputation.findShifts')}
+              onPress={() => openLink(appLink('feed'))}
+            />
           </EmptyState>
         }
       />

@@ -51,7 +51,11 @@ export function NoticesScreen(): ReactNode {
       </EmptyState>
     ) : (
       <EmptyState icon={Bell} title={t('notices.empty.title')} body={t('notices.empty.body')}>
-        <Button variant="tinted" label={t('reputation.findShifts')} onPress={() => openLink(appLink('feed'))} />
+        <Button
+          variant="tinted"
+          label={t('reputation.findShifts')}
+          onPress={() => openLink(appLink('feed'))}
+        />
       </EmptyState>
     );
 

@@ -10,7 +10,9 @@ interface TierShifts {
 /** Counts the nearby open shifts in the worker's roles that require exactly `tier`. Undefined until loaded. */
 export function useTierShifts(tier: Tier): TierShifts | undefined {
   const { lat, lng, radiusKm, roleIds } = useMe();
-  const { data: rows } = useNearbyShiftSummary(lat === null || lng === null ? undefined : { lat, lng, radiusKm });
+  const { data: rows } = useNearbyShiftSummary(
+    lat === null || lng === null ? undefined : { lat, lng, radiusKm },
+  );
   if (!rows) return undefined;
   const tierRows = rows.filter((row) => row.minTier === tier && roleIds.includes(row.roleId));
   return {

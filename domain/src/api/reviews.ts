@@ -26,6 +26,7 @@ const reviewOptionSchema = z.object({ subject: z.enum(REVIEW_SUBJECTS), deadline
 export type ReviewOption = z.infer<typeof reviewOptionSchema>;
 
 export const bookingReviewsSchema = z.object({
+  booking,
   reviews: z.array(reviewSchema),
   /** The reviews that the worker can still request. */
   options: z.array(reviewOptionSchema),
@@ -54,7 +55,9 @@ export type OpsReview = z.infer<typeof opsReviewSchema>;
 export const opsReviewDetailSchema = opsReviewSchema.extend(reviewFactsSchema.shape);
 export type OpsReviewDetail = z.infer<typeof opsReviewDetailSchema>;
 
-export const reviewQuerySchema = pageQuery.extend({ tab: z.enum(['pending', 'answered']).default('pending') });
+export const reviewQuerySchema = pageQuery.extend({
+  tab: z.enum(['pending', 'answered']).default('pending'),
+});
 export type ReviewQuery = z.infer<typeof reviewQuerySchema>;
 export type ReviewTab = ReviewQuery['tab'];
 

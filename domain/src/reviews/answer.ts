@@ -21,7 +21,10 @@ export function getPayRemedyKind({ status, shift }: Booking, now: Instant): PayR
 }
 
 /** A review can only raise pay, so `minutes` must exceed `creditedMinutes`. */
-export function validateCorrectedMinutes(minutes: number | undefined, creditedMinutes: number): Checked<number> {
+export function validateCorrectedMinutes(
+  minutes: number | undefined,
+  creditedMinutes: number,
+): Checked<number> {
   if (minutes !== undefined && minutes > creditedMinutes) return accept(minutes);
   return reject({
     en: `Enter the total time to pay. It must be more than ${formatDuration(creditedMinutes)}.`,

@@ -30,7 +30,11 @@ function findCheckInWindowStart(booking: Booking, now: Instant): string | null {
 }
 
 /** The instant from which the review window is counted. Null when the booking has no such `subject`. */
-function findWindowStart(subject: ReviewSubject, { booking, penalty }: RequestFacts, now: Instant): string | null {
+function findWindowStart(
+  subject: ReviewSubject,
+  { booking, penalty }: RequestFacts,
+  now: Instant,
+): string | null {
   switch (subject) {
     case 'hours':
       return booking.status === 'approved' ? booking.settledAt : null;

@@ -1,8 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/layout/Screen';
-import { StackHeader } from '@/components/layout/StackHeader';
+import { ReviewDetail } from '@/components/ops-reviews/ReviewDetail';
 
-export function OpsReviewScreen(_props: StaticScreenProps<{ id: string }>): ReactNode {
-  return <Screen header={<StackHeader title="OpsReview" />}>{null}</Screen>;
+export function OpsReviewScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  return <ReviewDetail reviewId={route.params.id} />;
 }

@@ -1,8 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/layout/Screen';
-import { StackHeader } from '@/components/layout/StackHeader';
+import { WorkerDetailView } from '@/components/workers/WorkerDetailView';
 
-export function OpsWorkerScreen(_props: StaticScreenProps<{ id: string }>): ReactNode {
-  return <Screen header={<StackHeader title="OpsWorker" />}>{null}</Screen>;
+export function OpsWorkerScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  return <WorkerDetailView workerId={route.params.id} />;
 }

@@ -27,7 +27,9 @@ export function ProfileScreen(): ReactNode {
   const month = formatDate(user.createdAt.slice(0, 10), 'monthYear', locale);
   return (
     <Screen
-      header={<TabHeader title={t('common.tabs.Profile')} subtitle={t('reputation.memberSince', { month })} />}
+      header={
+        <TabHeader title={t('common.tabs.Profile')} subtitle={t('reputation.memberSince', { month })} />
+      }
     >
       <Body onRefresh={() => refreshTopics('me', 'roles', 'reputation', 'shifts')}>
         <DeletionPendingBanner />

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { itemsOf, type Pages } from '@/hooks/usePages';
 import { useText } from '@/hooks/useText';
 import { Button } from '../Button';
-import { Card } from '../Card';
+import { EmptySection } from '../states/EmptySection';
 import { InlineError } from '../states/InlineError';
 import { Skeleton } from '../states/Skeleton';
-import { Text } from '../Text';
 
 interface Props<Item> {
   query: Pages<Item>;
@@ -21,13 +20,7 @@ export function PagedSection<Item>({ query, emptyText, children }: Props<Item>):
   return (
     <>
       {items.length > 0 && children(items)}
-      {query.isSuccess && items.length === 0 && (
-        <Card>
-          <Text muted centered>
-            {emptyText}
-          </Text>
-        </Card>
-      )}
+      {query.isSuccess && items.length === 0 && <EmptySection text={emptyText} />}
       {query.isError && (
         <InlineError
           error={query.error}

@@ -17,8 +17,12 @@ export function NextTierCard({ progress }: { progress: TierProgress }): ReactNod
 
   function formatTitle(): string {
     const [firstUnmet, secondUnmet] = progress.requirements.filter((requirement) => !requirement.isMet);
-    if (firstUnmet?.metric !== 'completedCount' || secondUnmet) return t('reputation.nextTier.title', { tier });
-    return t('reputation.nextTier.shiftsRemaining', { tier, count: firstUnmet.required - firstUnmet.current });
+    if (firstUnmet?.metric !== 'completedCount' || secondUnmet)
+      return t('reputation.nextTier.title', { tier });
+    return t('reputation.nextTier.shiftsRemaining', {
+      tier,
+      count: firstUnmet.required - firstUnmet.current,
+    });
   }
 
   function formatSubtitle(): string {

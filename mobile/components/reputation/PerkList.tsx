@@ -12,7 +12,8 @@ export function PerkList({ workerTier }: { workerTier: Tier }): ReactNode {
 
   function toPerk(tier: Tier): Fact {
     const title = t(`reputation.perks.${tier}`);
-    if (meetsTier(workerTier, tier)) return { icon: CircleCheck, title, detail: t('reputation.perks.unlocked') };
+    if (meetsTier(workerTier, tier))
+      return { icon: CircleCheck, title, detail: t('reputation.perks.unlocked') };
     return { icon: Lock, title, detail: t('reputation.perks.locked', { tier: TIER_NAMES[tier][locale] }) };
   }
 

@@ -16,7 +16,10 @@ export function RequirementBar({ requirement }: { requirement: RequirementProgre
   function formatStatus(): string {
     if (isMet) return t('reputation.requirement.met');
     if (metric === 'ratingAvg' && current === 0) return t('reputation.noRating');
-    return t('reputation.requirement.progress', { current: formatValue(current), required: formatValue(required) });
+    return t('reputation.requirement.progress', {
+      current: formatValue(current),
+      required: formatValue(required),
+    });
   }
 
   return (

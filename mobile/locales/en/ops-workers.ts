@@ -1,1 +1,33 @@
-export const opsWorkers = {};
+export const opsWorkers = {
+  subtitle: 'Roles, shifts and reliability',
+  searchLabel: 'Name, e-mail or phone',
+  empty: { title: 'No workers yet', body: 'People appear here as soon as they finish their profile.' },
+  noMatches: {
+    title: 'Nobody matches that search',
+    body: 'Try part of the name, or the last digits of the phone number.',
+    action: 'Clear search',
+  },
+  noSelection: { title: 'Choose a worker', body: "You'll see their roles, shifts, history and reliability." },
+  detailTitle: 'Worker',
+  reliability: 'Reliability %{reliability}',
+  language: { en: 'Prefers English', es: 'Prefers Spanish' },
+  radius: 'Travels up to %{km} km',
+  payoutEmail: 'Payout e-mail',
+  deletionPending: "This worker asked us to delete their data, so they can't book shifts.",
+  anonymised: "This worker's personal data was erased at their request.",
+  section: { roles: 'Roles', bookings: 'Shifts', history: 'History', ledger: 'Reliability' },
+  noRoles: 'No roles requested yet.',
+  noLedgerEntries: 'No reliability changes yet.',
+  bookings: {
+    upcoming: { title: 'Upcoming', empty: 'Nothing booked.' },
+    past: { title: 'Past', empty: 'No past shifts.' },
+  },
+  revoke: {
+    action: 'Revoke',
+    title: 'Revoke %{role}?',
+    consequence: 'Their upcoming shifts in this role are cancelled with no penalty, and those spots reopen.',
+    reasonLabel: 'Reason (the worker sees this)',
+    confirm: 'Revoke role',
+    success: 'Role revoked',
+  },
+};

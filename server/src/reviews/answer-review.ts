@@ -19,7 +19,12 @@ import { signalReviewChange } from './signals';
 const EXCLUSION_VIOLATION = '23P01';
 
 /** A no-show holds no time, so approving it can collide with a shift that the worker booked afterwards. */
-async function approveBooking(tx: Tx, actorId: string, booking: Booking, request: ApprovalRequest): Promise<void> {
+async function approveBooking(
+  tx: Tx,
+  actorId: string,
+  booking: Booking,
+  request: ApprovalRequest,
+): Promise<void> {
   try {
     await applyApproval(tx, actorId, booking, request);
   } catch (error) {
@@ -41,7 +46,12 @@ async function applyRemedy(
   const { id: bookingId, userId } = booking;
   const remedy = calculateRemedy(facts, minutes);
   if (facts.penalty) {
-    await changeReliability(tx, { userId, bookingId, reason: 'review_upheld', change: remedy.restoredReliability });
+    await changeReliability(tx, {
+      userId,
+      bookingId,
+      reason: 'review_upheld',
+      change: remedy.restoredReliability,
+    });
   }
   if (minutes === undefined) return remedy;
 
@@ -60,7 +70,12 @@ async function applyRemedy(
   return remedy;
 }
 
-export async function answerReview(tx: Tx, actorId: string, reviewId: string, answer: ReviewAnswer): Promise<void> {
+export async function answerReview(
+  tx: Tx,
+  actorId: string,
+  reviewId: string,
+  answer: ReviewAnswer,
+): Promise<void> {
   const reviewQuery = tx.db.selectFrom('reviews').selectAll().where('id', '=', reviewId);
   const { bookingId } = await reviewQuery.executeTakeFirstOrThrow(notFound);
   const booking = await lockBookingForDecision(tx, actorId, bookingId);

@@ -30,7 +30,7 @@ export async function readBookingReviews(
   if (booking.userId !== userId) throw notFound();
   const reviews = await listBookingReviews(db, bookingId);
   const facts = await readReviewFacts(db, booking);
-  return { reviews, options: listReviewOptions(facts, reviews, clock.now()) };
+  return { booking, reviews, options: listReviewOptions(facts, reviews, clock.now()) };
 }
 
 export async function requestReview(

@@ -20,7 +20,10 @@ const createRoleNotApprovedError = (): Refusal =>
   });
 
 /** Rejects an approved verification, and cancels the worker's future bookings in that role without penalty. */
-export async function revokeRole(tx: Tx, { actorId, workerId, roleId, reason }: RoleRevocation): Promise<void> {
+export async function revokeRole(
+  tx: Tx,
+  { actorId, workerId, roleId, reason }: RoleRevocation,
+): Promise<void> {
   if (actorId === workerId) throw ownCase();
   await lockWorkers(tx, [workerId]);
   const verification = await tx.db
@@ -30,7 +33,9 @@ export async function revokeRole(tx: Tx, { actorId, workerId, roleId, reason }: 
     .where('roleId', '=', roleId)
     .executeTakeFirstOrThrow(notFound);
   const isRetry =
-    verification.status === 'rejected' && verification.decidedBy === actorId && verification.reason === reason;
+    verification.status === 'rejected' &&
+    verification.decidedBy === actorId &&
+    verification.reason === reason;
   if (isRetry) return;
   if (verification.status !== 'approved') throw createRoleNotApprovedError();
 
@@ -39,7 +44,11 @@ export async function revokeRole(tx: Tx, { actorId, workerId, roleId, reason }: 
     .set({ status: 'rejected', reason, decidedBy: actorId, updatedAt: tx.now })
     .where('id', '=', verification.id)
     .execute();
-  const cancelledBookings = await cancelFutureBookings(tx, { userId: workerId, cause: 'role_revoked', roleId });
+  const cancelledBookings = await cancelFutureBookings(tx, {
+    userId: workerId,
+    cause: 'role_revoked',
+    roleId,
+  });
   await recordHistory(tx, { action: 'role_revoked', details: { roleId }, actorId, workerId, note: reason });
   await notify(tx, workerId, { kind: 'role_revoked', values: { roleId, reason, cancelledBookings } });
   tx.signals.worker(workerId, 'me', 'roles', 'shifts');

@@ -1,4 +1,4 @@
-import { booking } from '@relevo/domain/api/booking';
+import { bookingDetailSchema } from '@relevo/domain/api/attendance';
 import { bookingListQuerySchema } from '@relevo/domain/api/booking-list';
 import { idParams, pageOf, pageQuery } from '@relevo/domain/api/common';
 import {
@@ -35,7 +35,11 @@ export const registerWorkerRoutes: Routes = (api, ctx) => {
     '/ops/workers/:id',
     {
       config: { access: 'ops' },
-      schema: { summary: "A worker's standing and roles", params: idParams, response: { 200: workerDetailSchema } },
+      schema: {
+        summary: "A worker's standing and roles",
+        params: idParams,
+        response: { 200: workerDetailSchema },
+      },
     },
     ({ params }) => readWorkerDetail(ctx.db, params.id),
   );
@@ -48,7 +52,7 @@ export const registerWorkerRoutes: Routes = (api, ctx) => {
         summary: "A worker's upcoming or past bookings",
         params: idParams,
         querystring: bookingListQuerySchema,
-        response: { 200: pageOf(booking) },
+        response: { 200: pageOf(bookingDetailSchema) },
       },
     },
     ({ params, query }) => listBookings(ctx, params.id, query),

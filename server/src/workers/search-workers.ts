@@ -46,6 +46,12 @@ export async function searchWorkers(
     rows,
     limit,
     (row) => [row.searchText, row.id],
-    (row) => ({ id: row.id, authId: row.authId, name: row.name, tier: row.tier, reliability: row.reliability }),
+    (row) => ({
+      id: row.id,
+      authId: row.authId,
+      name: row.name,
+      tier: row.tier,
+      reliability: row.reliability,
+    }),
   );
 }

@@ -1,0 +1,60 @@
+import type { OpsReviewDetail } from '@relevo/domain/api/reviews';
+import Clock from 'lucide-react-native/icons/clock';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+import { useText } from '@/hooks/useText';
+import { useUpholdForm } from '@/hooks/useUpholdForm';
+import { SwitchRow } from '../form/SwitchRow';
+import { TextField } from '../form/TextField';
+import { ConfirmDialog } from '../overlay/ConfirmDialog';
+import { RemedyRows } from '../reviews/RemedyRows';
+import { RatingField } from '../timesheets/RatingField';
+
+export function UpholdDialog({
+  review,
+  onClose,
+}: {
+  review: OpsReviewDetail;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useText();
+  const { form, payRemedyKind, remedy } = useUpholdForm(review);
+  const { addsPay } = form.values;
+  const isPayOptional = payRemedyKind !== null && review.subject !== 'hours';
+
+  function formatConsequence(): string {
+    if (addsPay) return t('opsReviews.uphold.withPay');
+    return t(review.penalty ? 'opsReviews.uphold.penaltyOnly' : 'opsReviews.uphold.noRemedy');
+  }
+
+  return (
+    <ConfirmDialog
+      icon={Scale}
+      title={t('opsReviews.uphold.title')}
+      consequence={formatConsequence()}
+      confirmLabel={t('opsReviews.uphold.confirm')}
+      busy={form.submitting}
+      error={form.error}
+      onConfirm={form.submit}
+      onClose={onClose}
+    >
+      {isPayOptional && <SwitchRow title={t('opsReviews.uphold.addPay')} {...form.field('addsPay')} />}
+      {addsPay && (
+        <TextField
+          icon={Clock}
+          label={t('opsReviews.uphold.hoursLabel')}
+          keyboardType="numbers-and-punctuation"
+          autoCapitalize="none"
+          autoCorrect={false}
+          selectTextOnFocus
+          {...form.field('minutes')}
+        />
+      )}
+      <RemedyRows remedy={remedy} />
+      {addsPay && payRemedyKind === 'approval' && (
+        <RatingField label={t('reputation.rating')} {...form.field('rating')} />
+      )}
+      <TextField multiline label={t('opsReviews.answerLabel')} {...form.field('reason')} />
+    </ConfirmDialog>
+  );
+}

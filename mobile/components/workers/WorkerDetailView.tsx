@@ -1,0 +1,59 @@
+import { formatDate } from '@relevo/domain/format';
+import { useState, type ReactNode } from 'react';
+import { useWorker } from '@/hooks/useOpsWorkers';
+import { useText } from '@/hooks/useText';
+import { refreshTopics } from '@/state/query-client';
+import { Chip } from '../Chip';
+import { HistoryList } from '../history/HistoryList';
+import { Body } from '../layout/Body';
+import { Screen } from '../layout/Screen';
+import { StackHeader } from '../layout/StackHeader';
+import { Strip } from '../layout/Strip';
+import { StandingCard } from '../reputation/StandingCard';
+import { Loaded } from '../states/Loaded';
+import { WorkerBookings } from './WorkerBookings';
+import { WorkerFacts } from './WorkerFacts';
+import { WorkerLedger } from './WorkerLedger';
+import { WorkerRoles } from './WorkerRoles';
+
+const SECTIONS = ['roles', 'bookings', 'history', 'ledger'] as const;
+
+export function WorkerDetailView({ workerId }: { workerId: string }): ReactNode {
+  const { t, locale } = useText();
+  const workerQuery = useWorker(workerId);
+  const [activeSection, setActiveSection] = useState<(typeof SECTIONS)[number]>('roles');
+  const createdDate = workerQuery.data?.createdAt.slice(0, 10);
+  const subtitle =
+    createdDate && t('reputation.memberSince', { month: formatDate(createdDate, 'monthYear', locale) });
+  return (
+    <Screen header={<StackHeader title={t('opsWorkers.detailTitle')} subtitle={subtitle} />}>
+      <Loaded query={workerQuery}>
+        {(worker) => (
+          <Body onRefresh={() => refreshTopics('ops-workers', 'ops-shifts', 'ops-history')}>
+            <StandingCard worker={worker} />
+            <WorkerFacts worker={worker} />
+            <Strip>
+              {SECTIONS.map((section) => (
+                <Chip
+                  key={section}
+                  label={t(`opsWorkers.section.${section}`)}
+                  selected={section === activeSection}
+                  onPress={() => setActiveSection(section)}
+                />
+              ))}
+            </Strip>
+            {activeSection === 'roles' && <WorkerRoles worker={worker} />}
+            {activeSection === 'bookings' && (
+              <>
+                <WorkerBookings workerId={workerId} tab="upcoming" />
+                <WorkerBookings workerId={workerId} tab="past" />
+              </>
+            )}
+            {activeSection === 'history' && <HistoryList workerId={workerId} />}
+            {activeSection === 'ledger' && <WorkerLedger workerId={workerId} />}
+          </Body>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
