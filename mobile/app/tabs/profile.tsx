@@ -1,4 +1,4 @@
-import { formatDate } from '@relevo/domain/format';
+import { formatInstant } from '@relevo/domain/format';
 import { getTierProgress } from '@relevo/domain/tier-progress';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import type { ReactNode } from 'react';
@@ -15,6 +15,7 @@ import { PerkList } from '@/components/reputation/PerkList';
 import { StandingCard } from '@/components/reputation/StandingCard';
 import { TopTierCard } from '@/components/reputation/TopTierCard';
 import { RolesMenuRow } from '@/components/roles/RolesMenuRow';
+import { getDeviceTimeZone } from '@/device/time-zone';
 import { useMe } from '@/hooks/useMe';
 import { useText } from '@/hooks/useText';
 import { refreshTopics } from '@/state/query-client';
@@ -24,7 +25,7 @@ export function ProfileScreen(): ReactNode {
   const { t, locale } = useText();
   const user = useMe();
   const tierProgress = getTierProgress(user);
-  const month = formatDate(user.createdAt.slice(0, 10), 'monthYear', locale);
+  const month = formatInstant(user.createdAt, getDeviceTimeZone(), 'monthYear', locale);
   return (
     <Screen
       header={

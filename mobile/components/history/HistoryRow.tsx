@@ -1,7 +1,6 @@
 import type { HistoryEntry } from '@relevo/domain/api/history';
 import { formatDate, formatInstant } from '@relevo/domain/format';
 import type { HistoryAction } from '@relevo/domain/history-events';
-import { getCalendars } from 'expo-localization';
 import type { LucideIcon } from 'lucide-react-native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BadgeX from 'lucide-react-native/icons/badge-x';
@@ -20,6 +19,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
+import { getDeviceTimeZone } from '@/device/time-zone';
 import { useText } from '@/hooks/useText';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
@@ -53,7 +53,7 @@ interface Props {
 export function HistoryRow({ entry, showWorker, showShift }: Props): ReactNode {
   const { t, locale } = useText();
   const { actor, worker, shift, note, createdAt } = entry;
-  const timeZone = shift?.timeZone ?? getCalendars()[0].timeZone ?? 'UTC';
+  const timeZone = shift?.timeZone ?? getDeviceTimeZone();
   const date = formatInstant(createdAt, timeZone, 'monthDay', locale);
   const time = formatInstant(createdAt, timeZone, 'zonedTime', locale);
   const actorName = actor ? (actor.name ?? t('common.deletedWorker')) : t('opsHistory.systemActor');

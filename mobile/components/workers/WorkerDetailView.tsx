@@ -1,5 +1,6 @@
-import { formatDate } from '@relevo/domain/format';
+import { formatInstant } from '@relevo/domain/format';
 import { useState, type ReactNode } from 'react';
+import { getDeviceTimeZone } from '@/device/time-zone';
 import { useWorker } from '@/hooks/useOpsWorkers';
 import { useText } from '@/hooks/useText';
 import { refreshTopics } from '@/state/query-client';
@@ -22,9 +23,12 @@ export function WorkerDetailView({ workerId }: { workerId: string }): ReactNode 
   const { t, locale } = useText();
   const workerQuery = useWorker(workerId);
   const [activeSection, setActiveSection] = useState<(typeof SECTIONS)[number]>('roles');
-  const createdDate = workerQuery.data?.createdAt.slice(0, 10);
+  const createdAt = workerQuery.data?.createdAt;
   const subtitle =
-    createdDate && t('reputation.memberSince', { month: formatDate(createdDate, 'monthYear', locale) });
+    createdAt &&
+    t('reputation.memberSince', {
+      month: formatInstant(createdAt, getDeviceTimeZone(), 'monthYear', locale),
+    });
   return (
     <Screen header={<StackHeader title={t('opsWorkers.detailTitle')} subtitle={subtitle} />}>
       <Loaded query={workerQuery}>
