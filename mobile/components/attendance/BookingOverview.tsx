@@ -8,6 +8,7 @@ import { useText } from '@/hooks/useText';
 import { Button } from '../Button';
 import { Body } from '../layout/Body';
 import { Footer } from '../layout/Footer';
+import { BookingReviews } from '../reviews/BookingReviews';
 import { SiteMap } from '../shift/SiteMap';
 import { BookingFacts } from './BookingFacts';
 import { BookingLinks } from './BookingLinks';
@@ -33,6 +34,7 @@ export function BookingOverview({ booking, onRefresh }: Props): ReactNode {
         <BookingStatusNotice booking={booking} />
         <BookingPayCard booking={booking} />
         {!isUpcoming && <BookingTimeline booking={booking} />}
+        <BookingReviews booking={booking} />
         <BookingLinks booking={booking} />
         <BookingFacts shift={booking.shift} />
         <SiteMap site={booking.shift.site} />
