@@ -23,7 +23,8 @@ export function getCurrentLocation(): Promise<LocationResult> {
 
 export function watchLocationPermission(onChange: (isDenied: boolean) => void): () => void {
   const controller = new AbortController();
-  void navigator.permissions.query({ name: 'geolocation' }).then((permission) => {
+  // The Permissions API can be absent on plain HTTP, where geolocation is unavailable too.
+  void navigator.permissions?.query({ name: 'geolocation' }).then((permission) => {
     const reportPermission = (): void => onChange(permission.state === 'denied');
     permission.addEventListener('change', reportPermission, { signal: controller.signal });
     reportPermission();

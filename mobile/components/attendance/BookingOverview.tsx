@@ -27,6 +27,7 @@ export function BookingOverview({ booking, onRefresh }: Props): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const isUpcoming = getBookingDisplayStatus(booking, now) === 'booked';
+  const isCurrent = isCurrentBooking(booking, now);
 
   return (
     <>
@@ -38,9 +39,14 @@ export function BookingOverview({ booking, onRefresh }: Props): ReactNode {
         <BookingLinks booking={booking} />
         <BookingFacts shift={booking.shift} />
         <SiteMap site={booking.shift.site} />
-        {isUpcoming && <UpcomingBookingActions booking={booking} />}
+        {isUpcoming && isCurrent && <UpcomingBookingActions booking={booking} />}
       </Body>
-      {isCurrentBooking(booking, now) && (
+      {isUpcoming && !isCurrent && (
+        <Footer>
+          <UpcomingBookingActions booking={booking} />
+        </Footer>
+      )}
+      {isCurrent && (
         <Footer>
           <Button
             label={t(isUpcoming ? 'attendance.links.checkIn' : 'attendance.links.activeShift')}

@@ -74,8 +74,8 @@ export function CheckInFeedback({ checkIn, isLocationDenied }: Props): ReactNode
         <LocationResultCard
           icon={Clock}
           tone="info"
-          title={outcome.message}
-          body={t('attendance.location.inRange')}
+          title={t('attendance.location.inRange')}
+          body={outcome.message}
           distanceM={outcome.distanceM}
           accuracyM={outcome.accuracyM}
         />

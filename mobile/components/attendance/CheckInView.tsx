@@ -4,6 +4,7 @@ import { useCheckIn } from '@/hooks/useCheckIn';
 import { useLocationDenied } from '@/hooks/useLocationDenied';
 import { Body, type BodyHandle } from '../layout/Body';
 import { Footer } from '../layout/Footer';
+import { BookingReviews } from '../reviews/BookingReviews';
 import { SiteMap } from '../shift/SiteMap';
 import { BookingFacts } from './BookingFacts';
 import { CheckInButton } from './CheckInButton';
@@ -27,6 +28,7 @@ export function CheckInView({ booking }: { booking: Booking }): ReactNode {
         <CheckInFeedback checkIn={checkIn} isLocationDenied={isLocationDenied} />
         <StartCountdown shift={booking.shift} />
         <SiteMap site={booking.shift.site} />
+        <BookingReviews booking={booking} />
         <BookingFacts shift={booking.shift} />
       </Body>
       <Footer>

@@ -45,7 +45,12 @@ function CheckInCard({ booking, cancelAction }: Props): ReactNode {
     >
       {isLocationDenied && (
         <>
-          <Callout tone="warning" icon={MapPinOff} title={t('attendance.location.denied.title')}>
+          <Callout
+            tone="warning"
+            icon={MapPinOff}
+            title={t('attendance.location.denied.title')}
+            action={{ label: t('common.retry'), onPress: handleCheckIn }}
+          >
             {t('attendance.location.denied.body')}
           </Callout>
           <LocationSettingsButton />

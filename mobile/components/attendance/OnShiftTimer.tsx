@@ -1,5 +1,5 @@
 import type { Shift } from '@relevo/domain/api/shift';
-import { formatCountdown, formatDuration, formatInstant } from '@relevo/domain/format';
+import { formatDuration, formatInstant } from '@relevo/domain/format';
 import { minutesBetween, SECOND_MS, secondsUntil } from '@relevo/domain/time';
 import { minutesPastEnd } from '@relevo/domain/worked-time';
 import type { ReactNode } from 'react';
@@ -10,13 +10,12 @@ import { useText } from '@/hooks/useText';
 import { Row } from '../layout/Row';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
-
-const ZERO_TIME = '00:00:00';
+import { formatTimer } from './format-timer';
 
 export function OnShiftTimer({ shift, checkInAt }: { shift: Shift; checkInAt: string }): ReactNode {
   const { t, locale } = useText();
   const now = useNow(SECOND_MS);
-  const elapsedTime = formatCountdown(secondsUntil(now, checkInAt)).padStart(ZERO_TIME.length, ZERO_TIME);
+  const elapsedTime = formatTimer(secondsUntil(now, checkInAt));
   const extraMinutes = minutesPastEnd(shift, now);
   const formatTime = (instant: string): string => formatInstant(instant, shift.site.timeZone, 'time', locale);
 

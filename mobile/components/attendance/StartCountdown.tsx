@@ -1,5 +1,5 @@
 import type { Shift } from '@relevo/domain/api/shift';
-import { capitalised, formatCountdown, formatMoney, formatSchedule } from '@relevo/domain/format';
+import { capitalised, formatMoney, formatSchedule } from '@relevo/domain/format';
 import { epochMs, SECOND_MS, secondsUntil } from '@relevo/domain/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { Card } from '../Card';
 import { Row } from '../layout/Row';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
+import { formatTimer } from './format-timer';
 
 export function StartCountdown({ shift }: { shift: Shift }): ReactNode {
   const { t, locale } = useText();
@@ -27,7 +28,7 @@ export function StartCountdown({ shift }: { shift: Shift }): ReactNode {
           <Pill tone="money" label={formatMoney(shift.estimatedCents, locale)} />
         </Row>
         <Text role="timer" variant="money" color={colors.card} style={styles.digits}>
-          {formatCountdown(seconds)}
+          {formatTimer(seconds)}
         </Text>
         <Text color={colors.onNavyMuted}>
           {capitalised(formatSchedule(shift, shift.site.timeZone, locale))}

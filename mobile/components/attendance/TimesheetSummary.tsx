@@ -10,6 +10,7 @@ import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { Body } from '../layout/Body';
 import { Footer } from '../layout/Footer';
+import { BookingReviews } from '../reviews/BookingReviews';
 import { BookingPayCard } from './BookingPayCard';
 import { BookingStatusNotice } from './BookingStatusNotice';
 import { BookingTimeline } from './BookingTimeline';
@@ -48,6 +49,7 @@ export function TimesheetSummary({ booking, onRefresh }: Props): ReactNode {
           )}
         </ClockedHoursCard>
         <BookingTimeline booking={booking} />
+        <BookingReviews booking={booking} />
       </Body>
       <Footer>
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />

@@ -33,7 +33,7 @@ export const attendance = {
   location: {
     distance: 'From the site',
     accuracy: 'Accuracy',
-    inRange: "You're in the right place.",
+    inRange: "You're in the right place",
     poorAccuracy:
       'Your location is only approximate. Turn on precise location and Wi-Fi, or step outside, then check in again.',
     openSettings: 'Open settings',

@@ -36,7 +36,7 @@ export const attendance: Translation<typeof english> = {
   location: {
     distance: 'Del sitio',
     accuracy: 'Precisión',
-    inRange: 'Estás en el lugar correcto.',
+    inRange: 'Estás en el lugar correcto',
     poorAccuracy:
       'Tu ubicación es solo aproximada. Activa la ubicación precisa y el wifi, o sal al aire libre, y vuelve a marcar entrada.',
     openSettings: 'Abrir configuración',
