@@ -1,15 +1,24 @@
 import { createLogger } from '@relevo/server/http/logging';
 import { smtpMailer } from '@relevo/server/mail/smtp';
-import { systemClock } from '@relevo/server/providers';
-import { startServer } from '@relevo/server/server';
+import { systemClock, type Providers } from '@relevo/server/providers';
+import { startServer, type ServerOptions } from '@relevo/server/server';
 import { startInboxServer } from './inbox/http-server';
 import { Inbox } from './inbox/inbox';
+import { loadSampleData, scheduleSampleDataRefresh } from './sample-data';
+import { registerPostcodeHook } from './sample-data/open-shifts';
 import type { DevSettings } from './settings';
 import { createPayoutProvider } from './stand-ins/payout-provider';
 import { createPushSender, createSmsSender } from './stand-ins/senders';
 import { startSmtpServer } from './stand-ins/smtp-server';
 
 const PAYOUT_DELAY_MS = 3000;
+
+/** Uses a temporary server on a private port, so that the API answers only once the sample data is complete. */
+async function seedDatabase(options: ServerOptions, providers: Providers): Promise<void> {
+  const server = await startServer({ ...options, host: '127.0.0.1', port: 0 }, providers);
+  await loadSampleData(server.ctx);
+  await server.close();
+}
 
 /** Starts the inbox, the stand-ins and the API on a database that `claimDatabase` has accepted. */
 export async function startBackend(settings: DevSettings): Promise<{ close(): Promise<void> }> {
@@ -21,27 +30,30 @@ export async function startBackend(settings: DevSettings): Promise<{ close(): Pr
   const inboxServer = await startInboxServer(inbox, { port: settings.INBOX_PORT, appUrl });
   const smtpServer = await startSmtpServer(inbox);
 
-  const server = await startServer(
-    {
-      databaseUrl: settings.DATABASE_URL,
-      appSecret: settings.APP_SECRET,
-      host: '0.0.0.0',
-      port: settings.PORT,
-      publicUrl: appUrl,
-      log: createLogger('warn'),
-    },
-    {
-      clock: systemClock,
-      mailer: smtpMailer(smtpServer.url, 'Relevo <hello@relevo.test>'),
-      sms: createSmsSender(inbox),
-      push: createPushSender(inbox, appUrl),
-      payouts: createPayoutProvider(PAYOUT_DELAY_MS),
-    },
-  );
+  const options: ServerOptions = {
+    databaseUrl: settings.DATABASE_URL,
+    appSecret: settings.APP_SECRET,
+    host: '0.0.0.0',
+    port: settings.PORT,
+    publicUrl: appUrl,
+    extraRoutes: [registerPostcodeHook],
+    log: createLogger('warn'),
+  };
+  const providers: Providers = {
+    clock: systemClock,
+    mailer: smtpMailer(smtpServer.url, 'Relevo <hello@relevo.test>'),
+    sms: createSmsSender(inbox),
+    push: createPushSender(inbox, appUrl),
+    payouts: createPayoutProvider(PAYOUT_DELAY_MS),
+  };
+  await seedDatabase(options, providers);
+  const server = await startServer(options, providers);
   await server.startTimedWork();
+  const stopSampleDataRefresh = scheduleSampleDataRefresh(server.ctx);
 
   return {
     async close() {
+      await stopSampleDataRefresh();
       await server.close();
       await Promise.all([smtpServer.close(), inboxServer.close()]);
     },

@@ -1,10 +1,10 @@
 import { withDatabase } from '@relevo/server/db/one-off';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished } from 'vitest';
+import { runScript } from '../support/run-script';
 import { test } from '../support/server-test';
 import { withTestDatabase } from '../support/test-database';
 import { TEST_SECRET } from '../support/world';
-import { runScript } from './run-script';
 
 const CONTACT = 'dana@example.com';
 
