@@ -4,21 +4,15 @@ import { systemClock, type Providers } from '@relevo/server/providers';
 import { startServer, type ServerOptions } from '@relevo/server/server';
 import { startInboxServer } from './inbox/http-server';
 import { Inbox } from './inbox/inbox';
-import { loadSampleData, scheduleSampleDataRefresh } from './sample-data';
+import { scheduleSampleDataRefresh } from './sample-data';
 import { registerPostcodeHook } from './sample-data/open-shifts';
+import { seedDatabase } from './seed-database';
 import type { DevSettings } from './settings';
 import { createPayoutProvider } from './stand-ins/payout-provider';
 import { createPushSender, createSmsSender } from './stand-ins/senders';
 import { startSmtpServer } from './stand-ins/smtp-server';
 
 const PAYOUT_DELAY_MS = 3000;
-
-/** Uses a temporary server on a private port, so that the API answers only once the sample data is complete. */
-async function seedDatabase(options: ServerOptions, providers: Providers): Promise<void> {
-  const server = await startServer({ ...options, host: '127.0.0.1', port: 0 }, providers);
-  await loadSampleData(server.ctx);
-  await server.close();
-}
 
 /** Starts the inbox, the stand-ins and the API on a database that `claimDatabase` has accepted. */
 export async function startBackend(settings: DevSettings): Promise<{ close(): Promise<void> }> {
