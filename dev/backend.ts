@@ -19,7 +19,7 @@ export async function startBackend(settings: DevSettings): Promise<{ close(): Pr
   const appUrl = `http://localhost:${settings.APP_PORT}`;
   const inbox = new Inbox();
   inbox.subscribe(({ code, recipient }) => {
-    if (code) console.log(`Sign-in code for ${recipient}: ${code}`);
+    if (code) console.log(`\n>>> Sign-in code for ${recipient}: ${code}\n`);
   });
   const inboxServer = await startInboxServer(inbox, { port: settings.INBOX_PORT, appUrl });
   const smtpServer = await startSmtpServer(inbox);

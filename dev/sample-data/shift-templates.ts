@@ -17,7 +17,7 @@ interface ShiftTemplate {
 
 export const SHIFT_TEMPLATES: Record<RoleId, ShiftTemplate> = {
   picker_packer: {
-    hours: { start: '09:00', end: '17:00' },
+    hours: { start: '12:30', end: '20:30' },
     alternateHours: { start: '22:00', end: '06:00' },
     breakMin: 30,
     rateCents: 1800,
@@ -25,7 +25,7 @@ export const SHIFT_TEMPLATES: Record<RoleId, ShiftTemplate> = {
     instructions: 'Pick up a scanner from the floor lead. Lockers are provided.',
   },
   general_labor: {
-    hours: { start: '07:00', end: '15:00' },
+    hours: { start: '09:00', end: '17:00' },
     alternateHours: { start: '12:00', end: '18:00' },
     breakMin: 30,
     rateCents: 1750,

@@ -122,6 +122,7 @@ section,
   text-align: center;
 }
 
+.message-header,
 #filters {
   flex-wrap: wrap;
   gap: 8px;
@@ -162,7 +163,7 @@ section,
 .recipient,
 .code,
 #logins div {
-  flex: 1;
+  flex: auto;
 }
 .body {
   white-space: pre-wrap;
