@@ -107,7 +107,7 @@ export function createBatchRecordedError(): Refusal {
 export function createPayeeNotEditableError(): Refusal {
   return new Refusal(403, 'payee_not_editable', {
     en: 'Only the worker can change their payout e-mail.',
-    es: 'Solo la persona titular puede cambiar su correo de pago.',
+    es: 'Solo la persona titular puede cambiar su correo para pagos.',
   });
 }
 

@@ -1,3 +1,4 @@
+import { DELETION_GRACE_MS } from '@relevo/domain/deletion';
 import { button, expect, shown } from '../browser/support/fixtures';
 import { addApprovedBooking, addQueuedPayout, postOutcome, UNPAYABLE_REASON } from '../support/payouts';
 import { scene } from './scene';
@@ -41,6 +42,19 @@ scene('operations payouts', async ({ page, world, openAs, t, locale, capture }) 
   await page.getByRole('radio', { name: t('earnings.status.failed') }).click();
   await button(page, t('opsPayouts.outcome.submit.failed')).click();
   await capture('ops-payout-outcome');
+
+  const deletedWorker = await world.addWorker();
+  const owedId = await addQueuedPayout(world, ops, deletedWorker);
+  await postOutcome(ops, owedId, 'failed');
+  await deletedWorker.post('/me/deletion');
+  await page.goto('/health');
+  world.clock.advance(DELETION_GRACE_MS);
+  await world.renewSessions();
+  await world.sweep('anonymise');
+  await page.goto(`/app/ops/payout/${owedId}`);
+  await button(page, t('opsPayouts.retry.button')).click();
+  await expect(shown(page, t('opsPayouts.retry.emailHint'))).toBeVisible();
+  await capture('ops-payout-retry-deleted');
 });
 
 scene('operations payout batches', async ({ page, world, openAs, t, capture }) => {
@@ -72,4 +86,9 @@ scene('operations payout batches', async ({ page, world, openAs, t, capture }) =
   await button(page, '$405.00').click();
   await expect(shown(page, 'ana.rivera@example.com')).toBeVisible();
   await capture('ops-payout-batches');
+
+  await button(page, '$405.00').click();
+  await button(page, 'Ana Rivera').click();
+  await expect(button(page, t('opsPayouts.batch.open'))).toBeVisible();
+  await capture('ops-payout-exported');
 });

@@ -78,6 +78,15 @@ async function addWorkerWithHistory(world: World, ops: Person) {
     rating: 5,
     reason: FREE_TEXT,
   });
+  const review = await postSuccessfully(worker, `/bookings/${bookingId}/reviews`, {
+    subject: 'hours',
+    message: FREE_TEXT,
+  });
+  await postSuccessfully(ops, `/ops/reviews/${review.id}/answer`, {
+    decision: 'declined',
+    reason: FREE_TEXT,
+  });
+  await postSuccessfully(ops, `/ops/workers/${worker.id}/roles/picker_packer/revoke`, { reason: FREE_TEXT });
 
   const run = await postSuccessfully(ops, '/ops/payouts');
   await postOutcome(ops, run.items[0].id, 'paid');
@@ -127,6 +136,26 @@ test('hours approved after anonymisation are still paid', async ({ world, ops, w
   });
   await anonymiseAccount(world, worker);
   await postSuccessfully(ops, `/ops/timesheets/${booking.id}/approve`, { minutes: 450, rating: 5 });
+  await world.sweep('batch-payouts');
+  await runNextSendSweep(world);
+  expect(provider.calls).toMatchObject([{ email: 'ana@example.com', amountCents: 13500 }]);
+});
+
+test('a no-show review upheld after anonymisation is still paid', async ({
+  world,
+  ops,
+  worker,
+  provider,
+}) => {
+  const booking = await world.addBooking(worker, await world.addShift({ inHours: -24 }));
+  await postSuccessfully(ops, `/ops/timesheets/${booking.id}/no-show`);
+  const review = await postSuccessfully(worker, `/bookings/${booking.id}/reviews`, {
+    subject: 'penalty',
+    message: 'I was there',
+  });
+  await anonymiseAccount(world, worker);
+  const answer = { decision: 'upheld', reason: 'The site confirmed it', minutes: 450, rating: 5 };
+  await postSuccessfully(ops, `/ops/reviews/${review.id}/answer`, answer);
   await world.sweep('batch-payouts');
   await runNextSendSweep(world);
   expect(provider.calls).toMatchObject([{ email: 'ana@example.com', amountCents: 13500 }]);

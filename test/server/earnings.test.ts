@@ -13,13 +13,10 @@ test.for([
   { status: 'sent', approvedCents: 13500, paidCents: 0 },
   { status: 'failed', approvedCents: 13500, paidCents: 0 },
   { status: 'paid', approvedCents: 0, paidCents: 13500 },
-])(
-  'a $status payout adds $paidCents to the paid total',
-  async ({ status, ...totals }, { world, ops, worker }) => {
-    await postOutcome(ops, await addQueuedPayout(world, ops, worker), status);
-    expect((await worker.get('/earnings')).body).toMatchObject(totals);
-  },
-);
+])('a $status payout counts in one total only', async ({ status, ...totals }, { world, ops, worker }) => {
+  await postOutcome(ops, await addQueuedPayout(world, ops, worker), status);
+  expect((await worker.get('/earnings')).body).toMatchObject(totals);
+});
 
 test("the current week follows the site's calendar, not UTC", async ({ world, worker }) => {
   world.clock.freezeAt(chicago('2027-01-10 23:00'));

@@ -56,8 +56,14 @@ export async function addQueuedPayout(
   daysAgo = 1,
 ): Promise<string> {
   const booking = await addApprovedBooking(world, worker, daysAgo);
-  const { body } = await ops.post('/ops/payouts', { bookingIds: [booking.id] });
-  return body.items[0].id;
+  await ops.post('/ops/payouts', { bookingIds: [booking.id] });
+  // Not read from the response: in a browser test the batching job may have created the payout first.
+  const line = await world.db
+    .selectFrom('payLines')
+    .select('payoutId')
+    .where('bookingId', '=', booking.id)
+    .executeTakeFirstOrThrow();
+  return line.payoutId!;
 }
 
 /** Adds a correction at the default rate of 30 cents a minute. */

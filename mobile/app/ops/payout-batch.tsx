@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { PayoutAttempt, PayoutBatch } from '@relevo/domain/api/ops-payouts';
-import { capitalised, formatInstant } from '@relevo/domain/format';
+import { formatInstant } from '@relevo/domain/format';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Callout } from '@/components/Callout';
@@ -42,10 +42,12 @@ export function OpsPayoutBatchScreen({ route }: StaticScreenProps<{ id: string }
 
   function renderHeader(batch: PayoutBatch | undefined): ReactNode {
     if (!batch) return <StackHeader title={t('opsPayouts.batch.placeholderTitle')} />;
+    const date = formatInstant(batch.createdAt, getDeviceTimeZone(), 'monthDay', locale);
+    const time = formatInstant(batch.createdAt, getDeviceTimeZone(), 'zonedTime', locale);
     return (
       <StackHeader
         title={t('opsPayouts.batch.title', { number: batch.batchNumber })}
-        subtitle={capitalised(formatInstant(batch.createdAt, getDeviceTimeZone(), 'dayTime', locale))}
+        subtitle={`${date} · ${time}`}
       />
     );
   }

@@ -12,6 +12,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { PagedList } from '../layout/PagedList';
+import { Row } from '../layout/Row';
 import { EmptyState } from '../states/EmptyState';
 import { Text } from '../Text';
 import { TitleRow } from '../TitleRow';
@@ -35,13 +36,13 @@ export function BatchList({ header, selection, onShowQueued }: Props): ReactNode
           lead={<IconTile icon={FileSpreadsheet} />}
           title={t('opsPayouts.batch.title', { number: batch.batchNumber })}
           subtitle={`${date} · ${t('opsPayouts.payoutCount', { count: batch.payoutCount })}`}
-          trailing={
-            <Text variant="amount" color={colors.navy}>
-              {formatMoney(batch.amountCents, locale)}
-            </Text>
-          }
         />
-        <BatchStatusPills statusCounts={batch.statusCounts} />
+        <Row spread wrap>
+          <BatchStatusPills statusCounts={batch.statusCounts} />
+          <Text variant="amount" color={colors.navy}>
+            {formatMoney(batch.amountCents, locale)}
+          </Text>
+        </Row>
       </Card>
     );
   }

@@ -1,6 +1,7 @@
 import type { PayoutBatch } from '@relevo/domain/api/ops-payouts';
 import { PAYOUT_STATUSES } from '@relevo/domain/statuses';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useText } from '@/hooks/useText';
 import { PAYOUT_STATUS_TONES } from '../earnings/PayoutStatusPill';
 import { Row } from '../layout/Row';
@@ -10,7 +11,7 @@ export function BatchStatusPills({ statusCounts }: Pick<PayoutBatch, 'statusCoun
   const { t } = useText();
   const statuses = PAYOUT_STATUSES.filter((status) => statusCounts[status] > 0);
   return (
-    <Row wrap>
+    <Row wrap style={styles.pills}>
       {statuses.map((status) => (
         <Pill
           key={status}
@@ -21,3 +22,5 @@ export function BatchStatusPills({ statusCounts }: Pick<PayoutBatch, 'statusCoun
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ pills: { maxWidth: '100%' } });

@@ -49,8 +49,7 @@ export const opsPayouts = {
     placeholderTitle: 'Batch',
     open: 'Open batch',
     exportedBy: 'Exported by %{name}',
-    instructions:
-      'Pay this file once. Mark any payout that failed on its own, then record the rest together.',
+    instructions: 'Pay this file once. Open and mark each payout that failed, then record the rest together.',
     recordOutcome: 'Record batch outcome',
     outcomeScope: {
       one: 'Batch %{number} · 1 open payout',

@@ -52,7 +52,7 @@ export const privacy = {
     },
     location: {
       title: 'Your location',
-      body: "We find shifts from the center of your ZIP code, not your address. Your phone's location is read only for check-in, never in the background. We keep how far you were from the site and how accurate the reading was, not where you were.",
+      body: "We find shifts from the center of your ZIP code, not your address. Check-in reads your phone's location once, and nothing reads it in the background. We keep how far you were from the site and how accurate the reading was, not where you were. On a phone, site maps come from Apple or Google.",
     },
     documents: {
       title: 'Your documents',
@@ -68,7 +68,7 @@ export const privacy = {
     },
     messages: {
       title: 'Messages we send',
-      body: 'Sign-in codes and news about your roles, shifts and pay go through our e-mail, text and notification services. Alerts about new shifts stay off unless you turn them on.',
+      body: 'Sign-in codes and news about your roles, shifts and pay go through our e-mail, text and notification services. If you sign in by phone, that news goes to your payout e-mail. Alerts about new shifts stay off unless you turn them on.',
     },
     device: {
       title: 'On this device',

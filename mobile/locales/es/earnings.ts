@@ -20,7 +20,7 @@ export const earnings: Translation<typeof english> = {
   },
   payout: {
     title: 'Pago',
-    email: 'Correo de pago',
+    email: 'Correo para pagos',
     createdAt: 'Creado',
     paidAt: 'Confirmado',
     reference: 'Referencia',
@@ -31,7 +31,7 @@ export const earnings: Translation<typeof english> = {
       sent: 'Tu dinero va en camino. Te avisaremos cuando se confirme.',
       paid: 'Este pago está confirmado.',
       failed:
-        'Este dinero sigue siendo tuyo. Revisa tu correo de pago y guárdalo para que lo intentemos de nuevo.',
+        'Este dinero sigue siendo tuyo. Revisa tu correo para pagos y guárdalo para que lo intentemos de nuevo.',
     },
   },
 };

@@ -26,8 +26,8 @@ export const privacy: Translation<typeof english> = {
       detail: 'Inicia sesión y retira la solicitud. Los turnos cancelados no se recuperan.',
     },
     wages: {
-      title: 'Recibes tu pago igual',
-      detail: 'Lo que te debamos irá a tu correo de pago, aunque tu cuenta ya no exista.',
+      title: 'No pierdes tu pago',
+      detail: 'Lo que te debamos irá a tu correo para pagos, aunque tu cuenta ya no exista.',
     },
     erasure: {
       title: 'Se borran tus datos personales',
@@ -56,7 +56,7 @@ export const privacy: Translation<typeof english> = {
     },
     location: {
       title: 'Tu ubicación',
-      body: 'Buscamos turnos desde el centro de tu código postal, no desde tu dirección. La ubicación de tu teléfono solo se usa para marcar entrada, nunca en segundo plano. Guardamos a qué distancia estabas del sitio y la precisión de la lectura, no dónde estabas.',
+      body: 'Buscamos turnos desde el centro de tu código postal, no desde tu dirección. Al marcar entrada leemos tu ubicación una vez, y nunca en segundo plano. Guardamos a qué distancia estabas del sitio y la precisión de la lectura, no dónde estabas. En el teléfono, los mapas son de Apple o Google.',
     },
     documents: {
       title: 'Tus documentos',
@@ -68,11 +68,11 @@ export const privacy: Translation<typeof english> = {
     },
     pay: {
       title: 'Tu pago',
-      body: 'El servicio que envía tu dinero recibe tu correo de pago y el monto, y puede recibir tu nombre. Nunca te pedimos números de cuenta ni de tarjeta.',
+      body: 'El servicio que envía tu dinero recibe tu correo para pagos y el monto, y puede recibir tu nombre. Nunca te pedimos números de cuenta ni de tarjeta.',
     },
     messages: {
       title: 'Mensajes que enviamos',
-      body: 'Los códigos de acceso y los avisos sobre tus puestos, turnos y pagos pasan por nuestros servicios de correo, texto y notificaciones. Las alertas de turnos nuevos solo llegan si las activas.',
+      body: 'Los códigos de acceso y los avisos sobre tus puestos, turnos y pagos pasan por nuestros servicios de correo, texto y notificaciones. Si inicias sesión con tu teléfono, esos avisos van a tu correo para pagos. Las alertas de turnos nuevos solo llegan si las activas.',
     },
     device: {
       title: 'En este dispositivo',

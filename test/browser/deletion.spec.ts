@@ -1,0 +1,35 @@
+import { openSession } from '@relevo/server/auth/sessions';
+import { button, expect, field, shown, test } from './support/fixtures';
+import { requestSignInCode } from './support/profile-actions';
+
+test('requesting deletion signs out every device', async ({ page, world, openAs, newDevice }) => {
+  const worker = await world.addWorker();
+  const token = await openSession(world.db, worker.id, world.clock.now());
+  const otherDevice = await openAs({ ...worker, token }, '/app/earnings', await newDevice());
+  await expect(shown(otherDevice, 'No payouts yet')).toBeVisible();
+
+  await openAs(worker, '/app/profile');
+  await button(page, 'Request data deletion').click();
+  await expect(shown(page, 'On February 6, 2027')).toBeVisible();
+  await button(page, /^Request data deletion$/).click();
+  await button(page, 'Delete my data').click();
+  await expect(shown(page, 'Deletion requested.')).toBeVisible();
+  await expect(field(page, 'E-mail address')).toBeVisible();
+  await expect(field(otherDevice, 'E-mail address')).toBeVisible();
+});
+
+test('signing in again offers to withdraw the request', async ({ page, world }) => {
+  const worker = await world.addWorker({ authId: 'ana@example.com' });
+  await worker.post('/me/deletion');
+  await world.addShift();
+  await requestSignInCode(page, 'ana@example.com');
+  const codeField = field(page, '6-digit code');
+  await codeField.waitFor();
+  await codeField.fill(world.outbox.codeFor('ana@example.com'));
+  await expect(shown(page, 'Your data will be erased on February 6, 2027.')).toBeVisible();
+
+  await button(page, 'Withdraw request').click();
+  await expect(shown(page, 'Deletion pending')).toBeHidden();
+  await button(page, 'Canal Street Depot').click();
+  await expect(button(page, /^Book/)).toBeEnabled();
+});
