@@ -3,7 +3,6 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ApiError, isUnanswered } from '@/services/api-error';
 import { revokeToken, verifyCode } from '@/services/auth.service';
-import { queryClient } from '@/state/query-client';
 import { serverNow } from '@/state/server-clock';
 import { startSession, useSession } from '@/state/session';
 
@@ -23,7 +22,6 @@ export function useCodeEntry(contact: string): {
     async mutationFn(code: string) {
       const previousToken = useSession.getState().token;
       const { token, user } = await verifyCode(contact, code);
-      queryClient.setQueryData(['me'], user);
       await startSession(token, user);
       // Revoked only once the new token is stored, so that a lost response cannot sign the user out.
       if (previousToken) revocation.mutate(previousToken);
