@@ -15,6 +15,19 @@ test('one tap adds the time past the end to the approved hours', async ({ page, 
   expect((await ops.get(path)).body).toMatchObject({ approvedMinutes: 470, rating: 5 });
 });
 
+test('hours typed with a decimal comma are approved with their reason', async ({ page, world, openAs }) => {
+  const { ops, path } = await createTimesheet(world);
+  await openAs(ops, LIST_PATH);
+  await button(page, /Ana Rivera/).click();
+  await field(page, 'Hours to pay').fill('6,5');
+  await field(page, 'Reason').fill('Left early');
+  await page.getByRole('radio', { name: '3 stars' }).click();
+  await button(page, 'Approve · $117.00').click();
+
+  await expect(shown(page, 'All caught up')).toBeVisible();
+  expect((await ops.get(path)).body).toMatchObject({ approvedMinutes: 390, approvalReason: 'Left early' });
+});
+
 test('bulk approval leaves flagged and deselected timesheets waiting', async ({ page, world, openAs }) => {
   const { ops, booking } = await createTimesheet(world);
   await createTimesheet(world, { worker: { name: 'Marcus Bell' } });
