@@ -1,4 +1,6 @@
+import type { Page } from '@playwright/test';
 import { HOUR_MS } from '@relevo/domain/time';
+import sharp from 'sharp';
 import { button, expect, shown } from '../browser/support/fixtures';
 import { answerAllQuestions, attachFiles, createPdfPayload } from '../browser/support/profile-actions';
 import {
@@ -13,6 +15,12 @@ const REJECTION_REASONS = {
   en: 'The certificate has expired. Please send the current one.',
   es: 'El certificado está vencido. Envía el vigente, por favor.',
 };
+
+/** Chromium's PDF viewer exposes no DOM to tests, so this checks that a white page fills most of the frame. */
+async function isPdfPageRendered(page: Page) {
+  const { dominant } = await sharp(await page.locator('iframe').screenshot()).stats();
+  return dominant.r > 240;
+}
 
 scene('requesting verification', async ({ page, world, openAs, t, capture }) => {
   await world.addShift({ roleId: 'bartender', rateCents: 2600 });
@@ -104,7 +112,7 @@ scene('reviewing verification requests', async ({ page, world, openAs, t, captur
   await capture('ops-verification');
 
   await button(page, 'TIPS.pdf').click();
-  await button(page, t('roles.documents.openPdf')).waitFor();
+  await expect.poll(() => isPdfPageRendered(page), { timeout: 30_000 }).toBe(true);
   await capture('document-pdf');
   await button(page, t('common.close')).click();
 

@@ -37,7 +37,7 @@ export const roles = {
   submitted: "Request sent. We'll tell you as soon as it's reviewed.",
   pending: {
     title: "We're reviewing your request",
-    body: "We'll tell you as soon as there's a decision. It can't be changed until then.",
+    body: "We'll tell you as soon as there's a decision. Until then, you can't edit the request.",
   },
   approved: {
     title: "You're verified for this role",

@@ -40,7 +40,7 @@ export const roles: Translation<typeof english> = {
   submitted: 'Solicitud enviada. Te avisaremos en cuanto la revisemos.',
   pending: {
     title: 'Estamos revisando tu solicitud',
-    body: 'Te avisaremos en cuanto haya una decisión. Mientras tanto no se puede cambiar.',
+    body: 'Te avisaremos en cuanto haya una decisión. Mientras tanto no puedes editar la solicitud.',
   },
   approved: {
     title: 'Ya tienes la verificación de este puesto',
