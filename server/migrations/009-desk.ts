@@ -38,13 +38,6 @@ create index on reviews (user_id);
 create index reviews_pending on reviews (created_at, id) where status = 'pending';
 create index reviews_answered on reviews (answered_at, id) where status <> 'pending';
 
-create extension if not exists pg_trgm;
-create extension if not exists unaccent;
-
--- unaccent() is only stable, and an index expression must be immutable. Naming the dictionary makes that safe.
-create or replace function normalize_search_text(input text) returns text language sql immutable parallel safe strict
-  as $$ select lower(public.unaccent('public.unaccent', normalize(input, nfc))) $$;
-
 -- Every word follows a space, so '% an%' matches a word prefix. Null for an account with no name.
 alter table users add column search_text text collate "C"
   generated always as (normalize_search_text(' ' || name || '  ' || auth_id)) stored;

@@ -5,6 +5,7 @@ import { registerBookingRoutes } from './bookings/routes';
 import { registerDeletionRoutes } from './deletion/routes';
 import { deletionSweeps } from './deletion/sweeps';
 import { registerDeskRoutes } from './desk/routes';
+import { deskSweeps } from './desk/sweeps';
 import { registerFeedRoutes } from './feed/routes';
 import { registerHistoryRoutes } from './history/routes';
 import { healthRoutes } from './http/health';
@@ -57,4 +58,5 @@ export const SWEEPS: Sweep[] = [
   ...timesheetSweeps,
   ...payoutSweeps,
   ...deletionSweeps,
+  ...deskSweeps,
 ];

@@ -5,12 +5,14 @@ import { button, expect, field, shown, test } from './support/fixtures';
 
 test('Today counts a late worker as missing when time passes', async ({ page, world, openAs }) => {
   const { ops } = await seedBookedShift(world, { startAt: chicago('2027-01-07 08:55') });
-  await page.clock.install();
   await openAs(ops);
   await expect(button(page, '1 Late')).toBeVisible();
   world.clock.advance(MISSING_AFTER_MS);
-  await page.clock.fastForward(MISSING_AFTER_MS);
-  await expect(button(page, '1 Missing')).toBeVisible();
+  // Repeats the sweep as its schedule does, in case the socket was still connecting.
+  await expect(async () => {
+    await world.sweep('signal-transitions');
+    await expect(button(page, '1 Missing')).toBeVisible();
+  }).toPass();
 });
 
 test('the late list updates when the worker checks in', async ({ page, world, openAs }) => {
@@ -22,6 +24,16 @@ test('the late list updates when the worker checks in', async ({ page, world, op
   await expect(shown(page, 'Ana Rivera')).toBeVisible();
   await worker.post(`/bookings/${booking.id}/checkin`, { lat: shift.site.lat, lng: shift.site.lng });
   await expect(shown(page, 'Nobody is late')).toBeVisible();
+});
+
+test('attendance can be recorded from the roster', async ({ page, world, openAs }) => {
+  const { ops, shift } = await seedBookedShift(world, { startAt: chicago('2027-01-07 08:00') });
+  await openAs(ops, `/app/ops/shift/${shift.id}`);
+  await button(page, 'Record attendance').click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('textbox', { name: /reason|why/i }).fill('Her phone has no battery.');
+  await dialog.getByRole('button', { name: /attendance/ }).click();
+  await expect(shown(page, /^Checked in$/)).toBeVisible();
 });
 
 test("an edit does not overwrite a colleague's concurrent edit", async ({ page, world, openAs }) => {

@@ -1,6 +1,6 @@
 import { getAttendanceState } from '@relevo/domain/attendance';
 import { ATTENDANCE_FILTERS } from '@relevo/domain/ops-today';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { seedBookedShift } from '../support/booked-shift';
 import { TEST_START } from '../support/clock';
 import { chicago } from '../support/seed';
@@ -40,15 +40,17 @@ test('unfilled spots include only open shifts that start within 48 hours', async
 });
 
 test.for([
-  { event: 'a shift starts', start: '2027-01-07 10:00', expectedTime: '10:00' },
-  { event: 'a late worker becomes missing', start: '2027-01-07 08:50', expectedTime: '09:20' },
-  { event: 'a shift ends', start: '2027-01-07 04:00', expectedTime: '12:00' },
-  { event: 'a shift enters the unfilled window', start: '2027-01-09 11:00', expectedTime: '11:00' },
-])('the summary expires when $event', async ({ start, expectedTime }, { world }) => {
-  const { ops } = await seedBookedShift(world, { startAt: chicago(start) });
-  expect((await ops.get('/ops/today')).body.expiresAt).toBe(
-    chicago(`2027-01-07 ${expectedTime}`).toISOString(),
-  );
+  { event: 'a shift starts', start: '2027-01-07 09:00', expectedCount: 1 },
+  { event: 'a late worker becomes missing', start: '2027-01-07 08:30', expectedCount: 1 },
+  { event: 'a shift ends', start: '2027-01-07 01:00', expectedCount: 1 },
+  { event: 'a shift enters the unfilled window', start: '2027-01-09 09:00', expectedCount: 1 },
+  { event: 'nothing changes', start: '2027-01-07 08:45', expectedCount: 0 },
+])('the sweep sends $expectedCount signals when $event', async ({ start, expectedCount }, { world }) => {
+  world.clock.freezeAt(TEST_START);
+  await seedBookedShift(world, { startAt: chicago(start) });
+  const signalSpy = vi.spyOn(world.ctx.signals, 'ops');
+  await world.sweep('signal-transitions');
+  expect(signalSpy).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('the verification count includes only pending requests', async ({ world }) => {

@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { ATTENDANCE_FILTERS, WORK_QUEUES } from '../ops-today';
-import { instant, pageQuery } from './common';
+import { pageQuery } from './common';
 
 export const todaySummarySchema = z.object({
   attendanceCounts: z.record(z.enum(ATTENDANCE_FILTERS), z.int()),
   inProgressShiftCount: z.int(),
   unfilledSpotCount: z.int(),
-  /** The next instant at which the passing of time alone changes a count. */
-  expiresAt: instant.nullable(),
 });
 export type TodaySummary = z.infer<typeof todaySummarySchema>;
 

@@ -1,7 +1,5 @@
 import type { TodaySummary } from '@relevo/domain/api/ops-today';
-import { MISSING_AFTER_MS } from '@relevo/domain/attendance';
-import { SUMMARY_COUNT_LIMIT, UNFILLED_WINDOW_HOURS } from '@relevo/domain/ops-today';
-import { HOUR_MS, SECOND_MS, shifted } from '@relevo/domain/time';
+import { SUMMARY_COUNT_LIMIT } from '@relevo/domain/ops-today';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/tables';
 import { buildInProgressCondition, buildUnfilledCondition } from '../shifts/shift-conditions';
@@ -17,19 +15,6 @@ function selectUnfilledSpotCount(now: Date): RawBuilder<number> {
   )`;
 }
 
-/** The next time that a shift starts, ends or enters the unfilled window, or that a late worker becomes missing. */
-function selectExpiry(now: Date): RawBuilder<Date | null> {
-  const windowEnd = shifted(now, UNFILLED_WINDOW_HOURS * HOUR_MS);
-  return sql`least(
-    (select min(start_at) from shifts where status in ('open', 'full') and start_at > ${now}),
-    (select min(end_at) from shifts where ${buildInProgressCondition(now)}),
-    (select min(start_at) - make_interval(hours => ${UNFILLED_WINDOW_HOURS})
-      from shifts where status = 'open' and start_at > ${windowEnd}),
-    (select min(start_at) + make_interval(secs => ${MISSING_AFTER_MS / SECOND_MS})
-      from bookings where ${buildAttendanceCondition('late', now)})
-  )`;
-}
-
 export async function readTodaySummary(db: Db, now: Date): Promise<TodaySummary> {
   const row = await db
     .selectNoFrom([
@@ -38,13 +23,11 @@ export async function readTodaySummary(db: Db, now: Date): Promise<TodaySummary>
       selectCappedCount('bookings', buildAttendanceCondition('missing', now)).as('missingCount'),
       selectCappedCount('shifts', buildInProgressCondition(now)).as('inProgressShiftCount'),
       selectUnfilledSpotCount(now).as('unfilledSpotCount'),
-      selectExpiry(now).as('expiresAt'),
     ])
     .executeTakeFirstOrThrow();
   return {
     attendanceCounts: { checked_in: row.checkedInCount, late: row.lateCount, missing: row.missingCount },
     inProgressShiftCount: row.inProgressShiftCount,
     unfilledSpotCount: row.unfilledSpotCount,
-    expiresAt: row.expiresAt?.toISOString() ?? null,
   };
 }

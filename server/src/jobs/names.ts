@@ -6,7 +6,7 @@ export type SweepName =
   | 'offer-spots'
   | 'auto-submit'
   | 'complete-shifts'
-  | 'signal-late-workers'
+  | 'signal-transitions'
   | 'batch-payouts'
   | 'send-payouts'
   | 'anonymise';

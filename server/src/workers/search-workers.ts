@@ -4,9 +4,9 @@ import type { WorkerSummary } from '@relevo/domain/api/user';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../db/tables';
+import { buildSearchCondition } from '../db/text-search';
 import { readCursor, toPage } from '../http/paging';
 
-const TRIGRAM_LENGTH = 3;
 const SEARCH_TEXT = sql<string>`search_text`;
 const cursorSchema = z.tuple([z.string(), id]);
 
@@ -15,12 +15,6 @@ function splitSearchTerms(search: string): string[] {
   const isPhoneNumber = /\d/.test(search) && !/\p{L}/u.test(search);
   if (isPhoneNumber) return [search.replace(/\D/g, '')];
   return search.split(/[\s,]+/).filter((term) => term !== '');
-}
-
-/** A term shorter than a trigram can use the index only as a word prefix. */
-function toLikePattern(term: string): string {
-  const escapedTerm = term.replace(/[\\%_]/g, '\\$&');
-  return term.length < TRIGRAM_LENGTH ? `% ${escapedTerm}%` : `%${escapedTerm}%`;
 }
 
 /** Lists, in name order, the workers whose name or contact contains every term, ignoring case and accents. */
@@ -33,7 +27,7 @@ export async function searchWorkers(
     .select(['id', 'authId', 'name', 'tier', 'reliability', SEARCH_TEXT.as('searchText')])
     .where(SEARCH_TEXT, 'is not', null);
   for (const term of splitSearchTerms(search)) {
-    query = query.where(SEARCH_TEXT, 'like', sql<string>`normalize_search_text(${toLikePattern(term)})`);
+    query = query.where(buildSearchCondition(term));
   }
   const cursorKey = readCursor(cursorSchema, cursor);
   if (cursorKey) query = query.where(sql`(search_text, id)`, '>', sql`(${sql.join(cursorKey)})`);
