@@ -15,7 +15,7 @@ export function WaitlistPosition({ entry }: { entry: WaitlistEntry }): ReactNode
       icon={ListOrdered}
       title={t('bookings.waitlist.position', { position: entry.position })}
     >
-      {formatWaitlistTerms(entry.shift, now, locale)}
+      {formatWaitlistTerms(entry.shift, now, locale, { hasJoined: true })}
     </Callout>
   );
 }

@@ -8,7 +8,7 @@ import { useText } from '@/hooks/useText';
 import { useOffline } from '@/state/connection';
 import { LeaveWaitlistDialog } from '../booking/LeaveWaitlistDialog';
 import { WaitlistPosition } from '../booking/WaitlistPosition';
-import { Callout } from '../Callout';
+import { Button } from '../Button';
 import { ShiftCard } from '../shift/ShiftCard';
 import { TextButton } from '../TextButton';
 
@@ -36,13 +36,7 @@ export function WaitlistCard({ entry }: { entry: WaitlistEntry }): ReactNode {
         onPress={openShift}
       >
         {entry.shift.status === 'open' ? (
-          <Callout
-            tone="good"
-            icon={BellRing}
-            action={{ label: t('bookings.waitlist.viewShift'), onPress: openShift }}
-          >
-            {t('bookings.waitlist.spotOpen')}
-          </Callout>
+          <Button compact icon={BellRing} label={t('bookings.waitlist.spotOpen')} onPress={openShift} />
         ) : (
           <WaitlistPosition entry={entry} />
         )}

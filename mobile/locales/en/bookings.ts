@@ -36,8 +36,8 @@ export const bookings = {
     autoBook:
       'If a spot opens before %{deadline}, we book it for the first in line automatically. After that we alert everyone, and the first to tap gets it.',
     alertOnly: 'If a spot opens, we alert everyone in line, and the first to tap gets it.',
-    spotOpen: 'A spot opened',
-    viewShift: 'See the shift',
+    autoBookJoined: 'If your turn comes before %{deadline}, we book it for you.',
+    spotOpen: 'A spot opened! See the shift',
     leaveShort: 'Leave',
     leave: 'Leave the waitlist',
     leaveTitle: 'Leave the waitlist?',

@@ -4,29 +4,27 @@ import type { Sweep } from '../jobs/sweep';
 import type { ShiftRow } from '../shifts/tables';
 import { alertWaitlist, bookFromWaitlist, clearWaitlist } from './actions';
 
-const SHIFT_BATCH_SIZE = 200;
+const SHIFT_BATCH_SIZE = 1000;
 
-/** Finds shifts that have a waitlist and are no longer full, or have started. */
-function findDueShifts(
-  { db, clock }: Context,
+/** Pages over the waitlist's index. Applying the limit to `shifts` would make the planner scan that table. */
+function findWaitlistedShifts(
+  { db }: Context,
   afterShiftId: string | undefined,
 ): Promise<Pick<ShiftRow, 'id' | 'status' | 'startAt'>[]> {
-  let waitlistedShiftIds = db.selectFrom('waitlistEntries').select('shiftId');
+  let waitlistedShiftIds = db.selectFrom('waitlistEntries').select('shiftId').distinct().orderBy('shiftId').limit(SHIFT_BATCH_SIZE);
   if (afterShiftId) waitlistedShiftIds = waitlistedShiftIds.where('shiftId', '>', afterShiftId);
   return db
     .selectFrom('shifts')
     .select(['id', 'status', 'startAt'])
     .where('id', 'in', waitlistedShiftIds)
-    .where((eb) => eb.or([eb('status', '!=', 'full'), eb('startAt', '<=', clock.now())]))
     .orderBy('id')
-    .limit(SHIFT_BATCH_SIZE)
     .execute();
 }
 
 async function offerSpots(ctx: Context): Promise<void> {
   let afterShiftId: string | undefined;
   while (true) {
-    const shifts = await findDueShifts(ctx, afterShiftId);
+    const shifts = await findWaitlistedShifts(ctx, afterShiftId);
     for (const shift of shifts) {
       const action = getWaitlistAction(shift, ctx.clock.now());
       if (action === 'book') await bookFromWaitlist(ctx, shift.id);
