@@ -29,7 +29,11 @@ function JoinWaitlistButton({ shift }: { shift: Shift }): ReactNode {
         label={t('bookings.waitlist.join')}
         loading={mutation.isPending}
         disabled={isOffline}
-        note={isOffline ? t('common.needsConnection') : formatWaitlistTerms(shift, now, locale, { hasJoined: false })}
+        note={
+          isOffline
+            ? t('common.needsConnection')
+            : formatWaitlistTerms(shift, now, locale, { hasJoined: false })
+        }
         onPress={() => mutation.mutate(shift.id)}
       />
     </>

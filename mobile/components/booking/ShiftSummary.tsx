@@ -15,7 +15,11 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
   const { locale } = useText();
   return (
     <View style={styles.container}>
-      <TitleRow lead={<RoleTile roleId={shift.roleId} size={40} />} title={ROLES[shift.roleId].name[locale]} subtitle={shift.site.name} />
+      <TitleRow
+        lead={<RoleTile roleId={shift.roleId} size={40} />}
+        title={ROLES[shift.roleId].name[locale]}
+        subtitle={shift.site.name}
+      />
       <Row>
         <Clock size={16} color={colors.textSecondary} />
         <Text variant="captionStrong" style={styles.schedule}>

@@ -22,7 +22,12 @@ export function formatCancellationTerms(
   return t('bookings.book.freeUntil', { deadline });
 }
 
-export function formatWaitlistTerms({ startAt, site }: Shift, now: number, locale: Locale, { hasJoined }: { hasJoined: boolean }): string {
+export function formatWaitlistTerms(
+  { startAt, site }: Shift,
+  now: number,
+  locale: Locale,
+  { hasJoined }: { hasJoined: boolean },
+): string {
   const t = translators[locale];
   if (!isAutoBookPeriod(startAt, now)) return t('bookings.waitlist.alertOnly');
   const deadline = formatInstant(getAutoBookDeadline(startAt), site.timeZone, 'dayTime', locale);

@@ -11,7 +11,12 @@ function findWaitlistedShifts(
   { db }: Context,
   afterShiftId: string | undefined,
 ): Promise<Pick<ShiftRow, 'id' | 'status' | 'startAt'>[]> {
-  let waitlistedShiftIds = db.selectFrom('waitlistEntries').select('shiftId').distinct().orderBy('shiftId').limit(SHIFT_BATCH_SIZE);
+  let waitlistedShiftIds = db
+    .selectFrom('waitlistEntries')
+    .select('shiftId')
+    .distinct()
+    .orderBy('shiftId')
+    .limit(SHIFT_BATCH_SIZE);
   if (afterShiftId) waitlistedShiftIds = waitlistedShiftIds.where('shiftId', '>', afterShiftId);
   return db
     .selectFrom('shifts')
