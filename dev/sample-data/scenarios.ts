@@ -1,5 +1,5 @@
 import { AUTO_SUBMIT_DELAY_MS } from '@relevo/domain/attendance';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@relevo/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@relevo/domain/time';
 import type { ACTIONS } from './actions';
 
 type ActionName = keyof typeof ACTIONS;
