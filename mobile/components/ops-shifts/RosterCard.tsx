@@ -68,7 +68,7 @@ export function RosterCard({ entry, nowMs, onAction, children }: Props): ReactNo
             label={t('opsShifts.roster.recordAttendance')}
             onPress={() => onAction({ kind: 'record', entry })}
           />
-          {canMarkNoShow(entry, nowMs) && (
+          {!checkInAt && canMarkNoShow(entry, nowMs) && (
             <ToolbarButton
               variant="redTinted"
               label={t('opsShifts.roster.markNoShow')}

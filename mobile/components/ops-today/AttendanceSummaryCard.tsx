@@ -26,7 +26,7 @@ function AttendanceTile({ state, count }: { state: AttendanceFilter; count: numb
       <Text variant="heading" color={tone.ink}>
         {formatCappedCount(count)}
       </Text>
-      <Text variant="captionStrong" color={tone.ink}>
+      <Text variant="captionStrong" centered color={tone.ink}>
         {t(`opsToday.attendance.${state}.label`)}
       </Text>
     </Tappable>
