@@ -46,7 +46,7 @@ interface LoadedFeed {
   hasNextPage: boolean;
 }
 
-/** Returns the shifts that `pulses` have added to the feed since it was loaded, by start time. */
+/** Returns the shifts that `pulses` have added to the feed since it was loaded. */
 export function findNewShifts(
   pulses: readonly ShiftPulse[],
   feed: LoadedFeed,
@@ -63,7 +63,5 @@ export function findNewShifts(
     return pulse.change === 'posted' || pulse.change === 'reopened' || epochMs(pulse.startAt) < loadedUntilMs;
   }
 
-  return mergePulsesByShift(pulses)
-    .filter(isNewShift)
-    .sort((a, b) => epochMs(a.startAt) - epochMs(b.startAt));
+  return mergePulsesByShift(pulses).filter(isNewShift);
 }

@@ -64,3 +64,8 @@ export async function addFeedShifts(world: World) {
   });
   return { depot, cleaner, picker, bartender };
 }
+
+export async function listShiftIds(worker: Person, path: string): Promise<string[]> {
+  const { body } = await worker.get(path);
+  return body.items.map((shift: { id: string }) => shift.id);
+}

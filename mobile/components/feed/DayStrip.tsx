@@ -1,12 +1,12 @@
 import type { FeedShift } from '@relevo/domain/api/feed';
 import { sumShiftCounts } from '@relevo/domain/day-counts';
 import { capitalised, formatDate } from '@relevo/domain/format';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { colors, radii, space } from '@/constants/theme';
 import { useDayCounts } from '@/hooks/useDayCounts';
 import { useText } from '@/hooks/useText';
-import { useFeedFilters } from '@/state/feed-filters';
+import { countActiveFilters, useFeedFilters } from '@/state/feed-filters';
 import { Strip } from '../layout/Strip';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -14,6 +14,7 @@ import { Text } from '../Text';
 /** Later days are reached by scrolling the list or with the date filter. */
 const MAX_DAY_TILES = 28;
 const SKELETON_TILE_COUNT = 5;
+const SELECTED_TILE_INSET = 176;
 
 interface DayTileProps {
   /** Undefined for the tile that selects all days. */
@@ -54,17 +55,29 @@ interface Props {
 }
 
 export function DayStrip({ loadedShifts, now, selectedDate, onSelect }: Props): ReactNode {
-  const { days, isPending } = useDayCounts(useFeedFilters(), loadedShifts, now);
+  const filters = useFeedFilters();
+  const { days, isPending } = useDayCounts(filters, loadedShifts, now);
   const dates = new Set(days?.slice(0, MAX_DAY_TILES).map((day) => day.date));
   if (selectedDate) dates.add(selectedDate);
+
+  const stripRef = useRef<ScrollView>(null);
+  const tileOffsets = useRef(new Map<string, number>());
+  useEffect(() => {
+    const tileOffset = selectedDate ? tileOffsets.current.get(selectedDate) : 0;
+    // A date without a measured tile is beyond MAX_DAY_TILES, so its tile is the last.
+    if (tileOffset === undefined) stripRef.current?.scrollToEnd();
+    else stripRef.current?.scrollTo({ x: Math.max(0, tileOffset - SELECTED_TILE_INSET) });
+  }, [selectedDate]);
 
   function getShiftCount(date: string): number | undefined {
     return days && sumShiftCounts(days.filter((day) => day.date === date));
   }
 
-  if (!isPending && dates.size === 0 && loadedShifts.length === 0) return null;
+  // Stays visible while filters are active, so that toggling a chip does not move the chips.
+  const isEmpty = !isPending && dates.size === 0 && loadedShifts.length === 0;
+  if (isEmpty && countActiveFilters(filters) === 0) return null;
   return (
-    <Strip>
+    <Strip ref={stripRef}>
       <DayTile
         date={undefined}
         shiftCount={days && sumShiftCounts(days)}
@@ -72,13 +85,14 @@ export function DayStrip({ loadedShifts, now, selectedDate, onSelect }: Props): 
         onSelect={onSelect}
       />
       {[...dates].sort().map((date) => (
-        <DayTile
-          key={date}
-          date={date}
-          shiftCount={getShiftCount(date)}
-          isSelected={date === selectedDate}
-          onSelect={onSelect}
-        />
+        <View key={date} onLayout={(event) => tileOffsets.current.set(date, event.nativeEvent.layout.x)}>
+          <DayTile
+            date={date}
+            shiftCount={getShiftCount(date)}
+            isSelected={date === selectedDate}
+            onSelect={onSelect}
+          />
+        </View>
       ))}
       {isPending &&
         Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (

@@ -1,12 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { ShiftPulse } from '@relevo/domain/live';
 import { siteDate } from '@relevo/domain/site-time';
 import type { FeedFilters } from '@relevo/domain/visibility';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeed } from '@/hooks/useFeed';
+import type { NewShift } from '@/hooks/useNewShifts';
 import { useNow } from '@/hooks/useNow';
+import { usePinnedShifts } from '@/hooks/usePinnedShifts';
 import { useUpcomingBookings } from '@/hooks/useUpcomingBookings';
 import { replaceFeedFilters, useFeedFilters } from '@/state/feed-filters';
 import { DeletionPendingBanner } from '../deletion/DeletionPendingBanner';
@@ -35,7 +36,8 @@ export function FeedList(): ReactNode {
   );
   const feed = useFeed(filters);
   const { data: bookings } = useUpcomingBookings();
-  const rows = useMemo(() => buildFeedRows(feed.shifts, now), [feed.shifts, now]);
+  const { shifts, delistedIds, deferredShifts, pinRows, unpinRows } = usePinnedShifts(feed);
+  const rows = useMemo(() => buildFeedRows(shifts, now), [shifts, now]);
   const scrollToShift = useScrollToShift(listRef, feed, rows);
   useScrollToTop(listRef);
 
@@ -46,12 +48,13 @@ export function FeedList(): ReactNode {
     setIsFilterSheetOpen(false);
   }
 
-  function handleRefresh(): Promise<void> {
+  async function handleRefresh(): Promise<void> {
     setNewShiftIds([]);
-    return feed.refreshFeed();
+    await feed.refreshFeed();
+    unpinRows();
   }
 
-  async function handleShowNewShifts(newShifts: ShiftPulse[]): Promise<void> {
+  async function handleShowNewShifts(newShifts: NewShift[]): Promise<void> {
     const [firstShift] = newShifts;
     if (!firstShift) return;
     // Selecting the day of a shift that is beyond the loaded rows avoids requesting every page before it.
@@ -59,12 +62,20 @@ export function FeedList(): ReactNode {
     if (feed.query.hasNextPage && firstShift.startAt > lastStartAt) setSelectedDate(firstShift.localDate);
     setNewShiftIds(newShifts.map((shift) => shift.id));
     await feed.refreshFeed();
-    scrollToShift({ id: firstShift.id, startAt: firstShift.startAt });
+    unpinRows();
+    scrollToShift(firstShift);
   }
 
   function renderRow(row: FeedRow): ReactNode {
     if (row.type === 'heading') return <DayHeading date={row.date} today={siteDate(now, row.timeZone)} />;
-    return <FeedShiftRow shift={row.shift} bookings={bookings} isNew={newShiftIds.includes(row.id)} />;
+    return (
+      <FeedShiftRow
+        shift={row.shift}
+        bookings={bookings}
+        isNew={newShiftIds.includes(row.id)}
+        isDelisted={delistedIds.has(row.id)}
+      />
+    );
   }
 
   const header = (
@@ -76,7 +87,7 @@ export function FeedList(): ReactNode {
   );
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onTouchStart={pinRows}>
       <PagedList
         ref={listRef}
         query={feed.query}
@@ -87,7 +98,12 @@ export function FeedList(): ReactNode {
         empty={<EmptyFeed filters={filters} onClearFilters={() => handleApplyFilters({})} />}
         onRefresh={handleRefresh}
       />
-      <NewShiftsButton feed={feed} now={now} onPress={(newShifts) => void handleShowNewShifts(newShifts)} />
+      <NewShiftsButton
+        feed={feed}
+        deferredShifts={deferredShifts}
+        now={now}
+        onPress={(newShifts) => void handleShowNewShifts(newShifts)}
+      />
       {isFilterSheetOpen && (
         <FilterSheet onApply={handleApplyFilters} onClose={() => setIsFilterSheetOpen(false)} />
       )}

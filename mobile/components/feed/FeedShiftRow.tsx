@@ -5,7 +5,7 @@ import { overlaps } from '@relevo/domain/time';
 import { isQualifiedForShift } from '@relevo/domain/visibility';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space, tones } from '@/constants/theme';
 import { useLiveShift } from '@/hooks/useLiveShift';
 import { useMe } from '@/hooks/useMe';
@@ -17,23 +17,29 @@ import { AvailabilityPill } from '../shift/AvailabilityPill';
 import { ShiftCard } from '../shift/ShiftCard';
 import { Text } from '../Text';
 
+/** Fits every availability label, so that a live update cannot rewrap the row and change its height. */
+const BADGE_MIN_WIDTH = 84;
+
 interface Props {
   shift: FeedShift;
   bookings: Booking[] | undefined;
   isNew: boolean;
+  isDelisted: boolean;
 }
 
-function FeedShiftCard({ shift, bookings = [], isNew }: Props): ReactNode {
+function FeedShiftCard({ shift, bookings = [], isNew, isDelisted }: Props): ReactNode {
   const { t } = useText();
   const navigation = useNavigation();
-  const isQualified = isQualifiedForShift(useMe(), shift);
+  const me = useMe();
+  const { fontScale } = useWindowDimensions();
+  const isUnavailable = shift.status === 'open' && (isDelisted || !isQualifiedForShift(me, shift));
   const isHeld = bookings.some((booking) => booking.shiftId === shift.id);
   const overlappingBooking = isHeld ? undefined : bookings.find((booking) => overlaps(booking.shift, shift));
 
   const badge = (
-    <Row gap={space.xs}>
+    <Row gap={space.xs} style={[styles.badge, { minWidth: BADGE_MIN_WIDTH * fontScale }]}>
       {isNew && <Pill tone="money" label={t('feed.newBadge')} />}
-      {isQualified || isHeld ? (
+      {isHeld || !isUnavailable ? (
         <AvailabilityPill shift={shift} isHeld={isHeld} />
       ) : (
         <Pill tone="muted" label={t('shift.availability.unavailable')} />
@@ -73,4 +79,7 @@ export const FeedShiftRow = memo(function FeedShiftRow(props: Props): ReactNode 
   return isRelocated ? <RelocatedShiftCard {...props} /> : <FeedShiftCard {...props} shift={shift} />;
 });
 
-const styles = StyleSheet.create({ overlapText: { flex: 1 } });
+const styles = StyleSheet.create({
+  badge: { justifyContent: 'flex-end', marginLeft: 'auto' },
+  overlapText: { flex: 1 },
+});

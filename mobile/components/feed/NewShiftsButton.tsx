@@ -1,26 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ShiftPulse } from '@relevo/domain/live';
+import type { FeedShift } from '@relevo/domain/api/feed';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Feed } from '@/hooks/useFeed';
-import { useNewShifts } from '@/hooks/useNewShifts';
+import { useNewShifts, type NewShift } from '@/hooks/useNewShifts';
 import { useText } from '@/hooks/useText';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 interface Props {
   feed: Feed;
+  deferredShifts: FeedShift[];
   now: number;
-  onPress: (newShifts: ShiftPulse[]) => void;
+  onPress: (newShifts: NewShift[]) => void;
 }
 
 /** Floats over the list, so that new shifts move no row until the worker asks for them. */
-export function NewShiftsButton({ feed, now, onPress }: Props): ReactNode {
+export function NewShiftsButton({ feed, deferredShifts, now, onPress }: Props): ReactNode {
   const { t } = useText();
-  const newShifts = useNewShifts(feed, now);
+  const newShifts = useNewShifts(feed, deferredShifts, now);
   const label = newShifts.length > 0 ? t('feed.newShifts', { count: newShifts.length }) : undefined;
   useAnnouncement(useIsFocused() ? label : undefined);
   return (

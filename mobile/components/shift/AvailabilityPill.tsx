@@ -1,5 +1,4 @@
 import type { Shift } from '@relevo/domain/api/shift';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useText } from '@/hooks/useText';
 import { Pill } from '../Pill';
@@ -13,7 +12,7 @@ export function AvailabilityPill({ shift, isHeld }: Props): ReactNode {
   const { t } = useText();
   if (shift.status === 'completed') return null;
   if (shift.status === 'cancelled') return <Pill tone="bad" label={t('shift.availability.cancelled')} />;
-  if (isHeld) return <Pill tone="good" icon={Check} label={t('shift.availability.booked')} />;
+  if (isHeld) return <Pill tone="good" label={t('shift.availability.booked')} />;
   if (shift.status === 'full') return <Pill tone="muted" label={t('shift.availability.full')} />;
   const count = shift.headcount - shift.bookedCount;
   return <Pill tone={count === 1 ? 'warning' : 'navy'} label={t('shift.availability.spots', { count })} />;

@@ -1,9 +1,9 @@
 import type { Shift } from '@relevo/domain/api/shift';
-import { capitalised, formatKm, formatMoney, formatSchedule } from '@relevo/domain/format';
+import { capitalised, formatInstant, formatKm, formatMoney, formatTimeRange } from '@relevo/domain/format';
 import { ROLES } from '@relevo/domain/roles';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { useText } from '@/hooks/useText';
@@ -13,6 +13,9 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { TitleRow } from '../TitleRow';
 import { RoleTile } from './RoleTile';
+
+/** The badge stays beside the schedule while this width remains, and the time wraps below the date. */
+const TIME_RANGE_WIDTH = 168;
 
 interface Props {
   shift: Pick<Shift, 'roleId' | 'startAt' | 'endAt' | 'rateCents' | 'estimatedCents'> & {
@@ -47,6 +50,8 @@ export function ShiftCard(props: Props): ReactNode {
   } = props;
   const { t, locale } = useText();
   const { narrow } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const day = capitalised(formatInstant(shift.startAt, shift.site.timeZone, 'day', locale));
   // A button may not hold another, so a card with controls is tapped on its top part only.
   const tappedOnTop = Boolean(action) || hasControls;
 
@@ -82,11 +87,12 @@ export function ShiftCard(props: Props): ReactNode {
     >
       {tappedOnTop && onPress ? <Tappable onPress={() => onPress()}>{top}</Tappable> : top}
       <Row spread wrap>
-        <Row gap={6} style={styles.shrinks}>
+        <Row gap={6} style={[styles.schedule, { flexBasis: TIME_RANGE_WIDTH * fontScale }]}>
           <Clock size={16} color={colors.textSecondary} />
-          <Text variant="captionStrong" style={styles.shrinks}>
-            {capitalised(formatSchedule(shift, shift.site.timeZone, locale))}
-          </Text>
+          <Row wrap gap={0} style={styles.scheduleText}>
+            <Text variant="captionStrong">{`${day} ·\u00a0`}</Text>
+            <Text variant="captionStrong">{formatTimeRange(shift, shift.site.timeZone, locale)}</Text>
+          </Row>
         </Row>
         {badge}
         {action ? <View style={styles.action}>{action}</View> : null}
@@ -100,6 +106,7 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   narrow: { padding: space.md },
   pay: { alignItems: 'flex-end' },
-  shrinks: { flexShrink: 1 },
+  schedule: { flexGrow: 1, flexShrink: 1 },
+  scheduleText: { flex: 1 },
   action: { marginVertical: -10, marginLeft: 'auto' },
 });

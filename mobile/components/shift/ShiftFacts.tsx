@@ -10,6 +10,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
+import { useLayout } from '@/hooks/useLayout';
 import { useMe } from '@/hooks/useMe';
 import { useText } from '@/hooks/useText';
 import { FactList } from '../FactList';
@@ -17,8 +18,10 @@ import { FactList } from '../FactList';
 export function ShiftFacts({ shift }: { shift: Shift & { distanceKm: number | null } }): ReactNode {
   const { t, locale } = useText();
   const me = useMe();
+  const { narrow } = useLayout();
   const { site, minTier, dressCode, instructions, distanceKm } = shift;
   const day = capitalised(formatInstant(shift.startAt, site.timeZone, 'day', locale));
+  const timeRange = formatTimeRange(shift, site.timeZone, locale, 'zonedTime');
   const checkInTime = formatInstant(getCheckInOpensAt(shift), site.timeZone, 'time', locale);
   const tierRequirement =
     minTier === 'new'
@@ -30,7 +33,7 @@ export function ShiftFacts({ shift }: { shift: Shift & { distanceKm: number | nu
       facts={[
         {
           icon: Calendar,
-          title: `${day} · ${formatTimeRange(shift, site.timeZone, locale, 'zonedTime')}`,
+          title: narrow ? `${day}\n${timeRange}` : `${day} · ${timeRange}`,
           detail: t('shift.facts.checkInOpens', { time: checkInTime }),
         },
         {

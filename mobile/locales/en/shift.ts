@@ -6,7 +6,7 @@ export const shift = {
     booked: 'Booked',
     full: 'Filled',
     cancelled: 'Cancelled',
-    unavailable: 'No longer available',
+    unavailable: 'Closed',
   },
   pay: {
     title: 'Estimated earnings',

@@ -5,11 +5,11 @@ export const shift: Translation<typeof english> = {
   title: 'Turno',
   otherDays: 'Más días aquí',
   availability: {
-    spots: { one: 'Último lugar', other: '%{count} lugares' },
+    spots: { one: 'Queda 1', other: '%{count} lugares' },
     booked: 'Reservado',
     full: 'Lleno',
     cancelled: 'Cancelado',
-    unavailable: 'Ya no está disponible',
+    unavailable: 'Cerrado',
   },
   pay: {
     title: 'Ganancia estimada',
@@ -17,14 +17,14 @@ export const shift: Translation<typeof english> = {
     formulaWithoutBreak: '%{paidDuration} × %{rate}/h, sin descanso',
   },
   facts: {
-    checkInOpens: 'Puedes marcar entrada desde: %{time}',
+    checkInOpens: 'Marca entrada desde %{time}',
     dressCode: 'Código de vestimenta',
     noDressCode: 'No necesitas ropa especial',
     instructions: 'Instrucciones',
     anyTier: 'Abierto a todos los niveles',
     minTier: 'Nivel mínimo: %{tier}',
-    verified: 'Ya tienes la verificación de este puesto',
-    notVerified: 'Aún no tienes la verificación de este puesto',
+    verified: 'Tienes este puesto verificado',
+    notVerified: 'Aún no tienes este puesto verificado',
   },
   share: {
     action: 'Compartir este turno',
