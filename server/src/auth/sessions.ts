@@ -1,7 +1,9 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { User } from '@relevo/domain/api/user';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@relevo/domain/time';
+import type { Pool } from 'pg';
 import type { Context } from '../context';
+import { createBatchLoader, type BatchLoader } from '../db/batch-loader';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { toUser, USER_COLUMNS, type UserViewRow } from '../profile/user-view';
@@ -20,14 +22,39 @@ export interface Viewer {
 
 export const hashToken = (token: string): Buffer => hash('sha256', token, 'buffer');
 
-const selectViewer = prepared<
-  [Buffer],
-  UserViewRow & { sessionId: string; signedInAt: Date; lastSeenAt: Date }
->(
-  'viewer',
-  `select ${USER_COLUMNS}, sessions.id "sessionId", sessions.created_at "signedInAt", last_seen_at "lastSeenAt"
-   from sessions join users on users.id = sessions.user_id where token_hash = $1`,
+interface SessionRow extends UserViewRow {
+  tokenHash: Buffer;
+  sessionId: string;
+  signedInAt: Date;
+  lastSeenAt: Date;
+}
+
+// The subquery hides the array's length from the planner, so that it reuses one generic plan.
+const selectSessions = prepared<[Buffer[]], SessionRow>(
+  'sessions',
+  `select ${USER_COLUMNS}, token_hash "tokenHash", sessions.id "sessionId",
+     sessions.created_at "signedInAt", last_seen_at "lastSeenAt"
+   from sessions join users on users.id = sessions.user_id
+   where token_hash = any((select $1::bytea[])::bytea[])`,
 );
+
+async function readSessions(pool: Pool, hexTokenHashes: string[]): Promise<Map<string, SessionRow>> {
+  const tokenHashes = hexTokenHashes.map((hexTokenHash) => Buffer.from(hexTokenHash, 'hex'));
+  const rows = await selectSessions(pool, tokenHashes);
+  return new Map(rows.map((row) => [row.tokenHash.toString('hex'), row]));
+}
+
+const sessionLoaders = new WeakMap<Pool, BatchLoader<SessionRow>>();
+
+/** Concurrent requests share one query, which removes a round trip from each request in a burst. */
+function loadSession(pool: Pool, token: string): Promise<SessionRow | undefined> {
+  let loader = sessionLoaders.get(pool);
+  if (!loader) {
+    loader = createBatchLoader((hexTokenHashes) => readSessions(pool, hexTokenHashes));
+    sessionLoaders.set(pool, loader);
+  }
+  return loader(hashToken(token).toString('hex'));
+}
 
 export async function openSession(db: Db, userId: string, now: Date): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -40,9 +67,9 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
 
 /** Never cached: signing out or losing the operations flag takes effect on the next call. */
 export async function findViewer({ pool, db, clock }: Context, token: string): Promise<Viewer | null> {
-  const [row] = await selectViewer(pool, hashToken(token));
+  const row = await loadSession(pool, token);
   if (!row) return null;
-  const { sessionId, signedInAt, lastSeenAt, ...userRow } = row;
+  const { tokenHash, sessionId, signedInAt, lastSeenAt, ...userRow } = row;
   const now = clock.now();
   const idleMs = now.getTime() - lastSeenAt.getTime();
   if (idleMs >= (row.isOps ? OPS_IDLE_MS : WORKER_IDLE_MS)) return null;
