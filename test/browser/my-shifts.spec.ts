@@ -37,6 +37,21 @@ test('a swipe opens the cancellation preview with the tier that would be lost', 
   await expect(page.getByRole('dialog')).toContainText("You'll drop from Trusted to New");
 });
 
+test('a mouse swipe does not also open the booking', async ({ page, world, openAs }) => {
+  const worker = await world.addWorker();
+  await world.addBooking(worker, await world.addShift());
+  await openAs(worker, appLink('myShifts'));
+
+  await button(page, /Canal Street Depot/).hover();
+  const box = (await button(page, /Canal Street Depot/).boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(box.x + 30, box.y + box.height / 2, { steps: 12 });
+  await page.mouse.up();
+  await button(page, 'Keep shift').click();
+
+  await expect(page).toHaveURL(appLink('myShifts'));
+});
+
 test('My shifts opens offline after a restart, with Cancel disabled', async ({ page, world, openAs }) => {
   const worker = await world.addWorker();
   await world.addBooking(worker, await world.addShift());

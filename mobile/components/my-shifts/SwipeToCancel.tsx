@@ -1,5 +1,5 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { colors, radii, space } from '@/constants/theme';
@@ -21,6 +21,8 @@ export function SwipeToCancel({ enabled, onSwipe, children }: Props): ReactNode 
   const { t } = useText();
   const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
+  // Remounts `children` after a swipe. Otherwise releasing a mouse button also presses the card under it.
+  const [swipeCount, setSwipeCount] = useState(0);
 
   function resetPosition(): void {
     const animation = Animated.spring(translateX, {
@@ -41,6 +43,7 @@ export function SwipeToCancel({ enabled, onSwipe, children }: Props): ReactNode 
     .onStart(() => setIsSwiping(true))
     .onUpdate(({ translationX }) => translateX.setValue(Math.max(-MAX_DISTANCE, Math.min(0, translationX))))
     .onEnd(({ translationX }, isCompleted) => {
+      setSwipeCount((count) => count + 1);
       resetPosition();
       if (isCompleted && translationX <= -TRIGGER_DISTANCE) onSwipe();
     });
@@ -59,7 +62,7 @@ export function SwipeToCancel({ enabled, onSwipe, children }: Props): ReactNode 
           </View>
         )}
         <Animated.View style={[isSwiping && styles.swiping, { transform: [{ translateX }] }]}>
-          {children}
+          <Fragment key={swipeCount}>{children}</Fragment>
         </Animated.View>
       </View>
     </GestureDetector>

@@ -8,6 +8,7 @@ import { refreshTopics } from '@/state/query-client';
 import { Body } from '../layout/Body';
 import { SectionTitle } from '../SectionTitle';
 import { RefreshFailure } from '../states/RefreshFailure';
+import { Skeleton } from '../states/Skeleton';
 import { BookingConfirmation } from './BookingConfirmation';
 import { EmptyBookings } from './EmptyBookings';
 import { UpcomingBookingCard } from './UpcomingBookingCard';
@@ -28,6 +29,7 @@ export function UpcomingList({ bookings, now, bookedId, onDismissConfirmation }:
   const confirmedBooking = bookings.find((booking) => booking.id === bookedId);
   const firstLaterBooking = bookings.find((booking) => !isCurrentBooking(booking, now));
   const shifts = bookings.map((booking) => booking.shift);
+  const isEmpty = bookings.length === 0 && waitlistEntries.length === 0;
 
   return (
     <Body onRefresh={() => refreshTopics('bookings', 'waitlist')}>
@@ -49,7 +51,7 @@ export function UpcomingList({ bookings, now, bookedId, onDismissConfirmation }:
         <WaitlistCard key={entry.id} entry={entry} />
       ))}
       <RefreshFailure error={waitlistQuery.error} onRetry={waitlistQuery.refetch} />
-      {bookings.length === 0 && waitlistEntries.length === 0 && <EmptyBookings tab="upcoming" />}
+      {isEmpty && (waitlistQuery.isPending ? <Skeleton /> : <EmptyBookings tab="upcoming" />)}
     </Body>
   );
 }
