@@ -16,7 +16,7 @@ export interface NoticeValues {
   booked: AboutBooking & { estimatedCents: number };
   waitlist_booked: AboutBooking & { estimatedCents: number };
   waitlist_spot_open: { shift: ShiftLabel };
-  reminder_day: AboutBooking;
+  reminder_day: AboutBooking & { freeCancel: boolean };
   reminder_soon: AboutBooking;
   new_shifts: { count: number; first: ShiftLabel };
   shift_changed: AboutBooking & { before: ShiftLabel; changes: ShiftChange[]; freeCancel: boolean };

@@ -30,7 +30,7 @@ const CASES: { [Kind in NoticeKind]: { values: NoticeValues[Kind]; expectedLink:
   booked: { values: { ...booking, estimatedCents: 13_500 }, expectedLink: BOOKING_LINK },
   waitlist_booked: { values: { ...booking, estimatedCents: 13_500 }, expectedLink: BOOKING_LINK },
   waitlist_spot_open: { values: { shift }, expectedLink: '/app/shift/s1' },
-  reminder_day: { values: booking, expectedLink: BOOKING_LINK },
+  reminder_day: { values: { ...booking, freeCancel: false }, expectedLink: BOOKING_LINK },
   reminder_soon: { values: booking, expectedLink: BOOKING_LINK },
   new_shifts: { values: { count: 3, first: shift }, expectedLink: '/app/shifts' },
   shift_changed: {

@@ -4,14 +4,19 @@ import { REVIEW_WINDOW_DAYS } from '../reviews/types';
 import { describeReason, describeShift, type NoticeTemplates } from './template';
 
 export const ATTENDANCE_TEMPLATES = {
-  reminder_day: ({ bookingId, shift }) => ({
+  reminder_day: ({ bookingId, shift, freeCancel }) => ({
     title: { en: 'Your shift is coming up', es: 'Tu turno se acerca' },
     lines: [
       ...describeShift(shift),
-      {
-        en: "Can't make it? Cancelling is free until 24 hours before the start.",
-        es: '¿No puedes ir? Cancelar es gratis hasta 24 horas antes del inicio.',
-      },
+      freeCancel
+        ? {
+            en: "Can't make it? This shift changed, so you can cancel with no penalty.",
+            es: '¿No puedes ir? Este turno cambió, así que puedes cancelar sin penalización.',
+          }
+        : {
+            en: "Can't make it? Cancelling is free until 24 hours before the start.",
+            es: '¿No puedes ir? Cancelar es gratis hasta 24 horas antes del inicio.',
+          },
     ],
     link: appLink('booking', bookingId),
   }),

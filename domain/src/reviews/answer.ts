@@ -43,6 +43,15 @@ export function calculateRemedy(facts: ReviewFacts, minutes: number | undefined)
   };
 }
 
+/** An answer is final, so upholding a no-show before it is payable would forfeit the worker's pay. */
+export function findUpholdTimingError(booking: Booking, now: Instant): Refusal | null {
+  if (booking.status !== 'no_show' || getPayRemedyKind(booking, now) !== null) return null;
+  return new Refusal(409, 'shift_in_progress', {
+    en: 'Uphold this review after the shift ends, so that its pay can be added too.',
+    es: 'Acepta esta revisión cuando termine el turno, para poder agregar también su pago.',
+  });
+}
+
 function findPayError(facts: ReviewFacts, answer: ReviewAnswer, now: Instant): Refusal | null {
   const payRemedyKind = getPayRemedyKind(facts.booking, now);
   if (payRemedyKind === null) {
@@ -71,13 +80,8 @@ export function findReviewAnswerError(
     });
   }
   if (answer.decision === 'declined') return null;
-  // An answer is final, so upholding a no-show before it is payable would forfeit the worker's pay.
-  if (facts.booking.status === 'no_show' && getPayRemedyKind(facts.booking, now) === null) {
-    return new Refusal(409, 'shift_in_progress', {
-      en: 'Uphold this review after the shift ends, so that its pay can be added too.',
-      es: 'Acepta esta revisión cuando termine el turno, para poder agregar también su pago.',
-    });
-  }
+  const timingError = findUpholdTimingError(facts.booking, now);
+  if (timingError) return timingError;
   const changesPay = review.subject === 'hours' || answer.minutes !== undefined;
   return changesPay ? findPayError(facts, answer, now) : null;
 }

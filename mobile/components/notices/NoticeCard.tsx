@@ -22,6 +22,7 @@ import { colors, radii, space, type Tone } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
+import { Row } from '../layout/Row';
 import { RelativeTime } from '../RelativeTime';
 import { Text } from '../Text';
 
@@ -54,26 +55,28 @@ export function NoticeCard({ notice, onPress }: { notice: Notice; onPress: () =>
   // An installed app can be older than the server, which may send a kind that this build does not have.
   const iconProps = KIND_ICONS[notice.kind] ?? KIND_ICONS.shift_message;
   return (
-    <Card selected={isUnread} onPress={onPress} style={styles.card}>
-      <IconTile {...iconProps} size={40} />
-      <View style={styles.content}>
-        <View style={styles.titleRow}>
-          <Text variant="rowTitle" style={styles.title}>
-            {notice.title}
-          </Text>
-          {isUnread && <View role="img" aria-label={t('notices.unreadMarker')} style={styles.unreadDot} />}
+    <Card selected={isUnread} onPress={onPress}>
+      <Row gap={space.md}>
+        <IconTile {...iconProps} size={40} />
+        <View style={styles.heading}>
+          <Text variant="rowTitle">{notice.title}</Text>
+          <RelativeTime instant={notice.createdAt} />
         </View>
-        <Text muted>{notice.body}</Text>
-        <RelativeTime instant={notice.createdAt} />
+        {isUnread && <View role="img" aria-label={t('notices.unreadMarker')} style={styles.unreadDot} />}
+      </Row>
+      <View style={styles.body}>
+        {notice.body.split('\n').map((line, index) => (
+          <Text key={index} muted={index > 0}>
+            {line}
+          </Text>
+        ))}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
-  content: { flex: 1, gap: space.xs },
-  titleRow: { flexDirection: 'row', gap: space.sm },
-  title: { flex: 1 },
-  unreadDot: { width: 10, height: 10, marginTop: 6, borderRadius: radii.round, backgroundColor: colors.navy },
+  heading: { flex: 1 },
+  body: { gap: space.xs },
+  unreadDot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.navy },
 });

@@ -1,9 +1,11 @@
 import type { OpsReviewDetail } from '@relevo/domain/api/reviews';
 import { ownCase } from '@relevo/domain/refusal';
+import { findUpholdTimingError } from '@relevo/domain/reviews/answer';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
 import { useAnswerReview } from '@/hooks/useOpsReviews';
 import { useText } from '@/hooks/useText';
 import { useOffline } from '@/state/connection';
@@ -16,12 +18,19 @@ import { UpholdDialog } from './UpholdDialog';
 
 export function AnswerFooter({ review }: { review: OpsReviewDetail }): ReactNode {
   const { t, locale } = useText();
+  const now = useNow();
   const isOffline = useOffline();
   const isOwnReview = useMe().id === review.worker.id;
   const answerMutation = useAnswerReview(review.id);
   const [openDialog, setOpenDialog] = useState<'uphold' | 'decline'>();
   const closeDialog = (): void => setOpenDialog(undefined);
-  const isDisabled = isOwnReview || isOffline;
+
+  function getUpholdBlockReason(): string | undefined {
+    if (isOwnReview) return ownCase().wording[locale];
+    if (isOffline) return t('common.needsConnection');
+    return findUpholdTimingError(review.booking, now)?.wording[locale];
+  }
+  const upholdBlockReason = getUpholdBlockReason();
 
   return (
     <Footer>
@@ -29,20 +38,20 @@ export function AnswerFooter({ review }: { review: OpsReviewDetail }): ReactNode
         <Button
           variant="redTinted"
           label={t('opsReviews.decline.action')}
-          disabled={isDisabled}
+          disabled={isOwnReview || isOffline}
           onPress={() => setOpenDialog('decline')}
           style={styles.button}
         />
         <Button
           label={t('opsReviews.uphold.action')}
-          disabled={isDisabled}
+          disabled={upholdBlockReason !== undefined}
           onPress={() => setOpenDialog('uphold')}
           style={styles.button}
         />
       </Row>
-      {isDisabled && (
+      {upholdBlockReason !== undefined && (
         <Text variant="caption" muted centered>
-          {isOwnReview ? ownCase().wording[locale] : t('common.needsConnection')}
+          {upholdBlockReason}
         </Text>
       )}
       {openDialog === 'uphold' && <UpholdDialog review={review} onClose={closeDialog} />}

@@ -23,7 +23,7 @@ export function AccountMenu(): ReactNode {
       </Card>
       <MenuRow
         icon={Settings}
-        title={t('reputation.menu.settings')}
+        title={t('profile.settingsTitle')}
         status={t('reputation.menu.settingsHint')}
         onPress={() => navigation.navigate('Settings')}
       />

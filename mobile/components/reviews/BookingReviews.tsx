@@ -30,7 +30,7 @@ export function BookingReviews({ booking }: { booking: Booking }): ReactNode {
         <MenuRow
           icon={Scale}
           tone="info"
-          title={t('reviews.request.title')}
+          title={t(data.reviews.length > 0 ? 'reviews.request.another' : 'reviews.request.title')}
           status={t('reviews.request.menuHint')}
           onPress={() => navigation.navigate('ReviewRequest', { id: booking.id })}
         />

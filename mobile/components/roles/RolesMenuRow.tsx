@@ -21,7 +21,7 @@ export function RolesMenuRow(): ReactNode {
     <MenuRow
       icon={BadgeCheck}
       tone="good"
-      title={t('reputation.menu.roles')}
+      title={t('roles.title')}
       status={statusParts.join(' · ') || t('reputation.menu.rolesHint')}
       onPress={() => navigation.navigate('Roles')}
     />

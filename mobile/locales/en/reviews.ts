@@ -22,6 +22,7 @@ export const reviews = {
   remedy: { reliability: 'Reliability restored', pay: 'Pay added (%{duration})' },
   request: {
     title: 'Ask for a review',
+    another: 'Ask about something else',
     menuHint: 'Something wrong? A person will look into it.',
     subjectLabel: 'What should we look at?',
     deadline: 'Ask by %{deadline}',

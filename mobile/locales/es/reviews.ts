@@ -25,6 +25,7 @@ export const reviews: Translation<typeof english> = {
   remedy: { reliability: 'Confiabilidad recuperada', pay: 'Pago agregado (%{duration})' },
   request: {
     title: 'Pedir una revisión',
+    another: 'Pedir otra revisión',
     menuHint: '¿Algo está mal? Una persona lo revisará.',
     subjectLabel: '¿Qué debemos revisar?',
     deadline: 'Hasta el %{deadline}',

@@ -55,7 +55,7 @@ async function createReminderBatch(tx: Tx, kind: ReminderKind): Promise<number> 
       .map((row) => ({
         userId: row.userId,
         kind,
-        values: { bookingId: row.bookingId, shift: labelOf(toShift(row)) },
+        values: { bookingId: row.bookingId, shift: labelOf(toShift(row)), freeCancel: row.freeCancel },
       })),
   );
   return insertedRows.length;

@@ -22,19 +22,24 @@ export async function searchWorkers(
   db: Db,
   { search, cursor, limit }: WorkerSearchQuery,
 ): Promise<Page<WorkerSummary>> {
-  let query = db
-    .selectFrom('users')
-    .select(['id', 'authId', 'name', 'tier', 'reliability', SEARCH_TEXT.as('searchText')])
-    .where(SEARCH_TEXT, 'is not', null);
+  // Selects only indexed columns, so that a scan in name order reads no table row until it has a page of matches.
+  let idQuery = db.selectFrom('users').select('id').where(SEARCH_TEXT, 'is not', null);
   for (const term of splitSearchTerms(search)) {
-    query = query.where(buildSearchCondition(term));
+    idQuery = idQuery.where(buildSearchCondition(term));
   }
   const cursorKey = readCursor(cursorSchema, cursor);
-  if (cursorKey) query = query.where(sql`(search_text, id)`, '>', sql`(${sql.join(cursorKey)})`);
-  const rows = await query
+  if (cursorKey) idQuery = idQuery.where(sql`(search_text, id)`, '>', sql`(${sql.join(cursorKey)})`);
+  idQuery = idQuery
     .orderBy(SEARCH_TEXT)
     .orderBy('id')
-    .limit(limit + 1)
+    .limit(limit + 1);
+
+  const rows = await db
+    .selectFrom('users')
+    .select(['id', 'authId', 'name', 'tier', 'reliability', SEARCH_TEXT.as('searchText')])
+    .where('id', 'in', idQuery)
+    .orderBy(SEARCH_TEXT)
+    .orderBy('id')
     .execute();
   return toPage(
     rows,
