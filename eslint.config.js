@@ -15,7 +15,7 @@ const TOO_HEAVY_FOR_THE_APP = {
 const restricted = (...patterns) => ({ '@typescript-eslint/no-restricted-imports': ['error', { patterns }] });
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/dist-native', '**/.expo', '**/expo-env.d.ts', 'test-results', 'screenshots']),
+  globalIgnores(['**/dist', '**/dist-*', '**/.expo', '**/expo-env.d.ts', 'test-results', 'screenshots']),
   expo,
   {
     settings: {

@@ -1,17 +1,3 @@
-import { build } from 'esbuild';
-import domain from '../domain/package.json';
-import server from '../server/package.json';
+import { bundleServer } from './bundle-server';
 
-// Our own TypeScript is bundled, `domain` included. Libraries load from node_modules.
-await build({
-  entryPoints: ['server/src/main.ts'],
-  outdir: 'server/dist',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  sourcemap: true,
-  external: Object.keys({ ...domain.dependencies, ...server.dependencies }).filter(
-    (name) => name !== domain.name,
-  ),
-});
+await bundleServer(['server/src/main.ts'], 'server/dist');

@@ -11,7 +11,7 @@ const DRAIN_MS = 20_000;
 
 /** Runs Relevo from the environment's settings. An operator's own entry point may hand in more providers. */
 export async function runProduction(
-  providers: Pick<Providers, 'sms' | 'push' | 'payouts'> = {},
+  providers: Partial<Providers> = {},
 ): Promise<void> {
   const settings = readSettings(productionSettings);
   const log = createLogger('info');

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import type { Context } from './context';
-import { dbOn, openPool } from './db/connect';
+import { dbOn, openPool, QUERY_CONNECTIONS } from './db/connect';
 import { migrate } from './db/migrate';
 import { ROUTES, SWEEPS } from './features';
 import { createHttpApp, mountRoutes } from './http/app';
@@ -14,7 +14,6 @@ import { admitSockets } from './live/sockets';
 import type { Providers } from './providers';
 import { errorCode, StartupError } from './startup-error';
 
-const QUERY_CONNECTIONS = 10;
 // Separate pools, so that request load cannot exhaust the job queue's or the socket.io adapter's connections.
 const JOB_QUEUE_CONNECTIONS = 3;
 const SOCKET_ADAPTER_CONNECTIONS = 2;

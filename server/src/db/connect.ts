@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Db, Tables } from './tables';
 
+export const QUERY_CONNECTIONS = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 
 const types = new pg.TypeOverrides();
