@@ -33,7 +33,8 @@ const IS_OPEN_IN_AREA = `
 
 const MATCHES_FILTERS = `
   shifts.start_at < criteria.before_start_at
-  and shifts.local_date between criteria.from_date and criteria.to_date
+  and (criteria.from_date is null or shifts.local_date >= criteria.from_date)
+  and (criteria.to_date is null or shifts.local_date <= criteria.to_date)
   and shifts.min_tier <= criteria.tier
   and shifts.rate_cents >= criteria.min_rate_cents
   and shifts.week_mask & criteria.week_mask = shifts.week_mask`;
