@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Role } from '@relevo/domain/api/verification';
-import { sumShiftCounts } from '@relevo/domain/day-counts';
 import { formatShortMoney } from '@relevo/domain/format';
 import { ROLES } from '@relevo/domain/roles';
-import { resolveSearchArea } from '@relevo/domain/visibility';
+import { summarizeDemand } from '@relevo/domain/shift-demand';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { useHomeShiftSummary } from '@/hooks/useHomeShiftSummary';
 import { useMe } from '@/hooks/useMe';
-import { useNearbyShiftSummary } from '@/hooks/useNearbyShiftSummary';
 import { useRoles } from '@/hooks/useRoles';
 import { useText } from '@/hooks/useText';
 import { refreshTopics } from '@/state/query-client';
@@ -30,11 +29,12 @@ function getPromptStatus(roles: Role[]): keyof typeof STATUS_ICONS {
 
 function NearbyShiftsCallout(): ReactNode {
   const { t, locale } = useText();
-  const { data: rows = [] } = useNearbyShiftSummary(resolveSearchArea(useMe()));
-  if (rows.length === 0) return null;
-  const rate = formatShortMoney(Math.max(...rows.map((row) => row.maxRateCents)), locale);
+  const { data: rows = [] } = useHomeShiftSummary();
+  const demand = summarizeDemand(rows, useMe().tier);
+  if (!demand) return null;
+  const rate = formatShortMoney(demand.maxRateCents, locale);
   return (
-    <Callout icon={Sparkles}>{t('feed.verification.nearby', { count: sumShiftCounts(rows), rate })}</Callout>
+    <Callout icon={Sparkles}>{t('feed.verification.nearby', { count: demand.shiftCount, rate })}</Callout>
   );
 }
 
