@@ -1,5 +1,5 @@
 import { Refusal } from './refusal';
-import { changedReliability, RELIABILITY_CHANGE, tierFor, type Standing, type Tier } from './reputation';
+import { applyReliabilityChange, RELIABILITY_CHANGE, type Standing, type Tier } from './reputation';
 import type { BookingStatus } from './statuses';
 import { epochMs, HOUR_MS, shifted, type Instant } from './time';
 
@@ -41,6 +41,5 @@ export function getCancellationBlock({ status, shift }: CancellableBooking, now:
 
 /** Returns the reliability and tier that `worker` would have after a late cancellation. */
 export function previewLateCancellation(worker: Standing): { reliability: number; tier: Tier } {
-  const reliability = changedReliability(worker.reliability, RELIABILITY_CHANGE.late_cancel);
-  return { reliability, tier: tierFor({ ...worker, reliability }) };
+  return applyReliabilityChange(worker, RELIABILITY_CHANGE.late_cancel);
 }

@@ -57,5 +57,14 @@ export function tierFor(standing: Standing): Tier {
   return qualifies(standing, 'trusted') ? 'trusted' : 'new';
 }
 
+/** Returns the reliability and tier of a worker with `standing` after a reliability `change`. */
+export function applyReliabilityChange(
+  standing: Standing,
+  change: number,
+): { reliability: number; tier: Tier } {
+  const reliability = changedReliability(standing.reliability, change);
+  return { reliability, tier: tierFor({ ...standing, reliability }) };
+}
+
 /** Cut, never rounded up, so that a shown "4.0" always meets a requirement of 4.0. */
 export const shownRating = (ratingAvg: number): string => (Math.floor(ratingAvg * 10 + 1e-9) / 10).toFixed(1);

@@ -1,7 +1,7 @@
+import { needsProfileSetup } from '@relevo/domain/access';
 import type { SignIn } from '@relevo/domain/api/auth';
 import { Refusal } from '@relevo/domain/refusal';
-import { CODE_LIFETIME_MIN, codeNotValid } from '@relevo/domain/sign-in';
-import { MINUTE_MS, shifted } from '@relevo/domain/time';
+import { codeNotValid, getCodeExpiryCutoff } from '@relevo/domain/sign-in';
 import type { Locale } from '@relevo/domain/wording';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
@@ -22,7 +22,7 @@ async function signInAs({ db, now }: Tx, contact: string, locale: Locale): Promi
     .where('authId', '=', contact)
     .executeTakeFirstOrThrow();
   const user = await readUser(db, id);
-  return { token: await openSession(db, id, now), isNew: !user.hasProfile && !user.isOps, user };
+  return { token: await openSession(db, id, now), isNew: needsProfileSetup(user), user };
 }
 
 export async function enterCode(
@@ -39,7 +39,7 @@ export async function enterCode(
       .select('id')
       .where('contactKey', '=', contactKey)
       .where('codeHash', '=', keyedHash(ctx.appSecret, contact, code))
-      .where('createdAt', '>', shifted(tx.now, -CODE_LIFETIME_MIN * MINUTE_MS))
+      .where('createdAt', '>', getCodeExpiryCutoff(tx.now))
       .executeTakeFirst();
     // Returned, not thrown: a throw would roll the counted failure back.
     if (!match) return codeNotValid(await countFailure(tx, guard));

@@ -1,14 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { isPhone } from '@relevo/domain/contact';
 import { Refusal, tooManyRequests } from '@relevo/domain/refusal';
-import {
-  CODE_DIGITS,
-  CODE_LIFETIME_MIN,
-  phoneNotOffered,
-  RESEND_WAIT_SECONDS,
-  resendTooSoon,
-} from '@relevo/domain/sign-in';
-import { HOUR_MS, SECOND_MS, secondsUntil, shifted } from '@relevo/domain/time';
+import { assertCanResend, CODE_DIGITS, CODE_LIFETIME_MIN, phoneNotOffered } from '@relevo/domain/sign-in';
+import { HOUR_MS, secondsUntil, shifted } from '@relevo/domain/time';
 import type { Locale } from '@relevo/domain/wording';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
@@ -45,8 +39,7 @@ async function refuseIfTooSoon({ db, now }: Tx, contactKey: Buffer): Promise<voi
     .execute();
   const [newest, oldestAllowed] = [unused[0], unused[UNUSED_CODES_PER_HOUR - 1]];
   if (oldestAllowed) throw tooManyRequests(secondsUntil(shifted(oldestAllowed.createdAt, HOUR_MS), now));
-  const wait = newest ? secondsUntil(shifted(newest.createdAt, RESEND_WAIT_SECONDS * SECOND_MS), now) : 0;
-  if (wait > 0) throw resendTooSoon(wait);
+  assertCanResend(newest?.createdAt, now);
 }
 
 export async function sendCode(ctx: Context, contact: string, locale: Locale): Promise<void> {

@@ -1,4 +1,5 @@
-import { opsOnly, profileRequired, signedOut } from '@relevo/domain/refusal';
+import { assertAccess } from '@relevo/domain/access';
+import { signedOut } from '@relevo/domain/refusal';
 import { findViewer } from '../auth/sessions';
 import type { Routes } from './routes';
 
@@ -16,8 +17,7 @@ export const guardAccess: Routes = (api, ctx) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const viewer = token && (await findViewer(ctx, token));
     if (!viewer) throw signedOut();
-    if (access === 'ops' && !viewer.user.isOps) throw opsOnly();
-    if (access === 'worker' && !viewer.user.hasProfile) throw profileRequired();
+    assertAccess(access, viewer.user);
     request.viewer = viewer;
   });
 };

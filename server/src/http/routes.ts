@@ -1,3 +1,4 @@
+import type { Access } from '@relevo/domain/access';
 import type { Locale } from '@relevo/domain/wording';
 import type {
   FastifyBaseLogger,
@@ -9,9 +10,6 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Viewer } from '../auth/sessions';
 import type { Context } from '../context';
-
-/** Who may call a route: anyone, anyone signed in, someone with a finished profile, or operations. */
-export type Access = 'public' | 'account' | 'worker' | 'ops';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

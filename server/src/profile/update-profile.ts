@@ -1,9 +1,7 @@
 import type { ProfileUpdate } from '@relevo/domain/api/profile';
 import type { User } from '@relevo/domain/api/user';
-import { UNKNOWN_POSTCODE_MESSAGE, validateBirthDate } from '@relevo/domain/fields/profile';
+import { resolveProfileUpdate } from '@relevo/domain/profile';
 import { assertRecentSignIn } from '@relevo/domain/reauthentication';
-import { invalid } from '@relevo/domain/refusal';
-import type { Wording } from '@relevo/domain/wording';
 import type { Viewer } from '../auth/sessions';
 import { lockWorkers } from '../bookings/locks';
 import type { Context } from '../context';
@@ -11,22 +9,7 @@ import { transact, type Tx } from '../db/transaction';
 import { notify } from '../notices/notify';
 import { retryFailedPayouts } from '../payouts/retry';
 import { findPostcode } from './postcodes';
-import type { UserRow } from './tables';
 import { readUser } from './user-view';
-
-/** Applies the rules that need the clock or the postcode table, and adds the postcode's town and coordinates. */
-function toUserColumns(update: ProfileUpdate, now: Date): Partial<UserRow> {
-  const fieldErrors: Record<string, Wording> = {};
-  if (update.dob !== undefined) {
-    const birthDate = validateBirthDate(update.dob, now);
-    if (!birthDate.ok) fieldErrors.dob = birthDate.problem;
-  }
-  const location = update.postcode ? findPostcode(update.postcode) : undefined;
-  if (update.postcode && !location) fieldErrors.postcode = UNKNOWN_POSTCODE_MESSAGE;
-
-  if (Object.keys(fieldErrors).length > 0) throw invalid(fieldErrors);
-  return { ...update, ...location };
-}
 
 function emitProfileSignals({ signals }: Tx, previous: User, updated: User): void {
   signals.worker(updated.id, 'me');
@@ -42,7 +25,7 @@ function emitProfileSignals({ signals }: Tx, previous: User, updated: User): voi
 
 export async function updateProfile(ctx: Context, viewer: Viewer, update: ProfileUpdate): Promise<User> {
   const userId = viewer.user.id;
-  const columns = toUserColumns(update, ctx.clock.now());
+  const columns = resolveProfileUpdate(update, findPostcode, ctx.clock.now());
   if (Object.keys(columns).length === 0) return viewer.user;
 
   return transact(ctx, async (tx) => {

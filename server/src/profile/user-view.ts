@@ -1,4 +1,5 @@
 import type { User } from '@relevo/domain/api/user';
+import { isProfileComplete } from '@relevo/domain/profile';
 import { notFound } from '@relevo/domain/refusal';
 import { averageRating } from '@relevo/domain/reputation';
 import type { RoleId } from '@relevo/domain/roles';
@@ -22,7 +23,7 @@ export function toUser(row: UserViewRow): User {
   const { ratingSum, ...shown } = row;
   return {
     ...shown,
-    hasProfile: row.name !== null && row.dob !== null && row.postcode !== null && row.payoutEmail !== null,
+    hasProfile: isProfileComplete(row),
     ratingAvg: averageRating({ ratingSum, ratingCount: row.ratingCount }),
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),

@@ -1,4 +1,4 @@
-import { averageRating, changedReliability, tierFor, type LedgerReason } from '@relevo/domain/reputation';
+import { applyReliabilityChange, averageRating, type LedgerReason } from '@relevo/domain/reputation';
 import type { Tx } from '../db/transaction';
 import { notify } from '../notices/notify';
 
@@ -22,12 +22,8 @@ export async function changeReliability(
     .select(['reliability', 'tier', 'ratingSum', 'ratingCount', 'completedCount'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const reliability = changedReliability(worker.reliability, change);
-  const tier = tierFor({
-    completedCount: worker.completedCount,
-    ratingAvg: averageRating(worker),
-    reliability,
-  });
+  const standing = { ...worker, ratingAvg: averageRating(worker) };
+  const { reliability, tier } = applyReliabilityChange(standing, change);
 
   await tx.db.updateTable('users').set({ reliability, tier }).where('id', '=', userId).execute();
   await tx.db
