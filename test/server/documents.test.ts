@@ -2,12 +2,8 @@ import { MAX_DOCUMENT_BYTES } from '@relevo/domain/documents';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import { test } from '../support/server-test';
-import {
-  createImage,
-  createPdf,
-  createVerificationForm,
-  requestVerification,
-} from '../support/verification-fixtures';
+import { createImage, createPdf, requestVerification } from '../support/verification-fixtures';
+import { createVerificationForm } from '../support/verification-form';
 import type { World } from '../support/world';
 
 async function uploadDocument(world: World, content: Buffer, fileName: string) {

@@ -7,10 +7,10 @@ import { test } from '../support/server-test';
 import {
   approveVerification,
   createPdf,
-  createVerificationForm,
   rejectVerification,
   requestVerification,
 } from '../support/verification-fixtures';
+import { createVerificationForm } from '../support/verification-form';
 import type { World } from '../support/world';
 
 async function seedPendingRequest(world: World) {

@@ -5,7 +5,9 @@ export interface Answer {
   body: any;
 }
 
-export function apiClient(url: string, token?: string) {
+type FetchFunction = (url: string, init: RequestInit) => Promise<Response>;
+
+export function apiClient(url: string, token?: string, fetchResponse: FetchFunction = fetch) {
   async function send(
     method: string,
     path: string,
@@ -13,7 +15,7 @@ export function apiClient(url: string, token?: string) {
     headers: Record<string, string> = {},
   ): Promise<Answer> {
     const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(url + path, {
+    const response = await fetchResponse(url + path, {
       method,
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
       headers: {

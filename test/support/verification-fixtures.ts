@@ -1,7 +1,7 @@
-import { ROLE_CRITERIA } from '@relevo/domain/role-criteria';
 import type { RoleId } from '@relevo/domain/roles';
 import sharp from 'sharp';
 import type { Person } from './seed';
+import { createVerificationForm } from './verification-form';
 
 /** A one-page PDF that shows `text`, padded with spaces to `sizeBytes` when that is given. */
 export function createPdf(text = 'Alcohol service certificate', sizeBytes = 0) {
@@ -28,18 +28,6 @@ export function createImage(width = 1200, height = 800) {
     <text x="300" y="240" font-size="44" text-anchor="middle">Ana Rivera</text>
   </svg>`;
   return sharp(Buffer.from(svg));
-}
-
-export function createAnswers(roleId: RoleId) {
-  return Object.fromEntries(ROLE_CRITERIA[roleId].questions.map(({ id }) => [id, true]));
-}
-
-export function createVerificationForm(roleId: RoleId, documents: File[] = []) {
-  const form = new FormData();
-  form.append('roleId', roleId);
-  form.append('answers', JSON.stringify(createAnswers(roleId)));
-  for (const document of documents) form.append('documents', document);
-  return form;
 }
 
 export function requestVerification(worker: Person, roleId: RoleId, documents: File[] = []) {
