@@ -10,9 +10,7 @@ import { STOP_SIGNALS, waitForStopSignal } from './stop-signal';
 const DRAIN_MS = 20_000;
 
 /** Runs Relevo from the environment's settings. An operator's own entry point may hand in more providers. */
-export async function runProduction(
-  providers: Partial<Providers> = {},
-): Promise<void> {
+export async function runProduction(providers: Partial<Providers> = {}): Promise<void> {
   const settings = readSettings(productionSettings);
   const log = createLogger('info');
   const server = await startServer(
