@@ -5,6 +5,9 @@ import { queryClient, refreshTopics } from '@/state/query-client';
 import { useAccount } from '@/state/session';
 import { clearShiftPulses, recordShiftPulses } from '@/state/shift-pulses';
 
+/** With the verified roles, these decide which signals the server sends to the socket. */
+const SUBSCRIPTION_FIELDS = ['lat', 'lng', 'radiusKm', 'tier', 'isOps'] as const;
+
 /** Keeps the session's socket open, and routes its events to the query cache and the pulse store. */
 export function useLiveSignals(token: string): void {
   useEffect(
@@ -24,10 +27,9 @@ export function useLiveSignals(token: string): void {
   useEffect(
     () =>
       useAccount.subscribe(({ user }, { user: before }) => {
-        const reachChanged = (['lat', 'lng', 'radiusKm', 'isOps'] as const).some(
-          (field) => user?.[field] !== before?.[field],
-        );
-        if (user && reachChanged) refollow();
+        const hasFieldChanged = SUBSCRIPTION_FIELDS.some((field) => user?.[field] !== before?.[field]);
+        const hasRoleCountChanged = user?.roleIds.length !== before?.roleIds.length;
+        if (user && (hasFieldChanged || hasRoleCountChanged)) refollow();
       }),
     [],
   );

@@ -1,21 +1,16 @@
-import type { ShiftPulse } from '@relevo/domain/live';
-import { io } from 'socket.io-client';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { getPointFromHome, postShift } from '../support/feed-data';
 import type { Person } from '../support/seed';
 import { startServerProcess } from '../support/server-process';
 import { createServerTest, test } from '../support/server-test';
+import { connectSocket } from '../support/sockets';
 
 const realTimeTest = createServerTest({ realTime: true });
 
 /** Connects a socket and returns the array to which its `shifts` messages are appended. */
-async function recordMessages(url: string, { token }: Person) {
-  const socket = io(url, { auth: { token }, transports: ['websocket'], forceNew: true, reconnection: false });
-  onTestFinished(() => void socket.disconnect());
-  const messages: ShiftPulse[][] = [];
-  socket.on('shifts', (pulses) => messages.push(pulses));
-  await expect.poll(() => socket.connected).toBe(true);
-  return messages;
+async function recordMessages(url: string, person: Person) {
+  const { pulseMessages } = await connectSocket(url, person);
+  return pulseMessages;
 }
 
 test('a pulse does not reach a worker in another area', async ({ world }) => {

@@ -65,17 +65,37 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
   return token;
 }
 
-/** Never cached: signing out or losing the operations flag takes effect on the next call. */
-export async function findViewer({ pool, db, clock }: Context, token: string): Promise<Viewer | null> {
-  const row = await loadSession(pool, token);
-  if (!row) return null;
-  const { tokenHash, sessionId, signedInAt, lastSeenAt, ...userRow } = row;
-  const now = clock.now();
-  const idleMs = now.getTime() - lastSeenAt.getTime();
-  if (idleMs >= (row.isOps ? OPS_IDLE_MS : WORKER_IDLE_MS)) return null;
-  if (idleMs >= TOUCH_EVERY_MS)
-    await db.updateTable('sessions').set({ lastSeenAt: now }).where('id', '=', sessionId).execute();
+/** Never cached, so a sign-out or a change of `isOps` applies to the next call. */
+async function findActiveSession({ pool, clock }: Context, token: string): Promise<SessionRow | null> {
+  const session = await loadSession(pool, token);
+  if (!session) return null;
+  const idleMs = clock.now().getTime() - session.lastSeenAt.getTime();
+  return idleMs < (session.isOps ? OPS_IDLE_MS : WORKER_IDLE_MS) ? session : null;
+}
+
+function toViewer({ tokenHash, sessionId, signedInAt, lastSeenAt, ...userRow }: SessionRow): Viewer {
   return { user: toUser(userRow), sessionId, signedInAt };
+}
+
+/** Resolves `token` and restarts its session's idle timeout. */
+export async function findViewer(ctx: Context, token: string): Promise<Viewer | null> {
+  const session = await findActiveSession(ctx, token);
+  if (!session) return null;
+  const now = ctx.clock.now();
+  if (now.getTime() - session.lastSeenAt.getTime() >= TOUCH_EVERY_MS) {
+    await ctx.db
+      .updateTable('sessions')
+      .set({ lastSeenAt: now })
+      .where('id', '=', session.sessionId)
+      .execute();
+  }
+  return toViewer(session);
+}
+
+/** Resolves `token` for a socket, which must not keep an idle session alive. */
+export async function findViewerWithoutRenewal(ctx: Context, token: string): Promise<Viewer | null> {
+  const session = await findActiveSession(ctx, token);
+  return session && toViewer(session);
 }
 
 export async function closeSession({ db, signals }: Context, sessionId: string): Promise<void> {

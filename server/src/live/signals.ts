@@ -1,5 +1,6 @@
 import { cellOf, type Point } from '@relevo/domain/geo';
 import type { ClientEvents, ServerEvents, ShiftPulse, Topic } from '@relevo/domain/live';
+import type { Tier } from '@relevo/domain/reputation';
 import { mergePulsesByShift } from '@relevo/domain/shift-pulse';
 import type { Server } from 'socket.io';
 import type { Clock } from '../providers';
@@ -14,12 +15,20 @@ export type LiveServer = Server<ClientEvents, ServerEvents, Record<string, never
 
 type PulseColumns = Pick<ShiftRow, Exclude<keyof ShiftPulse, 'change' | 'changedAt'>>;
 
+/** The shift fields that decide which sockets receive a pulse. */
+interface PulseAudience extends Point {
+  minTier: Tier;
+}
+
 /** Tells open screens, on every server process, what has changed. */
 export interface Signals {
   worker: (userId: string, ...topics: Topic[]) => void;
   ops: (...topics: Topic[]) => void;
-  /** Reaches workers in the shift's area, those looking at it, and operations. */
-  shift: (change: ShiftPulse['change'], shift: PulseColumns, movedFrom?: Point) => void;
+  /**
+   * Reaches operations, and the workers who meet the shift's tier and are in its area or following it.
+   * An edit passes `previousAudience`, whose feeds may still list the shift.
+   */
+  shift: (change: ShiftPulse['change'], shift: PulseColumns, previousAudience?: PulseAudience) => void;
   /** Closes the sockets of one session, or with a user's id those of all their sessions. */
   signedOut: (sessionOrUserId: string) => void;
 }
@@ -27,8 +36,9 @@ export interface Signals {
 export const rooms = {
   ops: 'ops',
   holder: (sessionOrUserId: string): string => `holder:${sessionOrUserId}`,
-  cell: (cell: number): string => `cell:${cell}`,
-  shift: (shiftId: string): string => `shift:${shiftId}`,
+  cell: (cell: number, minTier: Tier): string => `cell:${cell}:${minTier}`,
+  /** Includes `minTier`, because a follower receives the whole message of the shift's cell room. */
+  shift: (shiftId: string, minTier: Tier): string => `shift:${shiftId}:${minTier}`,
 };
 
 /** Signals are buffered for this interval, so that a burst becomes one message for each room. */
@@ -58,21 +68,21 @@ function toPulse(change: ShiftPulse['change'], row: PulseColumns, now: Date): Sh
 
 export function createSignals(io: LiveServer, clock: Clock): Signals & { flush(): void } {
   const topicsByRoom = new Map<string, Set<Topic>>();
-  const pulsesByCell = new Map<number, ShiftPulse[]>();
+  const batchesByCellRoom = new Map<string, { minTier: Tier; pulses: ShiftPulse[] }>();
   let timer: NodeJS.Timeout | undefined;
 
   function flushSignals(): void {
     clearTimeout(timer);
     timer = undefined;
-    for (const [cell, bufferedPulses] of pulsesByCell) {
-      const pulses = mergePulsesByShift(bufferedPulses);
-      const shiftRooms = pulses.map((pulse) => rooms.shift(pulse.id));
-      io.to([rooms.cell(cell), ...shiftRooms]).emit('shifts', pulses);
+    for (const [cellRoom, batch] of batchesByCellRoom) {
+      const pulses = mergePulsesByShift(batch.pulses);
+      const shiftRooms = pulses.map((pulse) => rooms.shift(pulse.id, batch.minTier));
+      io.to([cellRoom, ...shiftRooms]).emit('shifts', pulses);
     }
     for (const message of groupStaleMessages(topicsByRoom))
       io.to(message.rooms).emit('stale', message.topics);
     topicsByRoom.clear();
-    pulsesByCell.clear();
+    batchesByCellRoom.clear();
   }
 
   function markStale(room: string, topics: Topic[]): void {
@@ -80,20 +90,21 @@ export function createSignals(io: LiveServer, clock: Clock): Signals & { flush()
     timer ??= setTimeout(flushSignals, FLUSH_DELAY_MS);
   }
 
-  function addPulse(cell: number, pulse: ShiftPulse): void {
-    const pulses = pulsesByCell.get(cell) ?? [];
-    pulses.push(pulse);
-    pulsesByCell.set(cell, pulses);
+  function addPulse(pulse: ShiftPulse, audience: PulseAudience): void {
+    const cellRoom = rooms.cell(cellOf(audience), audience.minTier);
+    const batch = batchesByCellRoom.get(cellRoom) ?? { minTier: audience.minTier, pulses: [] };
+    batch.pulses.push(pulse);
+    batchesByCellRoom.set(cellRoom, batch);
   }
 
   return {
     flush: flushSignals,
     worker: (userId, ...topics) => markStale(rooms.holder(userId), topics),
     ops: (...topics) => markStale(rooms.ops, topics),
-    shift(change, row, movedFrom) {
+    shift(change, row, previousAudience) {
       const pulse = toPulse(change, row, clock.now());
-      addPulse(cellOf(pulse), pulse);
-      if (movedFrom) addPulse(cellOf(movedFrom), pulse);
+      addPulse(pulse, row);
+      if (previousAudience) addPulse(pulse, previousAudience);
       markStale(rooms.ops, ['ops-shifts', 'ops-today']);
     },
     signedOut: (sessionOrUserId) => io.in(rooms.holder(sessionOrUserId)).disconnectSockets(true),

@@ -29,7 +29,7 @@ async function updateShiftRow(tx: Tx, before: Shift, after: Shift): Promise<void
     .where('id', '=', after.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  tx.signals.shift('edited', row, before.site);
+  tx.signals.shift('edited', row, { ...before.site, minTier: before.minTier });
 }
 
 async function updateBookings(tx: Tx, before: Shift, after: Shift): Promise<void> {
