@@ -42,7 +42,7 @@ export async function startBackend(settings: DevSettings): Promise<{ close(): Pr
   };
   await seedDatabase(options, providers);
   const server = await startServer(options, providers);
-  await server.startTimedWork();
+  server.startTimedWork();
   const stopSampleDataRefresh = scheduleSampleDataRefresh(server.ctx);
 
   return {

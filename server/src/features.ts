@@ -9,6 +9,7 @@ import { deskSweeps } from './desk/sweeps';
 import { registerFeedRoutes } from './feed/routes';
 import { registerHistoryRoutes } from './history/routes';
 import { healthRoutes } from './http/health';
+import { registerOpenApiRoutes } from './http/openapi';
 import type { Routes } from './http/routes';
 import type { Sweep } from './jobs/sweep';
 import { registerNoticeRoutes } from './notices/routes';
@@ -30,6 +31,7 @@ import { registerWorkerRoutes } from './workers/routes';
 
 export const ROUTES: Routes[] = [
   healthRoutes,
+  registerOpenApiRoutes,
   authRoutes,
   registerAccountRoutes,
   registerProfileRoutes,

@@ -12,6 +12,7 @@ const DRAIN_MS = 20_000;
 /** Runs Relevo from the environment's settings. An operator's own entry point may hand in more providers. */
 export async function runProduction(providers: Partial<Providers> = {}): Promise<void> {
   const settings = readSettings(productionSettings);
+  const { METRICS_HOST, METRICS_PORT } = settings;
   const log = createLogger('info');
   const server = await startServer(
     {
@@ -21,6 +22,7 @@ export async function runProduction(providers: Partial<Providers> = {}): Promise
       port: settings.PORT,
       publicUrl: settings.PUBLIC_URL,
       trustProxy: settings.TRUST_PROXY,
+      metricsAddress: METRICS_PORT === undefined ? undefined : { host: METRICS_HOST, port: METRICS_PORT },
       webRoot: fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
       log,
     },
@@ -32,5 +34,5 @@ export async function runProduction(providers: Partial<Providers> = {}): Promise
     await server.close();
   });
   void waitForStopSignal().then(shutdown.close);
-  await server.startTimedWork();
+  server.startTimedWork();
 }

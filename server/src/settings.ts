@@ -17,6 +17,10 @@ export const port = z.coerce
   .max(65535)
   .multipleOf(1);
 
+const host = z.union([z.hostname(), z.ipv6()], {
+  error: 'must be a host name or an address such as 0.0.0.0',
+});
+
 const proxyList = z
   .string()
   .transform((text) => text.split(',').map((entry) => entry.trim()))
@@ -33,9 +37,9 @@ export const productionSettings = z.object({
     .refine((sender) => checkEmail(/<(.*)>$/.exec(sender)?.[1] ?? sender).ok),
   APP_SECRET: appSecret,
   PORT: port.default(3000),
-  HOST: z
-    .union([z.hostname(), z.ipv6()], { error: 'must be a host name or an address such as 0.0.0.0' })
-    .default('0.0.0.0'),
+  HOST: host.default('0.0.0.0'),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: host.default('127.0.0.1'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must be an address such as https://relevo.example.com' })
     .transform((url) => new URL(url).origin)

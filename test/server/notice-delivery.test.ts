@@ -102,7 +102,7 @@ test('a backlog for a rejected address does not block other workers', async ({ w
   const rejectedWorker = await world.addWorker({ authId: 'invalid@example.com' });
   await createNotices(world, rejectedWorker, Array(35).fill(VERIFIED_EVENT));
   await createNotices(world, await world.addWorker({ authId: 'valid@example.com' }));
-  await world.startTimedWork();
+  world.startTimedWork();
   await expect.poll(() => recipients, { timeout: 15_000 }).toEqual(['valid@example.com']);
 });
 

@@ -1,6 +1,5 @@
 import { createServer } from 'node:http';
 import { withDatabase } from '../db/one-off';
-import { createLogger } from '../http/logging';
 import { createSignals } from '../live/signals';
 import { createSocketServer } from '../live/socket-server';
 import { systemClock } from '../providers';
@@ -9,7 +8,7 @@ import { systemClock } from '../providers';
 export function disconnectUserSockets(databaseUrl: string, userId: string): Promise<void> {
   return withDatabase(databaseUrl, async (pool) => {
     // The HTTP server never listens: this process only publishes through the PostgreSQL adapter.
-    const io = await createSocketServer(createServer(), pool, createLogger('warn'));
+    const io = await createSocketServer(createServer(), pool, console.error);
     createSignals(io, systemClock).signedOut(userId);
     await io.close();
   });

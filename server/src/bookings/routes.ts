@@ -58,6 +58,7 @@ export const registerBookingRoutes: Routes = (api, ctx) => {
       schema: {
         summary: 'Download a booking as an iCalendar event',
         params: idParams,
+        produces: ['text/calendar'],
         response: { 200: z.string() },
       },
     },

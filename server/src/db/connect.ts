@@ -10,7 +10,12 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A date is not an instant: left to pg, it would become midnight in the server's zone.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-export function openPool(url: string, size: number, onError: (error: Error) => void): pg.Pool {
+export function openPool(
+  url: string,
+  size: number,
+  onError: (error: Error) => void,
+  extraConfig: pg.PoolConfig = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max: size,
@@ -18,6 +23,7 @@ export function openPool(url: string, size: number, onError: (error: Error) => v
     // Compiling the feed query takes hundreds of times longer than running it.
     options: '-c jit=off',
     types,
+    ...extraConfig,
   });
   // Without both listeners, a cut connection would end the process.
   pool.on('error', onError);

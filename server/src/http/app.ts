@@ -6,7 +6,9 @@ import { notFound, tooManyRequests } from '@relevo/domain/refusal';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { guardAccess } from './access';
+import { closeConnectionsOnDrain } from './drain';
 import { answerError, localeOf } from './errors';
+import { collectRouteSchemas } from './openapi';
 import type { Api, Routes } from './routes';
 import { compileValidator } from './validation';
 import { serveWebApp } from './web-app';
@@ -23,7 +25,10 @@ export function createHttpApp(log: FastifyBaseLogger, trustProxy: number | strin
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
     frameworkErrors: answerError,
+    // A request that arrives on an open connection during shutdown is served, with `Connection: close`.
+    return503OnClosing: false,
   });
+  closeConnectionsOnDrain(app);
   app.decorateRequest('locale', {
     getter(this: FastifyRequest) {
       return localeOf(this);
@@ -63,7 +68,7 @@ export async function mountRoutes(
   // Calls carry a bearer token and no cookie, so another origin gains nothing that it doesn't already hold.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['retry-after', 'x-server-time', 'content-disposition'],
+    exposedHeaders: ['retry-after', 'x-request-id', 'x-server-time', 'content-disposition'],
     maxAge: 7200,
   });
 
@@ -88,6 +93,7 @@ export async function mountRoutes(
         request.routeOptions.config.access === 'public' ? request.ip : request.viewer.user.id,
       errorResponseBuilder: (_request, { ttl }) => tooManyRequests(Math.ceil(ttl / 1000)),
     });
+    await collectRouteSchemas(api);
     for (const routes of features) routes(api, ctx);
   });
 

@@ -1,6 +1,7 @@
 import { notFound, Refusal } from '@relevo/domain/refusal';
 import { preferredLocale, type Locale } from '@relevo/domain/wording';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnavailableError } from '../db/connection-errors';
 
 const unavailable = (): Refusal =>
   new Refusal(
@@ -31,17 +32,12 @@ const ourFault = (): Refusal =>
     es: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
   });
 
-// Socket errors, PostgreSQL's connection, resource and shutdown classes, and pg's own messages, which have no code.
-const isDatabaseAway = ({ code, message }: FastifyError): boolean =>
-  /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|0800|53300|57P0)/.test(code) ||
-  /Connection terminated|timeout exceeded when trying to connect|not queryable/.test(message);
-
 function refusalFor(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 404) return notFound();
   if (error.statusCode === 413) return tooLarge();
   if (error.statusCode && error.statusCode < 500) return unreadable();
-  return isDatabaseAway(error) ? unavailable() : ourFault();
+  return isDatabaseUnavailableError(error) ? unavailable() : ourFault();
 }
 
 export const localeOf = (request: FastifyRequest): Locale =>
@@ -57,6 +53,7 @@ export function answerError(
   if (refusal.extras.retryAfterSeconds) reply.header('retry-after', refusal.extras.retryAfterSeconds);
   reply
     .status(refusal.status)
+    .header('x-request-id', request.id)
     .type('application/json')
     .send(refusal.worded(localeOf(request)));
 }

@@ -11,7 +11,12 @@ export interface SocketData {
   token: string;
 }
 
-export type LiveServer = Server<ClientEvents, ServerEvents, Record<string, never>, SocketData>;
+interface InterServerEvents {
+  heartbeat: (processId: string, lastFaultId: string | null) => void;
+  shutdown: (processId: string) => void;
+}
+
+export type LiveServer = Server<ClientEvents, ServerEvents, InterServerEvents, SocketData>;
 
 type PulseColumns = Pick<ShiftRow, Exclude<keyof ShiftPulse, 'change' | 'changedAt'>>;
 

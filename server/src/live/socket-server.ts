@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { FastifyBaseLogger } from 'fastify';
 import type { Pool, PoolClient } from 'pg';
 import { Server } from 'socket.io';
 import type { LiveServer } from './signals';
@@ -24,7 +23,7 @@ function releaseClientsOnDisconnect(pool: Pool): void {
 export async function createSocketServer(
   httpServer: HttpServer,
   adapterPool: Pool,
-  log: FastifyBaseLogger,
+  onAdapterError: (error: Error) => void,
 ): Promise<LiveServer> {
   releaseClientsOnDisconnect(adapterPool);
   // The pool's only idle client is the one on which the adapter runs LISTEN.
@@ -36,9 +35,7 @@ export async function createSocketServer(
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    adapter: createAdapter(adapterPool, {
-      errorHandler: (err) => log.warn({ err }, 'socket.io adapter query failed'),
-    }),
+    adapter: createAdapter(adapterPool, { errorHandler: onAdapterError }),
   });
   // Until LISTEN completes, the adapter misses messages and `io.close()` does not release its client.
   await once(listenClient, 'drain');

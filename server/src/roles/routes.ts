@@ -8,7 +8,9 @@ import {
   verificationRequestSchema,
   verificationSchema,
 } from '@relevo/domain/api/verification';
+import { DOCUMENT_CONTENT_TYPES } from '@relevo/domain/documents';
 import { buildRoleList } from '@relevo/domain/role-list';
+import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { decideVerification } from './decide-verification';
 import { openDocument } from './open-document';
@@ -54,7 +56,12 @@ export const registerRoleRoutes: Routes = (api, ctx) => {
     '/documents/:id',
     {
       config: { access: 'account' },
-      schema: { summary: 'Download a verification document (PDF or JPEG)', params: idParams },
+      schema: {
+        summary: 'Download a verification document (PDF or JPEG)',
+        params: idParams,
+        produces: [...DOCUMENT_CONTENT_TYPES],
+        response: { 200: z.instanceof(Buffer) },
+      },
     },
     async ({ viewer, params }, reply) => {
       const { fileName, contentType, content } = await openDocument(ctx, viewer.user, params.id);

@@ -39,7 +39,7 @@ export const test = base.extend<Fixtures, { databaseUrl: string }>({
 
   async world({ databaseUrl, worldOptions }, provide) {
     const world = await startWorld(databaseUrl, { webRoot: resolve('mobile/dist'), ...worldOptions });
-    await world.startTimedWork();
+    world.startTimedWork();
     await provide(world);
     const failures = world.logLines.filter((line) => /(request|sweep) failed/.test(line));
     await world.close();
