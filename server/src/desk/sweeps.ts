@@ -33,4 +33,6 @@ async function signalTimeTransitions({ db, clock, signals }: Context): Promise<v
   if (rows.length > 0) signals.ops('ops-timesheets', 'ops-today', 'ops-shifts');
 }
 
-export const deskSweeps: Sweep[] = [{ name: 'signal-transitions', every: 'minute', run: signalTimeTransitions }];
+export const deskSweeps: Sweep[] = [
+  { name: 'signal-transitions', every: 'minute', run: signalTimeTransitions },
+];
