@@ -46,7 +46,6 @@ describe('upload', () => {
     { kind: 'an HTML file', content: Buffer.from('<html></html>'), expected: 'is not a PDF' },
     { kind: 'an empty file', content: Buffer.alloc(0), expected: 'is not a PDF' },
     { kind: 'a truncated ZIP file', content: Buffer.from('PK\x03\x04\x14\0'), expected: 'is not a PDF' },
-    { kind: 'a truncated PDF', content: createPdf().subarray(0, 100), expected: "can't read" },
   ])('rejects $kind named card.pdf', async ({ content, expected }, { world }) => {
     const { body } = await uploadDocument(world, content, 'card.pdf');
     expect(body.fields.documents).toContain(expected);

@@ -60,7 +60,5 @@ export async function normalizeDocument(file: File): Promise<NormalizedDocument>
   if (contentType === 'image/jpeg') {
     return { fileName, contentType, content: await reencodePhoto(content, file.name) };
   }
-  // A PDF without an end-of-file marker is truncated.
-  if (!content.includes('%%EOF')) throw invalid({ documents: formatUnreadableMessage(file.name) });
   return { fileName, contentType, content };
 }
