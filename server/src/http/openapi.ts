@@ -2,7 +2,7 @@ import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { errorBody } from '@relevo/domain/api/common';
 import { createJsonSchemaTransform, createJsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../package.json';
+import serverPackage from '../../package.json' with { type: 'json' };
 import type { Access, Api, Routes } from './routes';
 
 const ACCESS_DESCRIPTIONS: Record<Access, string> = {
@@ -42,7 +42,7 @@ export async function collectRouteSchemas(api: Api): Promise<void> {
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Relevo API', version },
+      info: { title: 'Relevo API', version: serverPackage.version },
       tags: Object.entries(ACCESS_DESCRIPTIONS).map(([name, description]) => ({ name, description })),
       components: {
         securitySchemes: {
