@@ -3,7 +3,7 @@ import type {
   OpsPayoutDetail,
   PayoutOutcomeInput,
   PayoutOverview,
-  PayoutRun,
+  PayoutTotal,
 } from '@relevo/domain/api/ops-payouts';
 import { formatMoney } from '@relevo/domain/format';
 import type { PayoutStatus } from '@relevo/domain/statuses';
@@ -12,7 +12,8 @@ import {
   fetchOpsPayout,
   fetchOpsPayouts,
   fetchPayoutOverview,
-  queuePayouts,
+  queueAllPayouts,
+  queueBookingPayouts,
   recordPayoutOutcome,
   retryPayout,
 } from '@/services/ops-payouts.service';
@@ -33,10 +34,10 @@ export function useOpsPayout(payoutId: string): UseQueryResult<OpsPayoutDetail> 
   return useQuery({ queryKey: ['ops-payouts', 'detail', payoutId], queryFn: () => fetchOpsPayout(payoutId) });
 }
 
-export function useQueuePayouts(bookingIds?: string[]): UseMutationResult<PayoutRun, Error, void> {
+export function useQueuePayouts(bookingIds?: string[]): UseMutationResult<PayoutTotal, Error, void> {
   const { t, locale, explain } = useText();
   return useMutation({
-    mutationFn: () => queuePayouts(bookingIds),
+    mutationFn: () => (bookingIds ? queueBookingPayouts(bookingIds) : queueAllPayouts()),
     onSuccess({ payoutCount, amountCents }) {
       const amount = formatMoney(amountCents, locale);
       if (payoutCount === 0) showToast(t('opsPayouts.queue.nothingQueued'), 'info');

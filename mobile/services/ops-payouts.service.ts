@@ -8,9 +8,13 @@ import type {
   PayoutOutcomeInput,
   PayoutOverview,
   PayoutRun,
+  PayoutTotal,
 } from '@relevo/domain/api/ops-payouts';
 import type { PayoutStatus } from '@relevo/domain/statuses';
 import { call, download, type Download } from './client';
+
+/** Keeps each queueing request well within the client's timeout. */
+const PAYOUTS_PER_REQUEST = 5000;
 
 const getPayoutPath = (payoutId: string): string => `/ops/payouts/${encodeURIComponent(payoutId)}`;
 const getBatchPath = (batchId: string): string => `/ops/payout-batches/${encodeURIComponent(batchId)}`;
@@ -25,8 +29,19 @@ export const fetchOpsPayouts = (
 export const fetchOpsPayout = (payoutId: string): Promise<OpsPayoutDetail> =>
   call('GET', getPayoutPath(payoutId));
 
-export const queuePayouts = (bookingIds?: string[]): Promise<PayoutRun> =>
+export const queueBookingPayouts = (bookingIds: string[]): Promise<PayoutTotal> =>
   call('POST', '/ops/payouts', { body: { bookingIds } });
+
+export async function queueAllPayouts(): Promise<PayoutTotal> {
+  const total = { payoutCount: 0, amountCents: 0 };
+  let run: PayoutRun;
+  do {
+    run = await call('POST', '/ops/payouts', { body: { maxPayoutCount: PAYOUTS_PER_REQUEST } });
+    total.payoutCount += run.payoutCount;
+    total.amountCents += run.amountCents;
+  } while (run.payoutCount === PAYOUTS_PER_REQUEST);
+  return total;
+}
 
 export const recordPayoutOutcome = (payoutId: string, body: PayoutOutcomeInput): Promise<OpsPayoutDetail> =>
   call('POST', `${getPayoutPath(payoutId)}/outcome`, { body });

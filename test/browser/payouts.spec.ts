@@ -8,12 +8,8 @@ import {
   UNPAYABLE_EMAIL,
   UNPAYABLE_REASON,
 } from '../support/payouts';
+import { getEarningsTotal } from './support/earnings';
 import { button, expect, field, shown, test } from './support/fixtures';
-
-/** The totals card precedes the payout rows, so the first element with `label` is in the card. */
-function getEarningsTotal(page: Page, label: string) {
-  return page.getByText(new RegExp(`^${label}\\$`)).first();
-}
 
 async function downloadFile(page: Page, buttonName: string) {
   const downloadEvent = page.waitForEvent('download');
@@ -87,6 +83,25 @@ test('operations export a batch and record it as paid', async ({ page, world, op
   await button(page, 'Mark as paid').click();
   await expect(shown(page, '2 paid')).toBeVisible();
   await expect(button(page, 'Download again')).toBeHidden();
+});
+
+test('queueing continues until a request is not full, and reports the total', async ({
+  page,
+  world,
+  openAs,
+}) => {
+  await page.route(`${world.url}/ops/payouts/overview`, (route) =>
+    route.fulfill({ json: { queueable: { payoutCount: 10_000, amountCents: 1_000_000 } } }),
+  );
+  let remainingCount = 10_000;
+  await page.route(`${world.url}/ops/payouts`, (route) => {
+    const payoutCount = Math.min(remainingCount, route.request().postDataJSON().maxPayoutCount);
+    remainingCount -= payoutCount;
+    return route.fulfill({ json: { payoutCount, amountCents: payoutCount * 100 } });
+  });
+  await openAs(await world.addOps(), '/app/ops/timesheets');
+  await button(page, 'Queue payouts').click();
+  await expect(shown(page, '10000 payouts queued · $10,000.00')).toBeVisible();
 });
 
 test('a failed download is repeated from its batch', async ({ page, world, openAs }) => {

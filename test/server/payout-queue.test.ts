@@ -57,6 +57,14 @@ test('a run of more than one page continues through its runId', async ({ world, 
   expect(lastPage.items).toHaveLength(1);
 });
 
+test('maxPayoutCount leaves the remaining workers for the next request', async ({ world, ops }) => {
+  await addWorkersWithPayLines(world, 620);
+  const { body: firstRun } = await ops.post('/ops/payouts', { maxPayoutCount: 600 });
+  const { body: secondRun } = await ops.post('/ops/payouts', { maxPayoutCount: 600 });
+  expect(firstRun.payoutCount).toBe(600);
+  expect(secondRun.payoutCount).toBe(20);
+});
+
 test('bookingIds limits the payout to those bookings', async ({ world, ops, worker }) => {
   const selectedBooking = await addApprovedBooking(world, worker, 1);
   await addApprovedBooking(world, worker, 2);

@@ -58,7 +58,11 @@ export const payoutOverviewSchema = z.object({
 });
 export type PayoutOverview = z.infer<typeof payoutOverviewSchema>;
 
-export const queuePayoutsSchema = z.object({ bookingIds: z.array(id).max(MAX_BOOKING_IDS).optional() });
+export const queuePayoutsSchema = z.object({
+  bookingIds: z.array(id).max(MAX_BOOKING_IDS).optional(),
+  /** Stops after this many payouts, to bound the request's duration. Ignored with `bookingIds`. */
+  maxPayoutCount: z.int().min(1).optional(),
+});
 
 /** The first page of the created payouts. `GET /ops/payouts?runId&cursor` returns the later pages. */
 export const payoutRunSchema = payoutTotalSchema.extend({

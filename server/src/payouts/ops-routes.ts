@@ -52,7 +52,7 @@ export const registerOpsPayoutRoutes: Routes = (api, ctx) => {
     async ({ body, locale }) => {
       const run = body.bookingIds
         ? await queueBookingPayouts(ctx, body.bookingIds)
-        : await queueAllPayouts(ctx);
+        : await queueAllPayouts(ctx, body.maxPayoutCount);
       const page = await listOpsPayouts(ctx.db, { runId: run.runId, limit: MAX_PAGE_SIZE }, locale);
       return { ...run, ...page };
     },

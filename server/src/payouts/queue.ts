@@ -59,27 +59,27 @@ async function insertPayouts(
   return payouts;
 }
 
-async function listUnbatchedUserIds(db: Db, afterUserId?: string): Promise<string[]> {
+async function listUnbatchedUserIds(db: Db, maxCount: number, afterUserId?: string): Promise<string[]> {
   let query = db
     .selectFrom('payLines')
     .select('userId')
     .distinct()
     .where('payoutId', 'is', null)
     .orderBy('userId')
-    .limit(WORKERS_PER_TRANSACTION);
+    .limit(Math.min(maxCount, WORKERS_PER_TRANSACTION));
   if (afterUserId) query = query.where('userId', '>', afterUserId);
   const rows = await query.execute();
   return rows.map(({ userId }) => userId);
 }
 
-export async function queueAllPayouts(ctx: Context): Promise<RunTotal> {
+export async function queueAllPayouts(ctx: Context, maxPayoutCount = Infinity): Promise<RunTotal> {
   const run = { runId: randomUUID(), payoutCount: 0, amountCents: 0 };
-  let userIds = await listUnbatchedUserIds(ctx.db);
+  let userIds = await listUnbatchedUserIds(ctx.db, maxPayoutCount);
   while (userIds.length > 0) {
     const payouts = await transact(ctx, (tx) => insertPayouts(tx, run.runId, userIds));
     run.payoutCount += payouts.length;
     run.amountCents += sumCents(payouts);
-    userIds = await listUnbatchedUserIds(ctx.db, userIds.at(-1));
+    userIds = await listUnbatchedUserIds(ctx.db, maxPayoutCount - run.payoutCount, userIds.at(-1));
   }
   return run;
 }
