@@ -39,7 +39,7 @@ function assertBookedTermsKept(before: Shift, after: Shift): void {
     throw invalid({
       rateCents: {
         en: `Workers have booked at ${formatMoney(rateCents, 'en')}, so the rate can't go lower.`,
-        es: `Ya hay reservas a ${formatMoney(rateCents, 'es')}, así que la tarifa no puede bajar.`,
+        es: `Ya hay reservas a ${formatMoney(rateCents, 'es')}, así que el pago por hora no puede bajar.`,
       },
     });
   }
@@ -47,7 +47,7 @@ function assertBookedTermsKept(before: Shift, after: Shift): void {
     throw invalid({
       headcount: {
         en: `${bookedCount} workers have booked, so keep at least ${bookedCount} spots.`,
-        es: `Ya reservaron ${bookedCount} personas, así que deja al menos ${bookedCount} cupos.`,
+        es: `Ya reservaron ${bookedCount} personas, así que deja al menos ${bookedCount} lugares.`,
       },
     });
   }

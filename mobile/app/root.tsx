@@ -17,6 +17,7 @@ import { useBookingRecovery } from '@/hooks/useBookShift';
 import { useConnectionWatch } from '@/hooks/useConnectionWatch';
 import { useLiveSignals } from '@/hooks/useLiveSignals';
 import { usePush } from '@/hooks/usePush';
+import { useSpaceKeyActivation } from '@/hooks/useSpaceKeyActivation';
 import { useText } from '@/hooks/useText';
 import { Navigation } from '@/navigation/Navigation';
 import { pointClientAt } from '@/services/client';
@@ -49,6 +50,7 @@ export function Root({ apiUrl, pushGateway }: Props): ReactNode {
   const { locale } = useText();
   const [fontsLoaded, fontError] = useFonts({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold });
   useConnectionWatch();
+  useSpaceKeyActivation();
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = locale;
   }, [locale]);

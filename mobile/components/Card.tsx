@@ -6,7 +6,7 @@ import { Tappable } from './Tappable';
 interface Props {
   children: ReactNode;
   onPress?: () => void;
-  /** Outlined: the unread notice, or the row whose detail is open beside the list. */
+  /** Marks the row whose detail is open beside the list. */
   selected?: boolean;
   navy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -15,7 +15,7 @@ interface Props {
 export function Card({ children, onPress, selected, navy, style }: Props): ReactNode {
   const look = [styles.card, selected && styles.selected, navy && styles.navy, style];
   return onPress ? (
-    <Tappable onPress={() => onPress()} style={look}>
+    <Tappable aria-current={selected} onPress={() => onPress()} style={look}>
       {children}
     </Tappable>
   ) : (

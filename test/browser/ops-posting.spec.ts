@@ -1,17 +1,5 @@
-import type { Page } from '@playwright/test';
 import { button, expect, field, shown, test } from './support/fixtures';
-
-async function selectOption(page: Page, fieldLabel: string, optionName: string) {
-  await field(page, fieldLabel).click();
-  await page.getByRole('radio', { name: optionName }).click();
-}
-
-async function fillRequiredFields(page: Page) {
-  await selectOption(page, 'Site', 'Canal Street Depot');
-  await selectOption(page, 'Role', 'Picker / packer');
-  await field(page, 'Date').fill('2027-01-11');
-  await field(page, 'Hourly rate').fill('18.00');
-}
+import { fillRequiredShiftFields } from './support/ops-actions';
 
 test("acceptance 4: a shift posted through the form shows 135.00 on the worker's detail", async ({
   page,
@@ -22,7 +10,7 @@ test("acceptance 4: a shift posted through the form shows 135.00 on the worker's
   await world.addSite();
   await openAs(await world.addOps());
   await button(page, 'Post shift').first().click();
-  await fillRequiredFields(page);
+  await fillRequiredShiftFields(page);
   await field(page, 'Start').fill('09:00');
   await field(page, 'End').fill('17:00');
   await field(page, 'Break (min)').fill('30');
@@ -38,7 +26,7 @@ test("acceptance 4: a shift posted through the form shows 135.00 on the worker's
 test('retrying a series after a lost response posts it once', async ({ page, world, openAs }) => {
   await world.addSite();
   await openAs(await world.addOps(), '/app/ops/post');
-  await fillRequiredFields(page);
+  await fillRequiredShiftFields(page);
   await page.getByRole('switch', { name: 'Repeat' }).click();
   await page.getByRole('checkbox', { name: 'Sun' }).click();
   await field(page, 'Until').fill('2027-01-24');

@@ -10,7 +10,7 @@ export function validateRateCents(rateCents: number): Checked<number> {
   if (Number.isInteger(rateCents) && rateCents > 0 && rateCents <= MAX_RATE_CENTS) return accept(rateCents);
   return reject({
     en: 'The hourly rate must be from $0.01 to $500.00.',
-    es: 'La tarifa por hora debe ser de $0.01 a $500.00.',
+    es: 'El pago por hora debe ser de $0.01 a $500.00.',
   });
 }
 
@@ -27,7 +27,7 @@ export function parseRate(input: string): Checked<number> {
   if (!match) {
     return reject({
       en: 'Enter the hourly rate, such as 18.50.',
-      es: 'Escribe la tarifa por hora, como 18.50.',
+      es: 'Escribe el pago por hora, como 18.50.',
     });
   }
   const [, dollars, cents = ''] = match;

@@ -26,6 +26,7 @@ export function OpsPayoutsScreen({ route }: StaticScreenProps<Params | undefined
   const payoutSelection = useListSelection('OpsPayout');
   const batchSelection = useListSelection('OpsPayoutBatch');
   const { tab = 'payouts', status } = route.params ?? {};
+  const { selectedId } = tab === 'batches' ? batchSelection : payoutSelection;
 
   function showList(params: Params): void {
     navigation.navigate('Desk', { screen: 'OpsPayouts', params });
@@ -44,13 +45,11 @@ export function OpsPayoutsScreen({ route }: StaticScreenProps<Params | undefined
 
   function renderDetail(): ReactNode {
     if (tab === 'batches') {
-      const id = batchSelection.selectedId;
-      if (!id) return <EmptyState icon={FileSpreadsheet} title={t('opsPayouts.batch.noSelection')} />;
-      return <OpsPayoutBatchScreen key={id} route={{ params: { id } }} />;
+      if (!selectedId) return <EmptyState icon={FileSpreadsheet} title={t('opsPayouts.batch.noSelection')} />;
+      return <OpsPayoutBatchScreen key={selectedId} route={{ params: { id: selectedId } }} />;
     }
-    const id = payoutSelection.selectedId;
-    if (!id) return <EmptyState icon={Wallet} title={t('opsPayouts.noSelection')} />;
-    return <OpsPayoutScreen key={id} route={{ params: { id } }} />;
+    if (!selectedId) return <EmptyState icon={Wallet} title={t('opsPayouts.noSelection')} />;
+    return <OpsPayoutScreen key={selectedId} route={{ params: { id: selectedId } }} />;
   }
 
   const tabSwitch = (
@@ -68,7 +67,7 @@ export function OpsPayoutsScreen({ route }: StaticScreenProps<Params | undefined
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.OpsPayouts')} subtitle={getSubtitle()} />}>
-      <SplitView detail={renderDetail()}>
+      <SplitView selectedId={selectedId} detail={renderDetail()}>
         {tab === 'batches' ? (
           <BatchList
             header={tabSwitch}

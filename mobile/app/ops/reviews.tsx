@@ -9,6 +9,7 @@ import { SplitView } from '@/components/layout/SplitView';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { ReviewDetail } from '@/components/ops-reviews/ReviewDetail';
 import { ReviewListCard } from '@/components/ops-reviews/ReviewListCard';
+import { formatCappedCount } from '@/components/ops-today/capped-count';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useListSelection } from '@/hooks/useListSelection';
 import { useOpsReviews } from '@/hooks/useOpsReviews';
@@ -25,7 +26,12 @@ export function OpsReviewsScreen(): ReactNode {
   const { selectedId, openItem } = useListSelection('OpsReview');
   const pendingCount = useWaitingCounts().OpsReviews;
   const subtitle =
-    pendingCount === undefined ? undefined : t('opsReviews.pendingCount', { count: pendingCount });
+    pendingCount === undefined
+      ? undefined
+      : t('opsReviews.pendingCount', {
+          count: pendingCount,
+          formattedCount: formatCappedCount(pendingCount),
+        });
 
   const detail = selectedId ? (
     <ReviewDetail key={selectedId} reviewId={selectedId} />
@@ -39,7 +45,7 @@ export function OpsReviewsScreen(): ReactNode {
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.OpsReviews')} subtitle={subtitle} />}>
-      <SplitView detail={detail}>
+      <SplitView selectedId={selectedId} detail={detail}>
         <PagedList
           query={reviewsQuery}
           rows={itemsOf(reviewsQuery.data)}

@@ -68,7 +68,10 @@ export function OpsShiftsScreen({ route }: StaticScreenProps<ShiftFilter | undef
         />
       }
     >
-      <SplitView detail={selectedId ? <OpsShiftDetail key={selectedId} shiftId={selectedId} /> : noSelection}>
+      <SplitView
+        selectedId={selectedId}
+        detail={selectedId ? <OpsShiftDetail key={selectedId} shiftId={selectedId} /> : noSelection}
+      >
         <OpsShiftList
           query={query}
           getSectionTitle={getSectionTitle}

@@ -71,6 +71,7 @@ export function OpsSitesScreen(): ReactNode {
       }
     >
       <SplitView
+        selectedId={selectedId}
         detail={
           selectedId ? (
             <SiteDetail key={selectedId} siteId={selectedId} />

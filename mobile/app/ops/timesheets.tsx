@@ -8,6 +8,9 @@ import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { SplitView } from '@/components/layout/SplitView';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { formatCappedCount } from '@/components/ops-today/capped-count';
+import { DiscardDialog } from '@/components/overlay/DiscardDialog';
+import { UnsavedInputListener } from '@/components/overlay/DiscardGuard';
 import { QueuePayoutsButton } from '@/components/payouts/QueuePayoutsButton';
 import { EmptyState } from '@/components/states/EmptyState';
 import { BulkApprovalButton } from '@/components/timesheets/BulkApprovalButton';
@@ -27,9 +30,23 @@ export function OpsTimesheetsScreen(): ReactNode {
   const query = useTimesheets(tab);
   const timesheets = itemsOf(query.data);
   const { selectedId, openItem, clearSelection } = useListSelection('OpsTimesheet');
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+  const [pendingId, setPendingId] = useState<string>();
   const waitingCount = useWaitingCounts().OpsTimesheets;
   const subtitle =
-    waitingCount === undefined ? undefined : t('opsTimesheets.waitingCount', { count: waitingCount });
+    waitingCount === undefined
+      ? undefined
+      : t('opsTimesheets.waitingCount', { formattedCount: formatCappedCount(waitingCount) });
+
+  function handleRowPress(id: string): void {
+    if (hasUnsavedInput && id !== selectedId) setPendingId(id);
+    else openItem(id);
+  }
+
+  function discardAndOpen(id: string): void {
+    setPendingId(undefined);
+    openItem(id);
+  }
 
   function selectNextTimesheet(): void {
     const nextIndex = timesheets.findIndex(({ id }) => id === selectedId) + 1;
@@ -39,7 +56,9 @@ export function OpsTimesheetsScreen(): ReactNode {
   }
 
   const detail = selectedId ? (
-    <TimesheetDetail key={selectedId} bookingId={selectedId} onApproved={selectNextTimesheet} />
+    <UnsavedInputListener value={setHasUnsavedInput}>
+      <TimesheetDetail key={selectedId} bookingId={selectedId} onApproved={selectNextTimesheet} />
+    </UnsavedInputListener>
   ) : (
     <EmptyState
       icon={ClipboardList}
@@ -78,7 +97,7 @@ export function OpsTimesheetsScreen(): ReactNode {
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.OpsTimesheets')} subtitle={subtitle} />}>
-      <SplitView detail={detail}>
+      <SplitView selectedId={selectedId} detail={detail}>
         <PagedList
           query={query}
           rows={timesheets}
@@ -88,11 +107,14 @@ export function OpsTimesheetsScreen(): ReactNode {
             <TimesheetCard
               timesheet={timesheet}
               isSelected={timesheet.id === selectedId}
-              onPress={() => openItem(timesheet.id)}
+              onPress={() => handleRowPress(timesheet.id)}
             />
           )}
         />
       </SplitView>
+      {pendingId && (
+        <DiscardDialog onDiscard={() => discardAndOpen(pendingId)} onClose={() => setPendingId(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function OpsVerifyScreen(): ReactNode {
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.OpsVerify')} subtitle={t('opsVerify.subtitle')} />}>
-      <SplitView detail={renderDetail()}>
+      <SplitView selectedId={selectedId} detail={renderDetail()}>
         <PagedList
           query={queue}
           rows={verifications}

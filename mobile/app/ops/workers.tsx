@@ -43,7 +43,7 @@ export function OpsWorkersScreen(): ReactNode {
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.OpsWorkers')} subtitle={t('opsWorkers.subtitle')} />}>
-      <SplitView detail={detail}>
+      <SplitView selectedId={selectedId} detail={detail}>
         <PagedList
           query={workersQuery}
           rows={itemsOf(workersQuery.data)}

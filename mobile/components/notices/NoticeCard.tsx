@@ -55,7 +55,7 @@ export function NoticeCard({ notice, onPress }: { notice: Notice; onPress: () =>
   // An installed app can be older than the server, which may send a kind that this build does not have.
   const iconProps = KIND_ICONS[notice.kind] ?? KIND_ICONS.shift_message;
   return (
-    <Card selected={isUnread} onPress={onPress}>
+    <Card style={isUnread && styles.unreadCard} onPress={onPress}>
       <Row gap={space.md}>
         <IconTile {...iconProps} size={40} />
         <View style={styles.heading}>
@@ -76,6 +76,7 @@ export function NoticeCard({ notice, onPress }: { notice: Notice; onPress: () =>
 }
 
 const styles = StyleSheet.create({
+  unreadCard: { borderColor: colors.navy },
   heading: { flex: 1 },
   body: { gap: space.xs },
   unreadDot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.navy },

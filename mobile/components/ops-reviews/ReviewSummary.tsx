@@ -51,7 +51,7 @@ export function ReviewSummary({ review }: { review: OpsReviewDetail }): ReactNod
       {booking.status !== 'cancelled' && (
         <MenuRow
           icon={ClipboardCheck}
-          title={t('opsReviews.openTimesheet')}
+          title={t('opsTimesheets.open')}
           status={ROLES[booking.shift.roleId].name[locale]}
           onPress={() => navigation.navigate('OpsTimesheet', { id: booking.id })}
         />

@@ -6,6 +6,7 @@ import { canRecordAttendance } from '@relevo/domain/recorded-attendance';
 import { minutesBetween } from '@relevo/domain/time';
 import { canMarkNoShow } from '@relevo/domain/timesheet';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
 import { Card } from '../Card';
@@ -48,41 +49,43 @@ export function RosterCard({ entry, nowMs, onAction, children }: Props): ReactNo
       return formatTimeRange({ startAt: checkInAt, endAt: checkOutAt }, timeZone, locale);
     if (checkInAt) return formatInstant(checkInAt, timeZone, 'time', locale);
     if (state === 'late' || state === 'missing') return formatDuration(minutesBetween(shift.startAt, nowMs));
-    return t('opsShifts.roster.reliability', { reliability: entry.worker.reliability });
+    return t('opsWorkers.reliability', { reliability: entry.worker.reliability });
   }
 
   return (
-    <Card>
-      <WorkerContactRow worker={entry.worker} />
-      <Row wrap>
-        <TierPill tier={entry.worker.tier} />
-        <Pill label={t(`opsShifts.attendance.${state}`)} tone={TONE_BY_STATE[state]} />
-        <Text variant="caption" muted>
-          {getDetailText()}
-        </Text>
-      </Row>
-      {children}
-      {isRecordable && (
+    <View role="group" aria-label={entry.worker.name ?? t('common.deletedWorker')}>
+      <Card>
+        <WorkerContactRow worker={entry.worker} />
         <Row wrap>
-          <ToolbarButton
-            label={t('opsShifts.roster.recordAttendance')}
-            onPress={() => onAction({ kind: 'record', entry })}
-          />
-          {!checkInAt && canMarkNoShow(entry, nowMs) && (
-            <ToolbarButton
-              variant="redTinted"
-              label={t('opsShifts.roster.markNoShow')}
-              onPress={() => onAction({ kind: 'no_show', entry })}
-            />
-          )}
+          <TierPill tier={entry.worker.tier} />
+          <Pill label={t(`opsShifts.attendance.${state}`)} tone={TONE_BY_STATE[state]} />
+          <Text variant="caption" muted>
+            {getDetailText()}
+          </Text>
         </Row>
-      )}
-      {checkOutAt !== null && (
-        <ToolbarButton
-          label={t('opsShifts.roster.openTimesheet')}
-          onPress={() => navigation.navigate('OpsTimesheet', { id: entry.id })}
-        />
-      )}
-    </Card>
+        {children}
+        {isRecordable && (
+          <Row wrap>
+            <ToolbarButton
+              label={t('opsTimesheets.record.action')}
+              onPress={() => onAction({ kind: 'record', entry })}
+            />
+            {!checkInAt && canMarkNoShow(entry, nowMs) && (
+              <ToolbarButton
+                variant="redTinted"
+                label={t('opsTimesheets.noShow.action')}
+                onPress={() => onAction({ kind: 'no_show', entry })}
+              />
+            )}
+          </Row>
+        )}
+        {checkOutAt !== null && (
+          <ToolbarButton
+            label={t('opsTimesheets.open')}
+            onPress={() => navigation.navigate('OpsTimesheet', { id: entry.id })}
+          />
+        )}
+      </Card>
+    </View>
   );
 }

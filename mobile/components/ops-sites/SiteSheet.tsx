@@ -56,7 +56,7 @@ export function SiteSheet({ subtitle, selectedId, onSelect, onClose, footer }: P
         {query.isError && <ErrorState error={query.error} onRetry={query.refetch} />}
         {query.hasNextPage && (
           <TextButton
-            label={t('opsSites.showMore')}
+            label={t('common.showMore')}
             disabled={query.isFetching}
             onPress={query.fetchNextPage}
           />

@@ -1,26 +1,28 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import PencilOff from 'lucide-react-native/icons/pencil-off';
-import { useState, type ReactNode } from 'react';
-import { useText } from '@/hooks/useText';
-import { ConfirmDialog } from './ConfirmDialog';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { DiscardDialog } from './DiscardDialog';
+
+/** Receives `unsaved` for an ancestor that can unmount the form without navigating. */
+export const UnsavedInputListener = createContext<((hasUnsavedInput: boolean) => void) | undefined>(
+  undefined,
+);
 
 /** Asks before leaving a screen that holds unsaved input. */
 export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactNode {
-  const { t } = useText();
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
-  if (!leaving) return null;
+  const notifyListener = use(UnsavedInputListener);
+  const [pendingAction, setPendingAction] = useState<NavigationAction>();
+  usePreventRemove(unsaved, ({ data }) => setPendingAction(data.action));
+  useEffect(() => {
+    notifyListener?.(unsaved);
+    return () => notifyListener?.(false);
+  }, [notifyListener, unsaved]);
+
+  if (!pendingAction) return null;
   return (
-    <ConfirmDialog
-      destructive
-      icon={PencilOff}
-      title={t('common.discard.title')}
-      consequence={t('common.discard.body')}
-      confirmLabel={t('common.discard.confirm')}
-      keepLabel={t('common.discard.stay')}
-      onConfirm={() => navigation.dispatch(leaving)}
-      onClose={() => setLeaving(undefined)}
+    <DiscardDialog
+      onDiscard={() => navigation.dispatch(pendingAction)}
+      onClose={() => setPendingAction(undefined)}
     />
   );
 }

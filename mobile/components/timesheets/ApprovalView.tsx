@@ -1,5 +1,5 @@
 import type { Timesheet } from '@relevo/domain/api/timesheet';
-import { validateHoursInput } from '@relevo/domain/fields/timesheet';
+import { formatHoursInput, validateHoursInput } from '@relevo/domain/fields/timesheet';
 import { formatMoney } from '@relevo/domain/format';
 import { payCents } from '@relevo/domain/pay';
 import type { ReactNode } from 'react';
@@ -32,6 +32,8 @@ export function ApprovalView({ timesheet, onApproved, children }: Props): ReactN
   const amount = parsedMinutes.ok
     ? formatMoney(payCents(parsedMinutes.value, timesheet.shift.rateCents), locale)
     : undefined;
+  const hasTypedInput =
+    form.values.reason !== '' || form.values.hours !== formatHoursInput(timesheet.workedMinutes);
 
   return (
     <>
@@ -63,7 +65,7 @@ export function ApprovalView({ timesheet, onApproved, children }: Props): ReactN
           onPress={form.submit}
         />
       </Footer>
-      <DiscardGuard unsaved={form.values.reason !== '' && !form.submitting} />
+      <DiscardGuard unsaved={hasTypedInput && !form.submitting} />
     </>
   );
 }

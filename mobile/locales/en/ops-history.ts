@@ -34,7 +34,7 @@ export const opsHistory = {
     schedule: 'Time',
     break: 'Break',
     rate: 'Hourly rate',
-    headcount: 'Spots',
+    headcount: 'Workers needed',
     minTier: 'Minimum tier',
     dressCode: 'Dress code',
     instructions: 'Instructions',

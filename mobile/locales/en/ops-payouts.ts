@@ -20,7 +20,7 @@ export const opsPayouts = {
   },
   queue: {
     title: { one: '1 worker has approved pay', other: '%{count} workers have approved pay' },
-    hint: 'It queues by itself every hour.',
+    hint: "It's queued automatically every hour.",
     all: 'Queue payouts · %{amount}',
     selected: 'Queue payout now',
     success: { one: '1 payout queued · %{amount}', other: '%{count} payouts queued · %{amount}' },
@@ -52,12 +52,12 @@ export const opsPayouts = {
     instructions: 'Pay this file once. Open and mark each payout that failed, then record the rest together.',
     recordOutcome: 'Record batch outcome',
     outcomeScope: {
-      one: 'Batch %{number} · 1 open payout',
-      other: 'Batch %{number} · %{count} open payouts',
+      one: 'Batch %{number} · 1 unconfirmed payout',
+      other: 'Batch %{number} · %{count} unconfirmed payouts',
     },
     noSelection: 'Choose a batch to see its payouts',
     emptyTitle: 'No batches yet',
-    emptyBody: 'Each CSV export is kept here, with what became of every payout in it.',
+    emptyBody: 'Each CSV export is kept here, with the outcome of every payout in it.',
     showQueued: 'See queued payouts',
     statusCount: {
       queued: { one: '1 to pay', other: '%{count} to pay' },
@@ -69,13 +69,13 @@ export const opsPayouts = {
   outcome: {
     title: 'Record outcome',
     status: 'Outcome',
-    providerRef: 'Payment reference (optional)',
+    providerRef: 'Payout reference (optional)',
     failureReason: 'Reason, shown to the worker',
     success: 'Outcome recorded',
     submit: { sent: 'Mark as sent', paid: 'Mark as paid', failed: 'Mark as failed' },
     hint: {
       sent: "The money has left, but isn't confirmed yet.",
-      paid: "Only once the payment is confirmed. This can't be undone.",
+      paid: "Only once the payout is confirmed. This can't be undone.",
       failed: "Only if you're sure that no money arrived. A failed payout can be paid again.",
     },
   },

@@ -1,5 +1,5 @@
 export const opsReviews = {
-  pendingCount: { one: '1 waiting for an answer', other: '%{count} waiting for an answer' },
+  pendingCount: { one: '1 waiting for an answer', other: '%{formattedCount} waiting for an answer' },
   tab: { pending: 'Waiting', answered: 'Answered' },
   empty: {
     pending: {
@@ -21,7 +21,6 @@ export const opsReviews = {
   bookingStatus: 'Booking',
   penalty: 'Reliability penalty',
   credited: 'Total approved',
-  openTimesheet: 'Open the timesheet',
   answerLabel: 'Your answer to the worker',
   answerSent: 'Answer sent',
   uphold: {

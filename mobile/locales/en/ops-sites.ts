@@ -5,7 +5,6 @@ export const opsSites = {
   addShort: 'Add',
   choose: 'Choose a site',
   search: 'Search name or address',
-  showMore: 'Show more',
   active: 'Active',
   archived: 'Archived',
   area: 'Area',

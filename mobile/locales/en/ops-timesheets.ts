@@ -1,5 +1,5 @@
 export const opsTimesheets = {
-  waitingCount: '%{count} waiting for a decision',
+  waitingCount: '%{formattedCount} waiting for a decision',
   tab: { waiting: 'Waiting', settled: 'Decided' },
   empty: {
     waiting: {
@@ -24,7 +24,8 @@ export const opsTimesheets = {
   noFlags: 'No flags',
   distance: 'Check-in distance',
   recordedByOps: 'Recorded by hand',
-  openShift: 'Open the shift',
+  open: 'Open timesheet',
+  openShift: 'Open shift',
   reason: 'Reason',
   approval: {
     hours: 'Hours to pay',

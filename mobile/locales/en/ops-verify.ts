@@ -12,7 +12,7 @@ export const opsVerify = {
   noSelection: {
     title: 'Choose a request',
     body: 'Its answers and documents open here.',
-    action: 'Review the oldest',
+    action: 'Open the oldest',
   },
   born: 'Born',
   birthDateWithAge: '%{birthDate} (age %{age})',

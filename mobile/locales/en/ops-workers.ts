@@ -7,7 +7,7 @@ export const opsWorkers = {
     body: 'Try part of the name, or the last digits of the phone number.',
     action: 'Clear search',
   },
-  noSelection: { title: 'Choose a worker', body: "You'll see their roles, shifts, history and reliability." },
+  noSelection: { title: 'Choose a worker', body: 'Their roles, shifts, history and reliability open here.' },
   detailTitle: 'Worker',
   reliability: 'Reliability %{reliability}',
   language: { en: 'Prefers English', es: 'Prefers Spanish' },

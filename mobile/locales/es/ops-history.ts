@@ -5,7 +5,7 @@ export const opsHistory: Translation<typeof english> = {
   title: 'Historial',
   empty: 'Aún no hay cambios registrados.',
   systemActor: 'Automático',
-  emptyValue: 'nada',
+  emptyValue: 'vacío',
   action: {
     shift_posted: 'Turno publicado',
     shift_edited: 'Turno editado',
@@ -37,7 +37,7 @@ export const opsHistory: Translation<typeof english> = {
     schedule: 'Horario',
     break: 'Descanso',
     rate: 'Pago por hora',
-    headcount: 'Cupos',
+    headcount: 'Personas',
     minTier: 'Nivel mínimo',
     dressCode: 'Vestimenta',
     instructions: 'Instrucciones',

@@ -14,7 +14,7 @@ export const opsPayouts: Translation<typeof english> = {
   batchWarning: 'Ya se exportó en el lote %{number}. No lo pagues por separado.',
   empty: {
     body: 'Cada hora se crean los pagos de las horas aprobadas.',
-    openTimesheets: 'Ver horas por aprobar',
+    openTimesheets: 'Ver registros de horas',
     showAll: 'Ver todos los pagos',
     queued: 'No hay pagos en cola',
     sent: 'No hay pagos por confirmar',
@@ -22,8 +22,8 @@ export const opsPayouts: Translation<typeof english> = {
     failed: 'No hay pagos fallidos',
   },
   queue: {
-    title: { one: '1 persona tiene pago aprobado', other: '%{count} personas tienen pago aprobado' },
-    hint: 'Pasa a la cola cada hora.',
+    title: { one: '1 persona tiene horas aprobadas', other: '%{count} personas tienen horas aprobadas' },
+    hint: 'Los pagos se ponen en cola cada hora.',
     all: 'Poner en cola · %{amount}',
     selected: 'Poner el pago en cola',
     success: { one: '1 pago en cola · %{amount}', other: '%{count} pagos en cola · %{amount}' },
@@ -56,8 +56,8 @@ export const opsPayouts: Translation<typeof english> = {
       'Paga este archivo una sola vez. Marca por separado los pagos que fallen y luego registra los demás juntos.',
     recordOutcome: 'Registrar resultado del lote',
     outcomeScope: {
-      one: 'Lote %{number} · 1 pago abierto',
-      other: 'Lote %{number} · %{count} pagos abiertos',
+      one: 'Lote %{number} · 1 pago sin confirmar',
+      other: 'Lote %{number} · %{count} pagos sin confirmar',
     },
     noSelection: 'Elige un lote para ver sus pagos',
     emptyTitle: 'Aún no hay lotes',

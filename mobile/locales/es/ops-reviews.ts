@@ -2,18 +2,18 @@ import type { opsReviews as english } from '../en/ops-reviews';
 import type { Translation } from '../translation';
 
 export const opsReviews: Translation<typeof english> = {
-  pendingCount: { one: '1 espera respuesta', other: '%{count} esperan respuesta' },
+  pendingCount: { one: '1 espera respuesta', other: '%{formattedCount} esperan respuesta' },
   tab: { pending: 'En espera', answered: 'Respondidas' },
   empty: {
     pending: {
       title: 'No hay revisiones en espera',
-      body: 'Aquí llegan los reclamos por horas, penalizaciones y entradas fallidas.',
-      action: 'Ver las respondidas',
+      body: 'Aquí llegan los reclamos por horas, penalizaciones y problemas al marcar entrada.',
+      action: 'Ver revisiones respondidas',
     },
     answered: {
       title: 'Aún no hay respuestas',
       body: 'Cada revisión respondida queda aquí con su resultado.',
-      action: 'Ver las que esperan',
+      action: 'Ver revisiones en espera',
     },
   },
   noSelection: { title: 'Elige una revisión', body: 'Verás la solicitud junto a lo que quedó registrado.' },
@@ -21,7 +21,6 @@ export const opsReviews: Translation<typeof english> = {
   bookingStatus: 'Reserva',
   penalty: 'Penalización',
   credited: 'Total aprobado',
-  openTimesheet: 'Abrir el registro de horas',
   answerLabel: 'Tu respuesta para la persona',
   answerSent: 'Respuesta enviada',
   uphold: {

@@ -8,7 +8,6 @@ export const opsSites: Translation<typeof english> = {
   addShort: 'Agregar',
   choose: 'Elige un sitio',
   search: 'Busca nombre o dirección',
-  showMore: 'Ver más',
   active: 'Activos',
   archived: 'Archivados',
   area: 'Zona',

@@ -2,7 +2,7 @@ import type { opsTimesheets as english } from '../en/ops-timesheets';
 import type { Translation } from '../translation';
 
 export const opsTimesheets: Translation<typeof english> = {
-  waitingCount: '%{count} por resolver',
+  waitingCount: '%{formattedCount} por resolver',
   tab: { waiting: 'En espera', settled: 'Resueltos' },
   empty: {
     waiting: {
@@ -20,19 +20,20 @@ export const opsTimesheets: Translation<typeof english> = {
   flag: {
     never_checked_in: 'No marcó entrada',
     late: '%{lateDuration} tarde',
-    past_end: '%{extraDuration} después del fin',
+    past_end: '%{extraDuration} fuera de horario',
     auto_submitted: 'Envío automático',
     overdue: 'Más de 24 h en espera',
   },
   noFlags: 'Sin alertas',
-  distance: 'Distancia al entrar',
+  distance: 'Distancia al sitio',
   recordedByOps: 'Registro manual',
-  openShift: 'Abrir el turno',
+  open: 'Ver registro de horas',
+  openShift: 'Ver turno',
   reason: 'Motivo',
   approval: {
     hours: 'Horas a pagar',
     hoursHint: 'Hasta 24 horas, como 7:30, 7.5 o 450 min',
-    addExtraTime: 'Sumar %{duration} después del fin',
+    addExtraTime: 'Sumar %{duration} fuera de horario',
     reasonHint: 'Obligatorio para pagar menos del tiempo marcado. La persona lo verá.',
     rating: 'Califica su trabajo',
     action: 'Aprobar',

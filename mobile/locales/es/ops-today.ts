@@ -4,13 +4,13 @@ import type { Translation } from '../translation';
 export const opsToday: Translation<typeof english> = {
   rightNow: 'En este momento',
   inProgressCount: { one: '1 turno en curso', other: '%{formattedCount} turnos en curso' },
-  unfilledCount: { one: '1 cupo sin cubrir', other: '%{formattedCount} cupos sin cubrir' },
+  unfilledCount: { one: '1 lugar sin cubrir', other: '%{formattedCount} lugares sin cubrir' },
   unfilledWindow: 'En las próximas %{hours} horas',
   upcoming: 'Próximos',
   waiting: {
     title: 'Pendientes',
     OpsVerify: 'Verificaciones',
-    OpsTimesheets: 'Hojas de horas',
+    OpsTimesheets: 'Registros de horas',
     OpsReviews: 'Revisiones',
     OpsPayouts: 'Pagos fallidos',
   },
@@ -29,7 +29,7 @@ export const opsToday: Translation<typeof english> = {
     },
     missing: {
       label: 'Sin llegar',
-      description: 'Sin entrada 30 minutos después del inicio. Al terminar el turno, búscalos en Horas.',
+      description: 'Sin entrada 30 minutos después del inicio. Al terminar el turno, pasan a Horas.',
       empty: 'No falta nadie',
     },
   },

@@ -14,8 +14,8 @@ export const opsVerify: Translation<typeof english> = {
   },
   noSelection: {
     title: 'Elige una solicitud',
-    body: 'Sus respuestas y documentos se abren aquí.',
-    action: 'Revisar la más antigua',
+    body: 'Aquí verás sus respuestas y documentos.',
+    action: 'Abrir la más antigua',
   },
   born: 'Nació el',
   birthDateWithAge: '%{birthDate} (%{age} años)',
