@@ -1,9 +1,10 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
+import type { Access } from '@relevo/domain/access';
 import { errorBody } from '@relevo/domain/api/common';
 import { createJsonSchemaTransform, createJsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import serverPackage from '../../package.json' with { type: 'json' };
-import type { Access, Api, Routes } from './routes';
+import type { Api, Routes } from './routes';
 
 const ACCESS_DESCRIPTIONS: Record<Access, string> = {
   public: 'No token is required.',
