@@ -29,7 +29,8 @@ function readerFor(timeZone: string): Intl.DateTimeFormat {
 /** What a clock at the site reads. `formatInTimeZone` is an hour off inside the device's own clock change. */
 export function wallClock(instant: Instant, timeZone: string): WallClock {
   const [month, day, year, hour, minute] = readerFor(timeZone).format(epochMs(instant)).split(/\D+/);
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android formats the midnight hour as 24, even with `hourCycle: 'h23'`.
+  return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }
 
 export const siteDate = (instant: Instant, timeZone: string): string => wallClock(instant, timeZone).date;
