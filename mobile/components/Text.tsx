@@ -11,12 +11,13 @@ interface Props extends TextProps {
 
 /** Large type is already easy to read, and would leave the screen if it grew as much as small type. */
 const LARGEST_SIZE = 48;
+export const MAX_FONT_SCALE = 2;
 
 export function Text({ variant = 'body', color, muted, centered, style, ...rest }: Props): ReactNode {
   const ink = color ?? (muted ? colors.textSecondary : colors.text);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / typography[variant].fontSize)}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, LARGEST_SIZE / typography[variant].fontSize)}
       style={[typography[variant], { color: ink }, centered && { textAlign: 'center' }, style]}
       {...rest}
     />

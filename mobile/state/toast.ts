@@ -6,8 +6,21 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToast = create<{ toast: Toast | null; overlayCount: number }>(() => ({
+  toast: null,
+  overlayCount: 0,
+}));
 
 export function showToast(message: string, tone: Toast['tone'] = 'good', action?: Toast['action']): void {
   useToast.setState({ toast: { message, tone, action } });
+}
+
+export function dismissToast(): void {
+  useToast.setState({ toast: null });
+}
+
+/** A Modal covers the root view, so an open overlay displays the toast itself. Returns the cleanup function. */
+export function registerOverlay(): () => void {
+  useToast.setState(({ overlayCount }) => ({ overlayCount: overlayCount + 1 }));
+  return () => useToast.setState(({ overlayCount }) => ({ overlayCount: overlayCount - 1 }));
 }

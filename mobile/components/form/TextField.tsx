@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, sizes, space, typography } from '@/constants/theme';
+import { useText } from '@/hooks/useText';
+import { MAX_FONT_SCALE } from '../Text';
 import { Field } from './Field';
 import type { FieldBinding } from './field-binding';
 import { fieldBox } from './field-box';
@@ -28,6 +30,7 @@ export function TextField({
   onNext,
   ...input
 }: Props): ReactNode {
+  const { t } = useText();
   const [focused, setFocused] = useState(false);
   const box = (
     <View style={fieldBox({ focused, error })}>
@@ -42,6 +45,9 @@ export function TextField({
         onBlur={() => setFocused(false)}
         placeholder={bare ? label : undefined}
         placeholderTextColor={colors.placeholder}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // An iOS number pad has no return key. React Native adds a button above it, in English by default.
+        inputAccessoryViewButtonLabel={t(onNext ? 'common.continue' : 'common.done')}
         style={[styles.input, input.multiline && styles.multiline]}
         {...(onNext &&
           !input.multiline && {

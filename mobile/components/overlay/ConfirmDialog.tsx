@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, space } from '@/constants/theme';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { useText } from '@/hooks/useText';
 import { Button } from '../Button';
 import { FormError } from '../form/FormError';
@@ -41,9 +42,14 @@ export function ConfirmDialog(props: Props): ReactNode {
     children,
   } = props;
   const { t } = useText();
+  const focusedInputScrollProps = useFocusedInputScroll();
   return (
     <Overlay label={title} onClose={onClose} style={styles.dialog}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        {...focusedInputScrollProps}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.heading}>
           <IconTile icon={icon} tone={destructive ? 'bad' : 'navy'} size={64} />
           <Text variant="amount" role="heading" centered>

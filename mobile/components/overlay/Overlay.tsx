@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -11,6 +12,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, shadows, space } from '@/constants/theme';
+import { registerOverlay } from '@/state/toast';
+import { ToastBanner } from './ToastBanner';
 
 interface Props {
   label: string;
@@ -36,6 +39,11 @@ export function Overlay({ label, onClose, atBottom, style, children }: Props): R
     spring.start();
     return () => spring.stop();
   }, [rise]);
+  useEffect(() => registerOverlay(), []);
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted. iOS closes that keyboard itself.
+  useEffect(() => {
+    if (Platform.OS === 'android') Keyboard.dismiss();
+  }, []);
 
   return (
     <Modal
@@ -61,6 +69,7 @@ export function Overlay({ label, onClose, atBottom, style, children }: Props): R
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      <ToastBanner />
     </Modal>
   );
 }

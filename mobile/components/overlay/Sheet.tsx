@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '@/constants/theme';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { useLayout } from '@/hooks/useLayout';
 import { useText } from '@/hooks/useText';
 import { IconButton } from '../IconButton';
@@ -24,6 +25,7 @@ interface Props {
 /** Shows while mounted. On a wide screen it is a centred panel. */
 export function Sheet({ title, subtitle, lead, onClose, children, footer }: Props): ReactNode {
   const { t } = useText();
+  const focusedInputScrollProps = useFocusedInputScroll();
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -44,7 +46,12 @@ export function Sheet({ title, subtitle, lead, onClose, children, footer }: Prop
         </View>
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        {...focusedInputScrollProps}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer ? <View style={styles.content}>{footer}</View> : null}

@@ -1,52 +1,19 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, shadows, sizes, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useToast } from '@/state/toast';
-import { Callout } from '../Callout';
+import { dismissToast, useToast } from '@/state/toast';
+import { ToastBanner } from './ToastBanner';
 
-const ICONS = { good: CircleCheck, bad: CircleAlert, info: BellRing };
-const SHOWN_MS = 4500;
+const TOAST_DURATION_MS = 4500;
 
-const dismiss = (): void => useToast.setState({ toast: null });
-
+/** Announces and expires the current toast, and displays it unless an `Overlay` does. */
 export function ToastHost(): ReactNode {
-  const toast = useToast((state) => state.toast);
-  const { top } = useSafeAreaInsets();
+  const { toast, overlayCount } = useToast();
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(dismiss, SHOWN_MS);
+    const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
-  if (!toast) return null;
 
-  const { tone, message, action } = toast;
-  const act = (): void => {
-    dismiss();
-    action?.onPress();
-  };
-  return (
-    <View style={[styles.toast, { top: top + sizes.tabBar + space.sm }, !action && styles.passive]}>
-      <Callout tone={tone} icon={ICONS[tone]} action={action && { label: action.label, onPress: act }}>
-        {message}
-      </Callout>
-    </View>
-  );
+  return overlayCount === 0 ? <ToastBanner /> : null;
 }
-
-const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '92%',
-    maxWidth: 440,
-    borderRadius: radii.field,
-    boxShadow: shadows.overlay,
-  },
-  passive: { pointerEvents: 'none' },
-});
