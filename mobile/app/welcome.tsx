@@ -10,12 +10,18 @@ import { WELCOME_WIDTH, WelcomeHero } from '@/components/sign-in/WelcomeHero';
 import { TextButton } from '@/components/TextButton';
 import { colors, space } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
+import { hasUnexpiredCode } from '@/state/sign-in';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useText();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const page = useRef<ScrollView>(null);
+
+  // Resumes code entry if the system terminated the app while the user was reading the message.
+  useEffect(() => {
+    if (navigation.isFocused() && hasUnexpiredCode()) navigation.navigate('Code');
+  }, [navigation]);
 
   // The card is low on the page: bring its button into view along with its field.
   useEffect(() => {

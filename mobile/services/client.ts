@@ -49,17 +49,19 @@ async function send<Result>(
   read: (response: Response) => Promise<Result>,
 ): Promise<Result> {
   const isUpload = body instanceof FormData;
+  // iOS can label a POST without a Content-Type as a URL-encoded form, which the API rejects.
+  const jsonBody = method === 'POST' ? (body ?? {}) : body;
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
   try {
     const response = await fetch(addressOf(path, query), {
       method,
       signal: deadline.signal,
-      body: isUpload ? body : JSON.stringify(body),
+      body: isUpload ? body : JSON.stringify(jsonBody),
       headers: {
         'Accept-Language': useLanguage.getState().locale,
         ...(token && { Authorization: `Bearer ${token}` }),
-        ...(body !== undefined && !isUpload && { 'Content-Type': 'application/json' }),
+        ...(jsonBody !== undefined && !isUpload && { 'Content-Type': 'application/json' }),
         ...headers,
       },
     });

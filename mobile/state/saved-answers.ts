@@ -44,6 +44,10 @@ export function restoreAnswers(): void {
   }
 }
 
+export function clearSavedAnswers(): void {
+  useSavedAnswers.setState({ answers: [] });
+}
+
 /** Saves the answers of queries marked `saved` as they change. Gives the function that stops it. */
 export function keepSavingAnswers(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;

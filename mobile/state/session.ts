@@ -19,8 +19,18 @@ export const useSession = create<{ token: string | null }>(() => ({
   token: useAccount.getState().user && readToken(),
 }));
 
+function clearAccountData(): void {
+  queryClient.clear();
+  clearPersonalStores();
+  forgetHandedOverFiles();
+  clearDocumentCache();
+}
+
 export async function startSession(token: string, user: User): Promise<void> {
   await keepToken(token);
+  // Another account's files remain when its token was lost without a sign-out, as after restoring a backup.
+  const previousUser = useAccount.getState().user;
+  if (previousUser && previousUser.id !== user.id) clearAccountData();
   useAccount.setState({ user });
   useSession.setState({ token });
 }
@@ -33,9 +43,6 @@ export function refreshUser(user: User): void {
 /** Forgets everything that this device knows about the person. */
 export async function endSession(): Promise<void> {
   useSession.setState({ token: null });
-  queryClient.clear();
-  clearPersonalStores();
-  forgetHandedOverFiles();
-  clearDocumentCache();
+  clearAccountData();
   await forgetToken();
 }

@@ -36,6 +36,7 @@ export function SwipeToCancel({ enabled, onSwipe, children }: Props): ReactNode 
   }
 
   const panGesture = Gesture.Pan()
+    .withTestId('swipe-to-cancel')
     .runOnJS(true)
     .enabled(enabled)
     .activeOffsetX(-ACTIVATION_DISTANCE)

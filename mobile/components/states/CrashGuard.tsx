@@ -1,16 +1,26 @@
 import { reloadAppAsync } from 'expo';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Component, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/hooks/useText';
+import { clearSavedAnswers } from '@/state/saved-answers';
 import { Button } from '../Button';
 import { Body } from '../layout/Body';
 import { Screen } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
 
+/** Discards the persisted responses first: one that this version cannot render would crash every launch. */
+function restartApp(): void {
+  clearSavedAnswers();
+  void reloadAppAsync();
+}
+
 function Recovery(): ReactNode {
   const { t } = useText();
+  const { top } = useSafeAreaInsets();
   return (
-    <Screen>
+    <Screen header={<View style={{ height: top }} />}>
       <Body>
         <EmptyState
           icon={LifeBuoy}
@@ -18,7 +28,7 @@ function Recovery(): ReactNode {
           title={t('common.crash.title')}
           body={t('common.crash.body')}
         >
-          <Button label={t('common.crash.action')} onPress={() => void reloadAppAsync()} />
+          <Button label={t('common.crash.action')} onPress={restartApp} />
         </EmptyState>
       </Body>
     </Screen>
