@@ -9,7 +9,6 @@ import { DocumentsField } from '@/components/documents/DocumentsField';
 import type { LocalDocument } from '@/device/prepare-document';
 import { useDocumentPicker } from '@/hooks/useDocumentPicker';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn() }));
 

@@ -1,8 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { cacheDownload, cachePickedFile, clearDocumentCache } from '@/device/document-cache';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 function createPickedFile(content: string) {
   const file = new File(Paths.cache, 'picker-output.pdf');
   file.write(content);

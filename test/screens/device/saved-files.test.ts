@@ -21,3 +21,16 @@ test('a removed item reads as null', () => {
   savedFiles.removeItem('account');
   expect(savedFiles.getItem('account')).toBeNull();
 });
+
+test('a write that runs out of storage keeps the previous item', () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  savedFiles.setItem('account', '"previous"');
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (this: File) {
+    this.write('"ne');
+    throw new Error('No space left on device');
+  });
+
+  savedFiles.setItem('account', '"next"');
+
+  expect(savedFiles.getItem('account')).toBe('"previous"');
+});

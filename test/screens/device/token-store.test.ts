@@ -15,3 +15,11 @@ test('a deleted token reads as null', async () => {
   await forgetToken();
   expect(readToken()).toBeNull();
 });
+
+test('a token that cannot be decrypted reads as null', () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  jest.mocked(getItem).mockImplementationOnce(() => {
+    throw new Error('Could not decrypt the value');
+  });
+  expect(readToken()).toBeNull();
+});

@@ -27,11 +27,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();
   return {
-    getItem: (key: string) => items.get(key) ?? null,
+    getItem: jest.fn((key: string) => items.get(key) ?? null),
     setItemAsync: async (key: string, value: string) => void items.set(key, value),
     deleteItemAsync: async (key: string) => void items.delete(key),
   };
 });
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
