@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/support/chromium';
 
 export default defineConfig({
+  globalSetup: './test/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

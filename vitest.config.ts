@@ -4,9 +4,10 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     exclude: ['test/screens/**'],
+    globalSetup: 'test/support/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    // A file may run three servers of 15 connections each, and PostgreSQL allows 100 by default.
+    // A file may run three servers of 16 connections each, and PostgreSQL allows 100 by default.
     maxWorkers: 2,
     expect: { requireAssertions: true, poll: { timeout: 10_000 } },
   },

@@ -13,9 +13,9 @@ async function startDeafSmtp() {
   return `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
-/** The production entry, in a process of its own and on the machine's clock. It sends no mail unless given SMTP_URL. */
+/** The production build, in a process of its own and on the machine's clock. It sends no mail unless given SMTP_URL. */
 export async function startServerProcess(databaseUrl: string, env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  const child = spawn(process.execPath, ['server/dist/main.js'], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
