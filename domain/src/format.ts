@@ -43,7 +43,16 @@ export function formatInstant(instant: Instant, timeZone: string, style: DateSty
     dateFormats.get(key) ??
     new Intl.DateTimeFormat(REGIONAL_LOCALE[locale], { ...DATE_STYLES[style], timeZone });
   dateFormats.set(key, format);
-  return format.format(epochMs(instant));
+  const text = format.format(epochMs(instant));
+  // es-US abbreviates to "8 ene" alone but to "8 de ene" after a weekday. List rows fit only the shorter form.
+  return style === 'day' || style === 'dayTime' ? text.replace(' de ', ' ') : text;
+}
+
+/** A time that follows a preposition. Spanish needs an article there: "la 1:45 p.m.", "las 8:45 a.m.". */
+export function formatTimeInSentence(instant: Instant, timeZone: string, locale: Locale): string {
+  const time = formatInstant(instant, timeZone, 'time', locale);
+  if (locale === 'en') return time;
+  return time.startsWith('1:') ? `la ${time}` : `las ${time}`;
 }
 
 function formatNumber(value: number, style: keyof typeof NUMBER_STYLES, locale: Locale): string {

@@ -33,7 +33,11 @@ export function Callout({ children, tone = 'navy', icon: Icon, title, action }: 
           <Text color={ink}>{children}</Text>
         </View>
       </View>
-      {action && <TextButton {...action} color={ink} />}
+      {action && (
+        <View style={styles.action}>
+          <TextButton {...action} color={ink} />
+        </View>
+      )}
     </View>
   );
 }
@@ -44,8 +48,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: space.sm,
-    paddingHorizontal: space.md,
+    gap: space.sm,
+    padding: space.md,
     borderRadius: radii.field,
   },
   message: {
@@ -54,7 +58,8 @@ const styles = StyleSheet.create({
     flexBasis: 180,
     flexDirection: 'row',
     gap: space.sm,
-    paddingVertical: space.md,
   },
   words: { flex: 1 },
+  // The touch target extends into the padding.
+  action: { marginVertical: -space.md },
 });

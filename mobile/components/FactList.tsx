@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { Card } from './Card';
 import { Text } from './Text';
+import { TextPair } from './TextPair';
 
 export interface Fact {
   icon: LucideIcon;
   title: string;
+  /** Follows `title` on its line, or starts a new line when both do not fit. */
+  titleSuffix?: string;
   detail?: string;
 }
 
@@ -17,11 +20,11 @@ export function FactList({ facts }: { facts: (Fact | false)[] }): ReactNode {
     <Card style={styles.card}>
       {facts
         .filter((fact) => fact !== false)
-        .map(({ icon: Icon, title, detail }, index) => (
+        .map(({ icon: Icon, title, titleSuffix, detail }, index) => (
           <View key={index} style={[styles.fact, index > 0 && styles.divided]}>
             <Icon size={20} color={colors.navy} />
             <View style={styles.words}>
-              <Text variant="label">{title}</Text>
+              <TextPair variant="label" first={title} second={titleSuffix} />
               {detail ? (
                 <Text variant="caption" muted>
                   {detail}

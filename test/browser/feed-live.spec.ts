@@ -61,7 +61,7 @@ test('a shift that operations move to another site updates its row', async ({ pa
 
   await ops.patch(`/ops/shifts/${shift.id}`, { siteId: newSite.id, rateCents: 2000 });
 
-  await expect(getShiftRows(page)).toHaveText([/Harbor Hall · 5\.0\skm\$150\.00/]);
+  await expect(getShiftRows(page)).toHaveText([/\$150\.00Harbor Hall\s·\s5\.0\skm/]);
 });
 
 test.describe('after a reconnect', () => {

@@ -1,3 +1,4 @@
+import { formatContact } from '@relevo/domain/contact';
 import {
   formatDate,
   formatDuration,
@@ -5,6 +6,7 @@ import {
   formatKm,
   formatMoney,
   formatShortMoney,
+  formatTimeInSentence,
   formatTimeRange,
 } from '@relevo/domain/format';
 import { LOCALES } from '@relevo/domain/wording';
@@ -65,4 +67,24 @@ test.each([
 
 test('a distance has one decimal', () => {
   expect(normalizeSpaces(formatKm(3.649, 'en'))).toBe('3.6 km');
+});
+
+test('an abbreviated Spanish date has no preposition', () => {
+  expect(formatDate('2027-01-08', 'day', 'es')).toBe('vie, 8 ene');
+});
+
+test.each([
+  { time: '13:45', expected: /^la 1:45/ },
+  { time: '11:45', expected: /^las 11:45/ },
+])('$time in a Spanish sentence starts with the matching article', ({ time, expected }) => {
+  expect(formatTimeInSentence(`2027-01-08T${time}Z`, 'UTC', 'es')).toMatch(expected);
+});
+
+test.each([
+  { contact: '+13125550142', expected: '(312) 555-0142' },
+  { contact: '312.555 0142', expected: '(312) 555-0142' },
+  { contact: '+525512345678', expected: '+525512345678' },
+  { contact: 'ana.maria-r@example.com', expected: 'ana.maria-r@example.com' },
+])('the contact $contact is formatted as $expected', ({ contact, expected }) => {
+  expect(formatContact(contact)).toBe(expected);
 });

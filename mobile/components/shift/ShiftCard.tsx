@@ -11,7 +11,7 @@ import { Card } from '../Card';
 import { Row } from '../layout/Row';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { TitleRow } from '../TitleRow';
+import { TextPair } from '../TextPair';
 import { RoleTile } from './RoleTile';
 
 /** The badge stays beside the schedule while this width remains, and the time wraps below the date. */
@@ -55,28 +55,34 @@ export function ShiftCard(props: Props): ReactNode {
   // A button may not hold another, so a card with controls is tapped on its top part only.
   const tappedOnTop = Boolean(action) || hasControls;
 
+  const distance = typeof distanceKm === 'number' ? formatKm(distanceKm, locale) : undefined;
+
   const top = (
-    <TitleRow
-      lead={<RoleTile roleId={shift.roleId} size={narrow ? 40 : 48} />}
-      title={ROLES[shift.roleId].name[locale]}
-      subtitle={
-        typeof distanceKm === 'number'
-          ? `${shift.site.name} · ${formatKm(distanceKm, locale)}`
-          : shift.site.name
-      }
-      trailing={
-        cents !== null && (
-          <View style={styles.pay}>
+    <Row gap={narrow ? space.sm : space.md}>
+      <RoleTile roleId={shift.roleId} size={narrow ? 40 : 48} />
+      <View style={styles.flexible}>
+        <Row gap={space.xs} style={styles.titleLine}>
+          <Text variant="rowTitle" style={styles.flexible}>
+            {ROLES[shift.roleId].name[locale]}
+          </Text>
+          {cents !== null && (
             <Text variant={narrow ? 'barTitle' : 'amount'} color={colors.navy}>
               {formatMoney(cents, locale)}
             </Text>
+          )}
+        </Row>
+        <Row gap={space.xs} style={styles.siteLine}>
+          <View style={styles.flexible}>
+            <TextPair variant="caption" muted first={shift.site.name} second={distance} />
+          </View>
+          {cents !== null && (
             <Text variant="caption" muted>
               {t('common.perHour', { rate: formatMoney(shift.rateCents, locale) })}
             </Text>
-          </View>
-        )
-      }
-    />
+          )}
+        </Row>
+      </View>
+    </Row>
   );
 
   return (
@@ -89,10 +95,13 @@ export function ShiftCard(props: Props): ReactNode {
       <Row spread wrap>
         <Row gap={6} style={[styles.schedule, { flexBasis: TIME_RANGE_WIDTH * fontScale }]}>
           <Clock size={16} color={colors.textSecondary} />
-          <Row wrap gap={0} style={styles.scheduleText}>
-            <Text variant="captionStrong">{`${day} ·\u00a0`}</Text>
-            <Text variant="captionStrong">{formatTimeRange(shift, shift.site.timeZone, locale)}</Text>
-          </Row>
+          <View style={styles.flexible}>
+            <TextPair
+              variant="captionStrong"
+              first={day}
+              second={formatTimeRange(shift, shift.site.timeZone, locale)}
+            />
+          </View>
         </Row>
         {badge}
         {action ? <View style={styles.action}>{action}</View> : null}
@@ -105,8 +114,9 @@ export function ShiftCard(props: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 10 },
   narrow: { padding: space.md },
-  pay: { alignItems: 'flex-end' },
+  titleLine: { alignItems: 'baseline' },
+  siteLine: { alignItems: 'flex-start' },
   schedule: { flexGrow: 1, flexShrink: 1 },
-  scheduleText: { flex: 1 },
+  flexible: { flex: 1 },
   action: { marginVertical: -10, marginLeft: 'auto' },
 });
