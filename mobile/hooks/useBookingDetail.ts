@@ -3,6 +3,7 @@ import type { Booking } from '@relevo/domain/api/booking';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { fetchBooking } from '@/services/attendance.service';
 import { queryClient, refreshTopics } from '@/state/query-client';
+import { findCachedPastBooking } from './usePastBookings';
 import { upcomingBookingsQuery } from './useUpcomingBookings';
 
 const getQueryKey = (bookingId: string): QueryKey => ['bookings', 'detail', bookingId];
@@ -14,12 +15,12 @@ function findUpcomingBooking(bookingId: string): BookingDetail | undefined {
   return booking && { ...booking, payLines: [] };
 }
 
-/** Starts from the persisted upcoming list, so an upcoming booking renders at once and opens offline. */
+/** Starts from the persisted lists, so a listed booking renders at once and opens offline. */
 export function useBookingDetail(bookingId: string): UseQueryResult<BookingDetail> {
   return useQuery<BookingDetail>({
     queryKey: getQueryKey(bookingId),
     queryFn: () => fetchBooking(bookingId),
-    initialData: () => findUpcomingBooking(bookingId),
+    initialData: () => findUpcomingBooking(bookingId) ?? findCachedPastBooking(bookingId),
     initialDataUpdatedAt: 0,
   });
 }

@@ -11,7 +11,9 @@ import { useText } from './useText';
 export function useNotices(filter: NoticeFilter): Pages<Notice> {
   // The server translates notices, so the locale is part of the query key.
   const { locale } = useText();
-  return usePages(['notices', filter, locale], (cursor) => fetchNotices(filter, cursor));
+  return usePages(['notices', filter, locale], (cursor) => fetchNotices(filter, cursor), {
+    saved: filter === 'all',
+  });
 }
 
 interface NoticeActions {

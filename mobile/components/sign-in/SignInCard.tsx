@@ -22,17 +22,17 @@ const INPUTS = {
   email: { icon: Mail, inputMode: 'email', autoComplete: 'email' },
 } as const;
 
+type SignInMethod = keyof typeof INPUTS;
+
 // The server judges the number itself, which keeps the world's numbering plans out of the app's download.
 const checkPhoneGiven = textRule({
   max: 40,
   required: { en: 'Enter your mobile number.', es: 'Escribe tu número de celular.' },
 });
 
-export function SignInCard(): ReactNode {
+function ContactForm({ method }: { method: SignInMethod }): ReactNode {
   const { t } = useText();
   const navigation = useNavigation();
-  const phoneOffered = usePhoneOffered();
-  const [method, setMethod] = useState<keyof typeof INPUTS>('email');
   const codeRequest = useCodeRequest();
   const form = useRuledForm({
     defaults: { contact: '' },
@@ -41,18 +41,7 @@ export function SignInCard(): ReactNode {
   });
 
   return (
-    <Card style={styles.card}>
-      <Text variant="barTitle" role="heading" aria-level={2}>
-        {t('signIn.title')}
-      </Text>
-      {phoneOffered && (
-        <Segmented
-          label={t('signIn.method')}
-          options={(['phone', 'email'] as const).map((value) => ({ value, label: t(`signIn.${value}`) }))}
-          value={method}
-          onChange={setMethod}
-        />
-      )}
+    <>
       <TextField
         {...form.field('contact')}
         {...INPUTS[method]}
@@ -69,6 +58,29 @@ export function SignInCard(): ReactNode {
         loading={form.submitting}
         onPress={form.submit}
       />
+    </>
+  );
+}
+
+export function SignInCard(): ReactNode {
+  const { t } = useText();
+  const phoneOffered = usePhoneOffered();
+  const [method, setMethod] = useState<SignInMethod>('email');
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="barTitle" role="heading" aria-level={2}>
+        {t('signIn.title')}
+      </Text>
+      {phoneOffered && (
+        <Segmented
+          label={t('signIn.method')}
+          options={(['phone', 'email'] as const).map((value) => ({ value, label: t(`signIn.${value}`) }))}
+          value={method}
+          onChange={setMethod}
+        />
+      )}
+      <ContactForm key={method} method={method} />
     </Card>
   );
 }
