@@ -33,7 +33,7 @@ export function getCancellationBlock({ status, shift }: CancellableBooking, now:
   if (status !== 'booked') {
     return new Refusal(409, 'checked_in', {
       en: "You've already checked in, so this shift can't be cancelled.",
-      es: 'Ya marcaste tu entrada, así que este turno no se puede cancelar.',
+      es: 'Ya marcaste entrada, así que este turno no se puede cancelar.',
     });
   }
   return null;

@@ -2,7 +2,7 @@ import type { Booking } from './api/booking';
 import type { Shift } from './api/shift';
 import { getCheckInOpensAt, hasCheckInOpened } from './attendance';
 import { createStatusConflictError } from './attendance-errors';
-import { formatInstant } from './format';
+import { formatInstant, formatTimeInSentence } from './format';
 import { CHECK_IN_RADIUS_M, haversineKm, type Point } from './geo';
 import { Refusal } from './refusal';
 import { siteDate } from './site-time';
@@ -23,10 +23,14 @@ export function getCheckInDistanceM(position: Point, site: Point): number {
 export function createTooEarlyError(shift: Shift, now: Instant): Refusal {
   const opensAt = getCheckInOpensAt(shift);
   const { timeZone } = shift.site;
-  const style = siteDate(opensAt, timeZone) === siteDate(now, timeZone) ? 'time' : 'dayTime';
+  const opensToday = siteDate(opensAt, timeZone) === siteDate(now, timeZone);
+  const englishTime = formatInstant(opensAt, timeZone, opensToday ? 'time' : 'dayTime', 'en');
+  const spanishTime = opensToday
+    ? formatTimeInSentence(opensAt, timeZone, 'es')
+    : `el ${formatInstant(opensAt, timeZone, 'dayTime', 'es')}`;
   return new Refusal(409, 'too_early', {
-    en: `It's too early. Check-in opens at ${formatInstant(opensAt, timeZone, style, 'en')}.`,
-    es: `Aún es temprano. La entrada abre 15 minutos antes (${formatInstant(opensAt, timeZone, style, 'es')}).`,
+    en: `It's too early. Check-in opens at ${englishTime}.`,
+    es: `Aún es temprano. Puedes marcar entrada desde ${spanishTime}`,
   });
 }
 

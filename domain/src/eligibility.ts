@@ -17,7 +17,7 @@ export interface BookingFacts {
 export const deletionPending = (): Refusal =>
   new Refusal(409, 'deletion_pending', {
     en: 'You asked us to delete your data. Withdraw that request to book shifts.',
-    es: 'Pediste que borremos tus datos. Retira esa solicitud para reservar turnos.',
+    es: 'Pediste eliminar tus datos. Retira esa solicitud para reservar turnos.',
   });
 
 export const shiftCancelled = (): Refusal =>

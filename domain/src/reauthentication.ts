@@ -8,6 +8,6 @@ export function assertRecentSignIn(signedInAt: Instant, now: Instant): void {
   if (epochMs(now) - epochMs(signedInAt) <= MAX_SIGN_IN_AGE_MS) return;
   throw new Refusal(403, 'code_required', {
     en: 'To protect your pay, enter a new sign-in code before changing your payout e-mail.',
-    es: 'Para proteger tu pago, escribe un código de acceso nuevo antes de cambiar tu correo de pagos.',
+    es: 'Para proteger tu pago, escribe un código de acceso nuevo antes de cambiar tu correo para pagos.',
   });
 }

@@ -23,18 +23,13 @@ export function summarizeDemand(rows: NearbySummaryRow[], tier: Tier, roleId?: R
   };
 }
 
-/** Returns the role with the most shifts that `tier` can book, or undefined when no role has any. */
-export function findHighestDemandRole(rows: NearbySummaryRow[], tier: Tier): RoleId | undefined {
-  let highestRoleId: RoleId | undefined;
-  let highestShiftCount = 0;
-  for (const { roleId } of rows) {
-    const shiftCount = summarizeDemand(rows, tier, roleId)?.shiftCount ?? 0;
-    if (shiftCount > highestShiftCount) {
-      highestRoleId = roleId;
-      highestShiftCount = shiftCount;
-    }
-  }
-  return highestRoleId;
+/** Returns the roles that have shifts `tier` can book, in descending order of shift count. */
+export function rankRolesByDemand(rows: NearbySummaryRow[], tier: Tier): RoleId[] {
+  const countShifts = (roleId: RoleId): number => summarizeDemand(rows, tier, roleId)?.shiftCount ?? 0;
+  const roleIds = [...new Set(rows.map((row) => row.roleId))];
+  return roleIds
+    .filter((roleId) => countShifts(roleId) > 0)
+    .sort((first, second) => countShifts(second) - countShifts(first));
 }
 
 /** "$16–$28", or "$18" when every shift pays the same rate. */

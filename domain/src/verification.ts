@@ -43,7 +43,7 @@ export function assertCanSubmit(status: VerificationStatus): void {
   if (status === 'approved') {
     throw new Refusal(409, 'already_verified', {
       en: 'You are already verified for this role.',
-      es: 'Ya tienes la verificación para este puesto.',
+      es: 'Ya tienes este puesto verificado.',
     });
   }
 }

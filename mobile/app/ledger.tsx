@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { appLink } from '@relevo/domain/links';
 import { STARTING_RELIABILITY } from '@relevo/domain/reputation';
 import { REVIEW_WINDOW_DAYS } from '@relevo/domain/reviews/types';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
+import { BrowseShiftsButton } from '@/components/feed/BrowseShiftsButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -17,7 +16,6 @@ import { useLedger } from '@/hooks/useLedger';
 import { useMe } from '@/hooks/useMe';
 import { itemsOf } from '@/hooks/usePages';
 import { useText } from '@/hooks/useText';
-import { openLink } from '@/navigation/links';
 
 export function LedgerScreen(): ReactNode {
   const { t } = useText();
@@ -44,11 +42,7 @@ export function LedgerScreen(): ReactNode {
             title={t('reputation.ledger.emptyTitle')}
             body={t('reputation.ledger.emptyBody', { reliability: STARTING_RELIABILITY })}
           >
-            <Button
-              variant="tinted"
-              label={t('reputation.findShifts')}
-              onPress={() => openLink(appLink('feed'))}
-            />
+            <BrowseShiftsButton variant="tinted" />
           </EmptyState>
         }
       />

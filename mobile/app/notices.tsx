@@ -1,10 +1,10 @@
 import type { NoticeFilter } from '@relevo/domain/api/notices';
-import { appLink } from '@relevo/domain/links';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { BrowseShiftsButton } from '@/components/feed/BrowseShiftsButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
@@ -16,7 +16,6 @@ import { useNoticeActions, useNotices } from '@/hooks/useNotices';
 import { itemsOf } from '@/hooks/usePages';
 import { useText } from '@/hooks/useText';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
-import { openLink } from '@/navigation/links';
 
 export function NoticesScreen(): ReactNode {
   const { t } = useText();
@@ -51,11 +50,7 @@ export function NoticesScreen(): ReactNode {
       </EmptyState>
     ) : (
       <EmptyState icon={Bell} title={t('notices.empty.title')} body={t('notices.empty.body')}>
-        <Button
-          variant="tinted"
-          label={t('reputation.findShifts')}
-          onPress={() => openLink(appLink('feed'))}
-        />
+        <BrowseShiftsButton variant="tinted" />
       </EmptyState>
     );
 

@@ -32,7 +32,7 @@ export function SettingsScreen({
   const { form, isCodePromptOpen, closeCodePrompt } = useSettingsForm({
     retriesPayouts: isPayoutEmailFocused,
     onSaved() {
-      showToast(t('profile.saved'));
+      showToast(t(isPayoutEmailFocused ? 'profile.payoutRetried' : 'profile.saved'));
       if (navigation.isFocused()) navigation.goBack();
     },
   });

@@ -6,7 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { BookingFooter } from '@/components/booking/BookingFooter';
-import { Button } from '@/components/Button';
+import { BrowseShiftsButton } from '@/components/feed/BrowseShiftsButton';
 import { Body } from '@/components/layout/Body';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -52,7 +52,7 @@ function ShiftContent({ fetchedShift }: { fetchedShift: FeedShift }): ReactNode 
           shift={shift}
           badge={(isHeld || !hasStarted) && <AvailabilityPill shift={shift} isHeld={isHeld} />}
         />
-        <ShiftFacts shift={shift} />
+        <ShiftFacts shift={shift} phase="browsing" />
         <SiteMap site={shift.site} />
         <OtherDayShifts
           shiftId={shift.id}
@@ -67,14 +67,10 @@ function ShiftContent({ fetchedShift }: { fetchedShift: FeedShift }): ReactNode 
 
 function ShiftNotFound(): ReactNode {
   const { t } = useText();
-  const navigation = useNavigation();
   return (
     <Body>
       <EmptyState icon={SearchX} title={t('shift.notFound.title')} body={t('shift.notFound.body')}>
-        <Button
-          label={t('shift.notFound.action')}
-          onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Feed' }))}
-        />
+        <BrowseShiftsButton />
       </EmptyState>
     </Body>
   );

@@ -78,7 +78,7 @@ test('changing the payout e-mail asks for a code in place and replaces the sessi
   await expect(field(page, '6-digit code')).toBeFocused();
   await page.keyboard.type(world.outbox.codeFor(worker.user.authId));
 
-  await expect(shown(page, 'Your settings are saved.')).toBeVisible();
+  await expect(shown(page, "Saved. We'll send your payout again.")).toBeVisible();
   await expect.poll(async () => (await worker.get('/me')).status).toBe(401);
   await page.goto('/app/settings');
   await expect(field(page, 'Payout e-mail')).toHaveValue('new@example.com');

@@ -1,6 +1,6 @@
 import type { NearbySummaryRow } from '@relevo/domain/api/feed';
 import { sanitizeFileName } from '@relevo/domain/documents';
-import { findHighestDemandRole, summarizeDemand } from '@relevo/domain/shift-demand';
+import { rankRolesByDemand, summarizeDemand } from '@relevo/domain/shift-demand';
 import { validateAnswers } from '@relevo/domain/verification';
 import { assert, property, string } from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -56,6 +56,6 @@ describe('shift demand', () => {
   });
 
   test('ranks roles by their total across tiers', () => {
-    expect(findHighestDemandRole(rows, 'trusted')).toBe('server');
+    expect(rankRolesByDemand(rows, 'trusted')[0]).toBe('server');
   });
 });

@@ -45,7 +45,7 @@ export const ACCOUNT_TEMPLATES = {
   }),
 
   payout_email_changed: () => ({
-    title: { en: 'Your payout e-mail was changed', es: 'Tu correo de pagos cambió' },
+    title: { en: 'Your payout e-mail was changed', es: 'Tu correo para pagos cambió' },
     lines: [
       {
         en: "Your Relevo pay now goes to a different e-mail. If you didn't do this, change it in Settings right away.",
@@ -88,7 +88,7 @@ export const ACCOUNT_TEMPLATES = {
     lines: [
       {
         en: "The money is still yours. Check and save your payout e-mail, and we'll try again.",
-        es: 'El dinero sigue siendo tuyo. Revisa y guarda tu correo de pagos para que lo intentemos de nuevo.',
+        es: 'El dinero sigue siendo tuyo. Revisa y guarda tu correo para pagos para que lo intentemos de nuevo.',
       },
     ],
     link: appLink('payout', payoutId),

@@ -27,7 +27,7 @@ export const ATTENDANCE_TEMPLATES = {
       ...describeShift(shift),
       {
         en: 'Check in at the site, from 15 minutes before the start.',
-        es: 'Marca tu entrada en el lugar, desde 15 minutos antes del inicio.',
+        es: 'Marca entrada en el sitio, desde 15 minutos antes del inicio.',
       },
     ],
     link: appLink('booking', bookingId),
@@ -46,7 +46,10 @@ export const ATTENDANCE_TEMPLATES = {
     },
     lines: [
       ...describeShift(shift),
-      { en: `Paid time: ${formatDuration(minutes)}.`, es: `Tiempo pagado: ${formatDuration(minutes)}.` },
+      {
+        en: `Approved time: ${formatDuration(minutes)}.`,
+        es: `Tiempo aprobado: ${formatDuration(minutes)}.`,
+      },
       reason ? describeReason(reason) : null,
     ],
     link: appLink('booking', bookingId),
@@ -66,8 +69,8 @@ export const ATTENDANCE_TEMPLATES = {
 
   review_answered: ({ bookingId, shift, upheld, answer }) => ({
     title: upheld
-      ? { en: 'Your review was accepted', es: 'Aceptamos tu revisión' }
-      : { en: 'Your review was not accepted', es: 'No aceptamos tu revisión' },
+      ? { en: 'Your review was accepted', es: 'Aceptamos tu solicitud de revisión' }
+      : { en: 'Your review was not accepted', es: 'No aceptamos tu solicitud de revisión' },
     lines: [...describeShift(shift), { en: `Our answer: ${answer}`, es: `Nuestra respuesta: ${answer}` }],
     link: appLink('booking', bookingId),
   }),

@@ -7,8 +7,8 @@ import type { Locale, Wording } from '../wording';
 import { describeReason, describeShift, type NoticeTemplates } from './template';
 
 const describeEstimate = (estimatedCents: number): Wording => ({
-  en: `Estimated pay: ${formatMoney(estimatedCents, 'en')} before taxes.`,
-  es: `Pago estimado: ${formatMoney(estimatedCents, 'es')} antes de impuestos.`,
+  en: `Estimated earnings: ${formatMoney(estimatedCents, 'en')} before taxes.`,
+  es: `Ganancia estimada: ${formatMoney(estimatedCents, 'es')} antes de impuestos.`,
 });
 
 function describeChange(change: ShiftChange, before: ShiftLabel): Wording {
@@ -22,8 +22,8 @@ function describeChange(change: ShiftChange, before: ShiftLabel): Wording {
       };
     case 'site':
       return {
-        en: `The location changed (was ${before.siteName}). Check the address.`,
-        es: `Cambió el lugar (antes: ${before.siteName}). Revisa la dirección.`,
+        en: `The site changed (was ${before.siteName}). Check the address.`,
+        es: `Cambió el sitio (antes: ${before.siteName}). Revisa la dirección.`,
       };
     case 'role':
       return {
@@ -49,7 +49,7 @@ export const BOOKING_TEMPLATES = {
   }),
 
   waitlist_booked: ({ bookingId, shift, estimatedCents }) => ({
-    title: { en: "A spot opened, and it's yours", es: 'Se abrió un lugar y es tuyo' },
+    title: { en: "A spot opened, and it's yours", es: 'Se liberó un lugar y es tuyo' },
     lines: [
       ...describeShift(shift),
       { en: 'We booked you from the waitlist.', es: 'Te lo reservamos desde la lista de espera.' },
@@ -59,7 +59,7 @@ export const BOOKING_TEMPLATES = {
   }),
 
   waitlist_spot_open: ({ shift }) => ({
-    title: { en: 'A spot just opened', es: 'Se acaba de abrir un lugar' },
+    title: { en: 'A spot just opened', es: 'Se acaba de liberar un lugar' },
     lines: [
       ...describeShift(shift),
       { en: 'The first person to book gets it.', es: 'Es para la primera persona que lo reserve.' },

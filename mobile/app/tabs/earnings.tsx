@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { EarningsSummary } from '@relevo/domain/api/payouts';
 import { formatMoney } from '@relevo/domain/format';
 import Info from 'lucide-react-native/icons/info';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { EarningsCard } from '@/components/earnings/EarningsCard';
 import { PayoutRow } from '@/components/earnings/PayoutRow';
 import { WeeklyChart } from '@/components/earnings/WeeklyChart';
+import { BrowseShiftsButton } from '@/components/feed/BrowseShiftsButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -42,7 +41,6 @@ function EarningsHeader({
 
 export function EarningsScreen(): ReactNode {
   const { t } = useText();
-  const navigation = useNavigation();
   const query = useEarnings();
   const summary = query.data?.pages[0]?.summary;
   const payouts = itemsOf(query.data);
@@ -55,11 +53,7 @@ export function EarningsScreen(): ReactNode {
         header={summary && <EarningsHeader summary={summary} hasPayouts={payouts.length > 0} />}
         empty={
           <EmptyState icon={Wallet} title={t('earnings.empty.title')} body={t('earnings.empty.body')}>
-            <Button
-              variant="tinted"
-              label={t('earnings.empty.action')}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Feed' })}
-            />
+            <BrowseShiftsButton variant="tinted" />
           </EmptyState>
         }
       />

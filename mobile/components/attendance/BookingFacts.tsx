@@ -1,9 +1,9 @@
 import type { Shift } from '@relevo/domain/api/shift';
 import type { ReactNode } from 'react';
 import { useDistanceFromHome } from '@/hooks/useDistanceFromHome';
-import { ShiftFacts } from '../shift/ShiftFacts';
+import { ShiftFacts, type ShiftPhase } from '../shift/ShiftFacts';
 
-export function BookingFacts({ shift }: { shift: Shift }): ReactNode {
+export function BookingFacts({ shift, phase }: { shift: Shift; phase: ShiftPhase }): ReactNode {
   const distanceKm = useDistanceFromHome(shift.site);
-  return <ShiftFacts shift={{ ...shift, distanceKm }} />;
+  return <ShiftFacts shift={{ ...shift, distanceKm }} phase={phase} />;
 }

@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { Body } from '../layout/Body';
 import { Footer } from '../layout/Footer';
 import { BookingReviews } from '../reviews/BookingReviews';
+import type { ShiftPhase } from '../shift/ShiftFacts';
 import { SiteMap } from '../shift/SiteMap';
 import { BookingFacts } from './BookingFacts';
 import { BookingLinks } from './BookingLinks';
@@ -22,11 +23,18 @@ interface Props {
   onRefresh: () => Promise<unknown>;
 }
 
+function getShiftPhase(booking: BookingDetail, now: number): ShiftPhase {
+  const status = getBookingDisplayStatus(booking, now);
+  if (status === 'booked') return 'booked';
+  return status === 'checked_in' ? 'working' : 'past';
+}
+
 export function BookingOverview({ booking, onRefresh }: Props): ReactNode {
   const { t } = useText();
   const navigation = useNavigation();
   const now = useNow();
-  const isUpcoming = getBookingDisplayStatus(booking, now) === 'booked';
+  const phase = getShiftPhase(booking, now);
+  const isUpcoming = phase === 'booked';
   const isCurrent = isCurrentBooking(booking, now);
 
   return (
@@ -37,8 +45,8 @@ export function BookingOverview({ booking, onRefresh }: Props): ReactNode {
         {!isUpcoming && <BookingTimeline booking={booking} />}
         <BookingReviews booking={booking} />
         <BookingLinks booking={booking} />
-        <BookingFacts shift={booking.shift} />
-        <SiteMap site={booking.shift.site} />
+        <BookingFacts shift={booking.shift} phase={phase} />
+        {phase !== 'past' && <SiteMap site={booking.shift.site} />}
         {isUpcoming && isCurrent && <UpcomingBookingActions booking={booking} />}
       </Body>
       {isUpcoming && !isCurrent && (

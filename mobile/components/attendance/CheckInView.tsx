@@ -18,7 +18,7 @@ export function CheckInView({ booking }: { booking: Booking }): ReactNode {
 
   function handleCheckIn(): void {
     // The result is rendered at the top of the body.
-    bodyRef.current?.scrollToTop();
+    bodyRef.current?.scrollToOffset(0);
     checkIn.startCheckIn();
   }
 
@@ -29,7 +29,7 @@ export function CheckInView({ booking }: { booking: Booking }): ReactNode {
         <StartCountdown shift={booking.shift} />
         <SiteMap site={booking.shift.site} />
         <BookingReviews booking={booking} />
-        <BookingFacts shift={booking.shift} />
+        <BookingFacts shift={booking.shift} phase="booked" />
       </Body>
       <Footer>
         <CheckInButton

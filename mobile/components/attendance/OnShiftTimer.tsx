@@ -1,6 +1,6 @@
 import type { Shift } from '@relevo/domain/api/shift';
-import { formatDuration, formatInstant } from '@relevo/domain/format';
-import { minutesBetween, SECOND_MS, secondsUntil } from '@relevo/domain/time';
+import { formatDuration, formatInstant, formatTimeInSentence } from '@relevo/domain/format';
+import { epochMs, minutesBetween, SECOND_MS, secondsUntil } from '@relevo/domain/time';
 import { minutesPastEnd } from '@relevo/domain/worked-time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,6 +45,13 @@ export function OnShiftTimer({ shift, checkInAt }: { shift: Shift; checkInAt: st
           label={t('attendance.onShift.progress')}
           fraction={minutesBetween(shift.startAt, now) / minutesBetween(shift.startAt, shift.endAt)}
         />
+        {now < epochMs(shift.startAt) && (
+          <Text variant="captionStrong" muted>
+            {t('attendance.onShift.paidFrom', {
+              time: formatTimeInSentence(shift.startAt, shift.site.timeZone, locale),
+            })}
+          </Text>
+        )}
         {extraMinutes > 0 && (
           <Text variant="captionStrong" color={tones.warning.ink}>
             {t('attendance.onShift.pastEnd', { duration: formatDuration(extraMinutes) })}

@@ -32,7 +32,7 @@ export function OnShiftView({ booking, checkInAt }: { booking: Booking; checkInA
           distanceM={booking.checkInDistanceM}
           accuracyM={booking.checkInAccuracyM}
         />
-        <BookingFacts shift={shift} />
+        <BookingFacts shift={shift} phase="working" />
         <SiteMap site={shift.site} />
       </Body>
       <Footer>

@@ -1,5 +1,5 @@
 import type { PayoutDetail } from '@relevo/domain/api/payouts';
-import { formatInstant } from '@relevo/domain/format';
+import { capitalised, formatInstant } from '@relevo/domain/format';
 import type { ReactNode } from 'react';
 import { useText } from '@/hooks/useText';
 import { Card } from '../Card';
@@ -7,7 +7,8 @@ import { LabelValueRow } from '../LabelValueRow';
 
 export function PayoutFacts({ payout }: { payout: PayoutDetail }): ReactNode {
   const { t, locale } = useText();
-  const formatTime = (instant: string): string => formatInstant(instant, payout.timeZone, 'dayTime', locale);
+  const formatTime = (instant: string): string =>
+    capitalised(formatInstant(instant, payout.timeZone, 'dayTime', locale));
   return (
     <Card>
       <LabelValueRow label={t('earnings.payout.email')} value={payout.payoutEmail} />

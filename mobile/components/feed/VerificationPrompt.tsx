@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Role } from '@relevo/domain/api/verification';
 import { formatShortMoney } from '@relevo/domain/format';
 import { ROLES } from '@relevo/domain/roles';
-import { summarizeDemand } from '@relevo/domain/shift-demand';
+import { rankRolesByDemand, summarizeDemand } from '@relevo/domain/shift-demand';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -17,9 +17,12 @@ import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { DeletionPendingBanner } from '../deletion/DeletionPendingBanner';
 import { Body } from '../layout/Body';
+import { RoleCard } from '../roles/RoleCard';
+import { SectionTitle } from '../SectionTitle';
 import { EmptyState } from '../states/EmptyState';
 import { Loaded } from '../states/Loaded';
 
+const MAX_SUGGESTED_ROLES = 3;
 const STATUS_ICONS = { none: BadgeCheck, pending: Hourglass, rejected: FilePenLine };
 
 function getPromptStatus(roles: Role[]): keyof typeof STATUS_ICONS {
@@ -35,6 +38,25 @@ function NearbyShiftsCallout(): ReactNode {
   const rate = formatShortMoney(demand.maxRateCents, locale);
   return (
     <Callout icon={Sparkles}>{t('feed.verification.nearby', { count: demand.shiftCount, rate })}</Callout>
+  );
+}
+
+/** The roles with the most nearby shifts, among those that the worker has not requested. */
+function SuggestedRoles({ roles }: { roles: Role[] }): ReactNode {
+  const { t } = useText();
+  const { data: rows = [] } = useHomeShiftSummary();
+  const suggestedRoles = rankRolesByDemand(rows, useMe().tier)
+    .map((roleId) => roles.find((role) => role.id === roleId && role.status === 'none'))
+    .filter((role) => role !== undefined)
+    .slice(0, MAX_SUGGESTED_ROLES);
+  if (suggestedRoles.length === 0) return null;
+  return (
+    <>
+      <SectionTitle>{t('feed.verification.suggestions')}</SectionTitle>
+      {suggestedRoles.map((role) => (
+        <RoleCard key={role.id} role={role} />
+      ))}
+    </>
   );
 }
 
@@ -58,6 +80,7 @@ function PromptContent({ roles }: { roles: Role[] }): ReactNode {
           onPress={() => navigation.navigate('Roles')}
         />
       </EmptyState>
+      <SuggestedRoles roles={roles} />
     </Body>
   );
 }

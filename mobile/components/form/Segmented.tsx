@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '@/constants/theme';
+import { colors, radii, shadows, space } from '@/constants/theme';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
@@ -35,7 +35,11 @@ export function Segmented<Value>({ label, options, value, onChange, tabs, onNavy
             key={String(option.value)}
             {...(tabs ? { role: 'tab', 'aria-selected': chosen } : { role: 'radio', 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && { backgroundColor: look.thumb }]}
+            style={[
+              styles.segment,
+              value === undefined && styles.unanswered,
+              chosen && { backgroundColor: look.thumb },
+            ]}
           >
             <Text variant="label" centered color={chosen ? look.chosenInk : look.ink}>
               {option.label}
@@ -48,6 +52,7 @@ export function Segmented<Value>({ label, options, value, onChange, tabs, onNavy
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radii.row },
+  track: { flexDirection: 'row', gap: 3, padding: 3, borderRadius: radii.row },
   segment: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radii.row - 3 },
+  unanswered: { backgroundColor: colors.card, boxShadow: shadows.card },
 });

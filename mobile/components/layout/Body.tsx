@@ -7,7 +7,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { column } from './column';
 
 export interface BodyHandle {
-  scrollToTop: () => void;
+  scrollToOffset: (y: number) => void;
   scrollToEnd: () => void;
 }
 
@@ -22,7 +22,7 @@ export function Body({ children, onRefresh, ref }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const focusedInputScrollProps = useFocusedInputScroll();
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => focusedInputScrollProps.ref.current?.scrollTo({ y: 0 }),
+    scrollToOffset: (y) => focusedInputScrollProps.ref.current?.scrollTo({ y }),
     scrollToEnd: () => focusedInputScrollProps.ref.current?.scrollToEnd(),
   }));
   return (

@@ -11,7 +11,8 @@ import { formatReliabilityChange } from './format-change';
 export function LedgerMenuRow(): ReactNode {
   const { t, locale } = useText();
   const navigation = useNavigation();
-  const [latestEntry] = itemsOf(useLedger().data);
+  // A shift completed at the maximum reliability has a change of 0.
+  const latestEntry = itemsOf(useLedger().data).find((entry) => entry.change !== 0);
   const status = latestEntry
     ? t('reputation.menu.latestChange', {
         change: formatReliabilityChange(latestEntry.change),

@@ -35,10 +35,12 @@ export function LedgerRow({ entry, onPress }: { entry: LedgerEntry; onPress?: ()
         trailing={
           <View style={styles.change}>
             <Text variant="amount" color={change < 0 ? tones.bad.ink : tones.good.ink}>
-              {formatReliabilityChange(change)}
+              {change === 0 ? reliabilityAfter : formatReliabilityChange(change)}
             </Text>
             <Text variant="caption" muted>
-              {`${reliabilityAfter - change} → ${reliabilityAfter}`}
+              {change === 0
+                ? t('reputation.ledger.unchanged')
+                : `${reliabilityAfter - change} → ${reliabilityAfter}`}
             </Text>
           </View>
         }

@@ -1,18 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useText } from '@/hooks/useText';
-import { Button } from '../Button';
+import { useMe } from '@/hooks/useMe';
+import { BrowseShiftsButton } from '../feed/BrowseShiftsButton';
 import { Footer } from '../layout/Footer';
 
+/** The button is secondary until a role is approved, because the feed has no shifts before that. */
 export function BrowseShiftsFooter(): ReactNode {
-  const { t } = useText();
-  const navigation = useNavigation();
+  const hasApprovedRole = useMe().roleIds.length > 0;
   return (
     <Footer>
-      <Button
-        label={t('roles.browseShifts')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Feed' }, { pop: true })}
-      />
+      <BrowseShiftsButton variant={hasApprovedRole ? undefined : 'tinted'} />
     </Footer>
   );
 }

@@ -1,5 +1,5 @@
 import { ROLES } from '@relevo/domain/roles';
-import { findHighestDemandRole, summarizeDemand } from '@relevo/domain/shift-demand';
+import { rankRolesByDemand, summarizeDemand } from '@relevo/domain/shift-demand';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,7 @@ export function DemandSummaryCard(): ReactNode {
   const { tier, radiusKm, town } = useMe();
   const rows = useHomeShiftSummary().data ?? [];
   const demand = summarizeDemand(rows, tier);
-  const topRoleId = findHighestDemandRole(rows, tier);
+  const [topRoleId] = rankRolesByDemand(rows, tier);
   if (!demand || !topRoleId) return <Callout icon={BadgeCheck}>{t('roles.intro')}</Callout>;
 
   return (

@@ -1,6 +1,12 @@
 import type { Shift } from '@relevo/domain/api/shift';
 import { getCheckInOpensAt } from '@relevo/domain/attendance';
-import { capitalised, formatInstant, formatKm, formatTimeRange } from '@relevo/domain/format';
+import {
+  capitalised,
+  formatInstant,
+  formatKm,
+  formatTimeInSentence,
+  formatTimeRange,
+} from '@relevo/domain/format';
 import { TIER_NAMES } from '@relevo/domain/reputation';
 import { isQualifiedForShift } from '@relevo/domain/visibility';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -10,49 +16,66 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
-import { useLayout } from '@/hooks/useLayout';
 import { useMe } from '@/hooks/useMe';
 import { useText } from '@/hooks/useText';
-import { FactList } from '../FactList';
+import { FactList, type Fact } from '../FactList';
 
-export function ShiftFacts({ shift }: { shift: Shift & { distanceKm: number | null } }): ReactNode {
+const FACTS_BY_PHASE = {
+  browsing: ['scheduleWithCheckIn', 'area', 'dressCode', 'instructions', 'eligibility'],
+  booked: ['scheduleWithCheckIn', 'area', 'dressCode', 'instructions'],
+  working: ['schedule', 'area', 'instructions'],
+  past: ['schedule', 'address'],
+} as const;
+
+export type ShiftPhase = keyof typeof FACTS_BY_PHASE;
+
+interface Props {
+  shift: Shift & { distanceKm: number | null };
+  phase: ShiftPhase;
+}
+
+/** The facts of `shift` that are relevant to the worker in `phase`. */
+export function ShiftFacts({ shift, phase }: Props): ReactNode {
   const { t, locale } = useText();
   const me = useMe();
-  const { narrow } = useLayout();
   const { site, minTier, dressCode, instructions, distanceKm } = shift;
-  const day = capitalised(formatInstant(shift.startAt, site.timeZone, 'day', locale));
-  const timeRange = formatTimeRange(shift, site.timeZone, locale, 'zonedTime');
-  const checkInTime = formatInstant(getCheckInOpensAt(shift), site.timeZone, 'time', locale);
+  const checkInTime = formatTimeInSentence(getCheckInOpensAt(shift), site.timeZone, locale);
   const tierRequirement =
     minTier === 'new'
       ? t('shift.facts.anyTier')
       : t('shift.facts.minTier', { tier: TIER_NAMES[minTier][locale] });
 
-  return (
-    <FactList
-      facts={[
-        {
-          icon: Calendar,
-          title: narrow ? `${day}\n${timeRange}` : `${day} · ${timeRange}`,
-          detail: t('shift.facts.checkInOpens', { time: checkInTime }),
-        },
-        {
-          icon: MapPin,
-          title: distanceKm === null ? site.areaLabel : `${site.areaLabel} · ${formatKm(distanceKm, locale)}`,
-          detail: site.instructions,
-        },
-        { icon: Shirt, title: t('shift.facts.dressCode'), detail: dressCode || t('shift.facts.noDressCode') },
-        instructions !== '' && {
-          icon: ClipboardList,
-          title: t('shift.facts.instructions'),
-          detail: instructions,
-        },
-        {
-          icon: isQualifiedForShift(me, shift) ? ShieldCheck : Lock,
-          title: tierRequirement,
-          detail: t(me.roleIds.includes(shift.roleId) ? 'shift.facts.verified' : 'shift.facts.notVerified'),
-        },
-      ]}
-    />
-  );
+  const schedule: Fact = {
+    icon: Calendar,
+    title: capitalised(formatInstant(shift.startAt, site.timeZone, 'day', locale)),
+    titleSuffix: formatTimeRange(shift, site.timeZone, locale, 'zonedTime'),
+  };
+  const facts = {
+    schedule,
+    scheduleWithCheckIn: { ...schedule, detail: t('shift.facts.checkInOpens', { time: checkInTime }) },
+    area: {
+      icon: MapPin,
+      title: site.areaLabel,
+      titleSuffix: distanceKm === null ? undefined : formatKm(distanceKm, locale),
+      detail: site.instructions,
+    },
+    address: { icon: MapPin, title: site.name, detail: site.address },
+    dressCode: {
+      icon: Shirt,
+      title: t('shift.facts.dressCode'),
+      detail: dressCode || t('shift.facts.noDressCode'),
+    },
+    instructions: instructions !== '' && {
+      icon: ClipboardList,
+      title: t('shift.facts.instructions'),
+      detail: instructions,
+    },
+    eligibility: {
+      icon: isQualifiedForShift(me, shift) ? ShieldCheck : Lock,
+      title: tierRequirement,
+      detail: t(me.roleIds.includes(shift.roleId) ? 'shift.facts.verified' : 'shift.facts.notVerified'),
+    },
+  };
+
+  return <FactList facts={FACTS_BY_PHASE[phase].map((name) => facts[name])} />;
 }

@@ -80,7 +80,11 @@ export function VerificationForm({ roleId, rejectedRequest }: Props): ReactNode 
           <RequirementList roleId={roleId} />
         </Card>
         <SectionTitle>{t('roles.experience')}</SectionTitle>
-        <AnswersField {...answersField} roleId={roleId} />
+        <AnswersField
+          {...answersField}
+          roleId={roleId}
+          onScrollRequest={(y) => bodyRef.current?.scrollToOffset(y)}
+        />
         <Row spread>
           <SectionTitle>{t('roles.documents.title')}</SectionTitle>
           {minDocumentCount > 0 ? (

@@ -1,6 +1,6 @@
 export const attendance = {
   title: 'Your shift',
-  cancelBooking: 'Cancel this booking',
+  cancelBooking: 'Cancel this shift',
   stars: { one: '1 star', other: '%{count} stars' },
   status: {
     booked: 'Booked',
@@ -59,6 +59,7 @@ export const attendance = {
     checkedInAt: 'In at %{time}',
     endsAt: 'Ends %{time}',
     progress: 'Shift progress',
+    paidFrom: 'Paid time starts at %{time}',
     pastEnd: "The shift ended %{duration} ago. Check out when you're done.",
   },
   checkOut: {
@@ -100,8 +101,8 @@ export const attendance = {
       noShow: 'Marked as a no-show',
       approval: 'Approval',
       correction: 'Correction',
-      payout: 'Payment',
-      payoutFailed: 'Payment failed',
+      payout: 'Payout',
+      payoutFailed: 'Payout failed',
     },
     state: { complete: 'Done', pending: 'Not yet', failed: 'Stopped' },
     distance: '%{distance} from the site',
@@ -116,7 +117,7 @@ export const attendance = {
     },
   },
   cancelCause: {
-    worker: 'You cancelled this booking.',
+    worker: 'You cancelled this shift.',
     shift_cancelled: "We had to cancel this shift. It doesn't affect your reliability.",
     role_revoked: "You're no longer verified for this role. It doesn't affect your reliability.",
     deletion: "This was cancelled when you asked us to delete your data. It doesn't affect your reliability.",
@@ -124,7 +125,7 @@ export const attendance = {
   notice: {
     noShow: 'Our team marked you as absent from this shift.',
     missed: 'This shift ended without a check-in. If you worked it, ask for a review.',
-    shiftChanged: 'The time or place changed after you booked. You can cancel for free until it starts.',
+    shiftChanged: 'The time or site changed after you booked. You can cancel for free until it starts.',
   },
   links: {
     checkIn: 'Go to check-in',

@@ -16,8 +16,10 @@ export const bookings = {
     notBooked: "The connection dropped and your booking at %{site} didn't go through.",
   },
   travel: {
-    before: 'Tight trip: your shift at %{site}, %{distance} away, ends only %{gap} before this one.',
-    after: 'Tight trip: your shift at %{site}, %{distance} away, starts only %{gap} after this one.',
+    before:
+      'Little time to travel: your shift at %{site}, %{distance} away, ends only %{gap} before this one.',
+    after:
+      'Little time to travel: your shift at %{site}, %{distance} away, starts only %{gap} after this one.',
     noGap: 'No time to travel: this is back to back with your shift at %{site}, %{distance} away.',
   },
   filled: {
@@ -70,6 +72,5 @@ export const bookings = {
     upcomingEmptyBody: 'Book a shift in one tap and it shows up here.',
     pastEmptyTitle: 'No past shifts yet',
     pastEmptyBody: "After you work a shift, you'll find its hours, rating and pay here.",
-    findShifts: 'Find a shift',
   },
 };

@@ -31,11 +31,12 @@ export const common = {
     title: "We couldn't load this",
     unreachable: "We can't reach Relevo. Check your connection and try again.",
     timeout: 'This is taking too long. Check your connection and try again.',
+    notFound: 'The link may be incomplete, or meant for another account.',
     unexpected: 'Something went wrong. Try again.',
   },
   crash: {
     title: 'Something went wrong',
-    body: 'Your shifts and pay are safe. Open Relevo again to carry on.',
+    body: 'Your shifts and pay are safe. Open Relevo again to continue.',
     action: 'Open Relevo again',
   },
   discard: {

@@ -1,7 +1,7 @@
 export const earnings = {
   paid: 'Paid',
   pending: 'Pending',
-  pendingHint: 'Hours in review',
+  pendingHint: 'Awaiting approval',
   approved: 'Approved',
   approvedHint: 'Not paid yet',
   negativeBalance: 'A shift was corrected after it was paid. %{amount} will come out of your next payout.',
@@ -13,7 +13,6 @@ export const earnings = {
   empty: {
     title: 'No payouts yet',
     body: 'Once your hours are approved, a payout shows up here within the hour.',
-    action: 'Find a shift',
   },
   payout: {
     title: 'Payout',
@@ -26,7 +25,7 @@ export const earnings = {
     statusHint: {
       queued: "This payout is waiting to be sent. You don't need to do anything.",
       sent: "Your money is on its way. We'll tell you when it's confirmed.",
-      paid: 'This payment is confirmed.',
+      paid: 'This payout is confirmed.',
       failed: "This money is still yours. Check your payout e-mail and save it, and we'll try again.",
     },
   },

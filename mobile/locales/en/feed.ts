@@ -14,7 +14,7 @@ export const feed = {
     from: 'From',
     to: 'To',
     anyDate: 'Any day',
-    reversedDates: 'Choose the same day as From, or a later one.',
+    reversedDates: "This can't be before the first day.",
     minRate: 'Minimum hourly rate',
     anyRate: 'Any rate',
     reset: 'Reset',
@@ -50,6 +50,7 @@ export const feed = {
       body: "We couldn't approve: %{roles}. See why and send it again, or try another role.",
       action: 'See my roles',
     },
+    suggestions: 'Most in demand near you',
     nearby: {
       one: '1 open shift near you, at %{rate}/h',
       other: '%{count} open shifts near you, up to %{rate}/h',

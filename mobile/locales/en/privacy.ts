@@ -72,7 +72,7 @@ export const privacy = {
     },
     device: {
       title: 'On this device',
-      body: 'Your sign-in, profile, recent shifts and earnings are saved here so that Relevo opens without a signal. Signing out removes them.',
+      body: 'Your sign-in, profile, recent shifts, earnings and notifications are saved here so that Relevo opens without a signal. Signing out removes them.',
     },
     retention: {
       title: 'How long we keep it',

@@ -21,6 +21,7 @@ export const profile = {
   shiftAlerts: 'New shift alerts',
   shiftAlertsHint: 'For shifts that fit you. At most one an hour, and never at night.',
   saved: 'Your settings are saved.',
+  payoutRetried: "Saved. We'll send your payout again.",
   codePrompt: {
     title: "Confirm it's you",
     subtitle: 'This changes where your pay goes.',

@@ -4,7 +4,6 @@ export const reputation = {
   noRating: 'No rating yet',
   shiftsDone: 'Shifts done',
   reliability: 'Reliability',
-  findShifts: 'Browse shifts',
   nextTier: {
     title: 'What you need to reach %{tier}',
     shiftsRemaining: { one: '1 more shift to reach %{tier}', other: '%{count} more shifts to reach %{tier}' },
@@ -17,7 +16,7 @@ export const reputation = {
   },
   topTier: {
     title: "You're at the highest tier",
-    body: 'To stay here, keep a rating of %{rating} and a reliability of %{reliability} or more.',
+    body: 'To stay here, keep your rating at %{rating} or more and your reliability at %{reliability} or more.',
   },
   requirement: {
     completedCount: 'Shifts completed',
@@ -42,7 +41,7 @@ export const reputation = {
     latestChange: '%{change} on %{date}',
     ledgerHint: 'What moves your score',
     account: 'Account',
-    settingsHint: 'Your details, travel radius and payout e-mail',
+    settingsHint: 'Your details, radius and alerts',
     dataUse: 'How we use your data',
     dataUseHint: 'What we keep and who sees it',
     deletion: 'Request data deletion',
@@ -57,9 +56,10 @@ export const reputation = {
     reason: {
       completed: 'Shift completed',
       late_cancel: 'Late cancellation',
-      no_show: 'Missed shift',
+      no_show: 'No-show',
       review_upheld: 'Penalty reversed',
     },
+    unchanged: 'No change',
     emptyTitle: 'No changes yet',
     emptyBody: 'Everyone starts at %{reliability}. Complete a shift to raise it.',
   },

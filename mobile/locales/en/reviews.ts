@@ -17,8 +17,8 @@ export const reviews = {
     },
   },
   status: { pending: 'In review', upheld: 'Accepted', declined: 'Not accepted' },
-  answerTitle: 'Answer from operations',
-  pendingHint: "Someone from operations will read this. We'll notify you when they answer.",
+  answerTitle: 'Our answer',
+  pendingHint: "Someone on our team will read this. We'll tell you when they answer.",
   remedy: { reliability: 'Reliability restored', pay: 'Pay added (%{duration})' },
   request: {
     title: 'Ask for a review',

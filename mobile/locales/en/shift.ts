@@ -32,6 +32,5 @@ export const shift = {
   notFound: {
     title: "We couldn't find this shift",
     body: 'The link may be incomplete. Ask for it again, or see what else is open near you.',
-    action: 'Browse shifts',
   },
 };

@@ -16,7 +16,7 @@ export const signIn = {
   codeTitle: 'Enter your code',
   checkEmail: 'Check your e-mail',
   checkPhone: 'Check your messages',
-  sentTo: 'We sent a 6-digit code to %{contact}. It works for 10 minutes.',
+  sentTo: 'We sent a 6-digit code to %{contact}.\nIt expires in 10 minutes.',
   codeLabel: '6-digit code',
   resend: 'Send a new code',
   resendIn: 'You can ask for a new code in %{time}',
@@ -25,7 +25,7 @@ export const signIn = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    body: "We'll remove your information from this device. To come back, ask for a code at %{contact}.",
+    body: "We'll remove your information from this device. To come back, sign in with %{contact}.",
     revokeFailed:
       "We can't reach Relevo to end your session. You can still clear this device, but it may keep getting your notifications.",
     localOnly: 'Sign out anyway',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const attendance: Translation<typeof english> = {
   title: 'Tu turno',
-  cancelBooking: 'Cancelar esta reserva',
+  cancelBooking: 'Cancelar este turno',
   stars: { one: '1 estrella', other: '%{count} estrellas' },
   status: {
     booked: 'Reservado',
@@ -26,7 +26,7 @@ export const attendance: Translation<typeof english> = {
     action: 'Marcar entrada',
     untilStart: 'Empieza en',
     sinceStart: 'Empezó hace',
-    opensAt: 'Abre: %{time}, a 500 m o menos del sitio',
+    opensAt: 'Desde %{time}, a 500 m o menos del sitio',
     radius: 'Debes estar a 500 m o menos del sitio',
     offline: 'No tienes conexión. Conéctate para marcar entrada.',
     needsPermission: 'Permite la ubicación para marcar entrada.',
@@ -36,10 +36,10 @@ export const attendance: Translation<typeof english> = {
   location: {
     distance: 'Del sitio',
     accuracy: 'Precisión',
-    inRange: 'Estás en el lugar correcto',
+    inRange: 'Ya estás en el sitio',
     poorAccuracy:
       'Tu ubicación es solo aproximada. Activa la ubicación precisa y el wifi, o sal al aire libre, y vuelve a marcar entrada.',
-    openSettings: 'Abrir configuración',
+    openSettings: 'Abrir ajustes',
     pending: { title: 'Buscando tu ubicación…', body: 'Suele tardar unos segundos.' },
     denied: {
       title: 'Relevo no puede ver tu ubicación',
@@ -51,17 +51,18 @@ export const attendance: Translation<typeof english> = {
     },
     unavailable: {
       title: 'Tu teléfono no dio una ubicación',
-      body: 'Revisa que la ubicación esté activada en la configuración del teléfono.',
+      body: 'Revisa que la ubicación esté activada en los ajustes del teléfono.',
     },
     browserSettings: {
       title: 'Permite la ubicación',
-      body: 'Toca el ícono junto a la dirección web, abre la configuración de este sitio y elige Permitir en Ubicación. Luego regresa aquí.',
+      body: 'Toca el ícono junto a la dirección web, abre los ajustes de esta página y elige Permitir en Ubicación. Luego regresa aquí.',
     },
   },
   onShift: {
     checkedInAt: 'Entrada: %{time}',
     endsAt: 'Termina: %{time}',
     progress: 'Avance del turno',
+    paidFrom: 'Tu pago cuenta desde %{time}',
     pastEnd: 'El turno terminó hace %{duration}. Marca salida cuando acabes.',
   },
   checkOut: {
@@ -82,7 +83,7 @@ export const attendance: Translation<typeof english> = {
     break: 'Descanso',
     total: 'Total',
     worked: 'Tiempo sin el descanso',
-    pastEnd: '%{duration} después del fin',
+    pastEnd: '%{duration} después del horario',
     autoSubmitted: 'No se marcó salida, así que se usó la hora programada',
     recordedByOps: 'Lo registró nuestro equipo: %{reason}',
     approvedAsClocked: '%{duration} de trabajo',
@@ -119,16 +120,16 @@ export const attendance: Translation<typeof english> = {
     },
   },
   cancelCause: {
-    worker: 'Cancelaste esta reserva.',
+    worker: 'Cancelaste este turno.',
     shift_cancelled: 'Tuvimos que cancelar este turno. No afecta tu confiabilidad.',
     role_revoked: 'Ya no tienes la verificación de este puesto. No afecta tu confiabilidad.',
-    deletion: 'Se canceló cuando pediste borrar tus datos. No afecta tu confiabilidad.',
+    deletion: 'Se canceló cuando pediste eliminar tus datos. No afecta tu confiabilidad.',
   },
   notice: {
     noShow: 'Nuestro equipo registró que faltaste a este turno.',
     missed: 'Este turno terminó sin que marcaras entrada. Si lo trabajaste, pide una revisión.',
     shiftChanged:
-      'El horario o el lugar cambió después de tu reserva. Puedes cancelar gratis hasta que empiece.',
+      'El horario o el sitio cambió después de tu reserva. Puedes cancelar gratis hasta que empiece.',
   },
   links: {
     checkIn: 'Ir a marcar entrada',

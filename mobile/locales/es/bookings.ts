@@ -13,7 +13,7 @@ export const bookings: Translation<typeof english> = {
     getVerified: 'Ir a mis puestos',
     reviewDeletion: 'Ver mi solicitud',
     success: 'Reservaste tu turno en %{site}.',
-    unconfirmedTitle: 'Revisando tu reserva',
+    unconfirmedTitle: 'Comprobando tu reserva',
     unconfirmedBody: 'Se cortó la conexión. En cuanto vuelva, te diremos si conseguiste el lugar.',
     recovered: 'Se cortó la conexión, pero tu reserva en %{site} sí se hizo.',
     notBooked: 'Se cortó la conexión y tu reserva en %{site} no se hizo.',
@@ -36,17 +36,17 @@ export const bookings: Translation<typeof english> = {
   waitlist: {
     title: 'Lista de espera',
     join: 'Unirme a la lista de espera',
-    position: 'Tienes el lugar %{position} en la fila',
+    position: 'Eres el número %{position} en la lista',
     autoBook:
       'Si se libera un lugar antes del %{deadline}, se reserva automáticamente para quien vaya primero. Después, avisamos a todos y lo gana quien reserve antes.',
-    alertOnly: 'Si se libera un lugar, avisamos a toda la fila y lo gana quien reserve primero.',
+    alertOnly: 'Si se libera un lugar, avisamos a toda la lista y lo gana quien reserve primero.',
     autoBookJoined: 'Si te toca antes del %{deadline}, te lo reservamos.',
     spotOpen: '¡Hay un lugar! Ver el turno',
     leaveShort: 'Salir',
     leave: 'Salir de la lista',
     leaveTitle: '¿Salir de la lista de espera?',
-    leaveBody: 'Tienes el lugar %{position} en la fila de %{site}. Si vuelves a unirte, irás al final.',
-    stay: 'Conservar mi lugar',
+    leaveBody: 'Eres el número %{position} en la lista de %{site}. Si vuelves a unirte, irás al final.',
+    stay: 'Seguir en la lista',
     leaveSuccess: 'Saliste de la lista de espera.',
     bookedBeforeLeaving:
       'Justo antes de que salieras se liberó un lugar y te lo reservamos. Cancélalo si no puedes ir.',
@@ -74,6 +74,5 @@ export const bookings: Translation<typeof english> = {
     upcomingEmptyBody: 'Reserva un turno con un toque y aparecerá aquí.',
     pastEmptyTitle: 'Aún no tienes turnos anteriores',
     pastEmptyBody: 'Cuando trabajes un turno, aquí verás sus horas, tu calificación y tu pago.',
-    findShifts: 'Buscar un turno',
   },
 };

@@ -34,6 +34,7 @@ export const common: Translation<typeof english> = {
     title: 'No pudimos cargar esto',
     unreachable: 'No podemos conectar con Relevo. Revisa tu conexión e inténtalo de nuevo.',
     timeout: 'Esto está tardando demasiado. Revisa tu conexión e inténtalo de nuevo.',
+    notFound: 'Puede que el enlace esté incompleto o que sea de otra cuenta.',
     unexpected: 'Algo salió mal. Inténtalo de nuevo.',
   },
   crash: {

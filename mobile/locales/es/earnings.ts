@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const earnings: Translation<typeof english> = {
   paid: 'Pagado',
   pending: 'Pendiente',
-  pendingHint: 'Horas en revisión',
+  pendingHint: 'Horas por aprobar',
   approved: 'Aprobado',
   approvedHint: 'Aún sin pagar',
   negativeBalance: 'Se corrigió un turno que ya estaba pagado. Se restarán %{amount} de tu próximo pago.',
@@ -16,7 +16,6 @@ export const earnings: Translation<typeof english> = {
   empty: {
     title: 'Aún no hay pagos',
     body: 'Cuando se aprueben tus horas, verás el pago aquí en una hora o menos.',
-    action: 'Buscar un turno',
   },
   payout: {
     title: 'Pago',
@@ -25,7 +24,7 @@ export const earnings: Translation<typeof english> = {
     paidAt: 'Confirmado',
     reference: 'Referencia',
     shifts: 'Turnos de este pago',
-    correction: 'Ajuste · %{date}',
+    correction: 'Corrección · %{date}',
     statusHint: {
       queued: 'Este pago está por enviarse. No tienes que hacer nada.',
       sent: 'Tu dinero va en camino. Te avisaremos cuando se confirme.',

@@ -17,7 +17,7 @@ export const feed: Translation<typeof english> = {
     from: 'Desde',
     to: 'Hasta',
     anyDate: 'Cualquier día',
-    reversedDates: 'Elige el mismo día que en Desde o uno posterior.',
+    reversedDates: 'No puede ser antes del primer día.',
     minRate: 'Pago mínimo por hora',
     anyRate: 'Cualquier pago',
     reset: 'Restablecer',
@@ -26,8 +26,8 @@ export const feed: Translation<typeof english> = {
   },
   empty: {
     title: 'Aún no hay turnos cerca de ti — publicamos turnos nuevos todos los días.',
-    moreWithin: '%{count} más a menos de %{radiusKm} km',
-    noneWithin: 'Por ahora no hay ninguno para tus puestos a menos de %{radiusKm} km.',
+    moreWithin: '%{count} más en un radio de %{radiusKm} km',
+    noneWithin: 'Por ahora no hay ninguno para tus puestos en un radio de %{radiusKm} km.',
     widenRadius: 'Ampliar radio a %{radiusKm} km',
     changeArea: 'Cambiar mi zona',
     addRoles: 'Verifícate en más puestos',
@@ -56,9 +56,10 @@ export const feed: Translation<typeof english> = {
       body: 'No pudimos aprobar: %{roles}. Mira el motivo y envíala de nuevo, o prueba con otro puesto.',
       action: 'Ver mis puestos',
     },
+    suggestions: 'Los más buscados cerca de ti',
     nearby: {
-      one: '1 turno disponible cerca de ti, a %{rate}/h',
-      other: '%{count} turnos disponibles cerca de ti, de hasta %{rate}/h',
+      one: '1 turno cerca de ti, a %{rate}/h',
+      other: '%{count} turnos cerca de ti, de hasta %{rate}/h',
     },
   },
   myWeek: {

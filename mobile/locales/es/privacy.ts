@@ -72,11 +72,11 @@ export const privacy: Translation<typeof english> = {
     },
     messages: {
       title: 'Mensajes que enviamos',
-      body: 'Los códigos de acceso y los avisos sobre tus puestos, turnos y pagos pasan por nuestros servicios de correo, texto y notificaciones. Si inicias sesión con tu teléfono, esos avisos van a tu correo para pagos. Las alertas de turnos nuevos solo llegan si las activas.',
+      body: 'Los códigos de acceso y los avisos sobre tus puestos, turnos y pagos pasan por nuestros servicios de correo, texto y notificaciones. Si inicias sesión con tu teléfono, esos avisos van a tu correo para pagos. Los avisos de turnos nuevos solo llegan si los activas.',
     },
     device: {
       title: 'En este dispositivo',
-      body: 'Tu sesión, perfil, turnos recientes y ganancias se guardan aquí para que Relevo abra sin señal. Se borran al cerrar sesión.',
+      body: 'Tu sesión, perfil, turnos recientes, ganancias y notificaciones se guardan aquí para que Relevo abra sin señal. Se borran al cerrar sesión.',
     },
     retention: {
       title: 'Cuánto tiempo los guardamos',

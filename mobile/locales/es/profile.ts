@@ -10,13 +10,13 @@ export const profile: Translation<typeof english> = {
   dob: 'Fecha de nacimiento',
   dobPlaceholder: 'Elige una fecha',
   postcode: 'Código postal de tu casa',
-  radius: 'Distancia máxima',
+  radius: 'Radio de búsqueda',
   radiusValue: '%{radiusKm} km',
   radiusPreview: {
     needsPostcode: 'Escribe tu código postal para ver turnos.',
     loading: 'Contando turnos…',
     error: 'No pudimos contar los turnos de tu zona.',
-    empty: 'Aún no hay turnos a esta distancia. Publicamos nuevos a diario.',
+    empty: 'Aún no hay turnos en este radio. Publicamos nuevos a diario.',
     rateRange: 'cerca, %{rateRange}/h',
   },
   payoutEmail: 'Correo para pagos',
@@ -24,6 +24,7 @@ export const profile: Translation<typeof english> = {
   shiftAlerts: 'Avisos de turnos nuevos',
   shiftAlertsHint: 'De turnos que te convienen. Uno por hora como máximo, nunca de noche.',
   saved: 'Guardamos tus ajustes.',
+  payoutRetried: 'Listo. Enviaremos tu pago de nuevo.',
   codePrompt: {
     title: '¿Eres tú?',
     subtitle: 'Confírmalo para proteger tu pago.',

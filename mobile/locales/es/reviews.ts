@@ -20,8 +20,8 @@ export const reviews: Translation<typeof english> = {
     },
   },
   status: { pending: 'En revisión', upheld: 'Aceptada', declined: 'No aceptada' },
-  answerTitle: 'Respuesta de operaciones',
-  pendingHint: 'Alguien de operaciones la leerá. Te avisaremos cuando responda.',
+  answerTitle: 'Nuestra respuesta',
+  pendingHint: 'Alguien de nuestro equipo la leerá. Te avisaremos cuando responda.',
   remedy: { reliability: 'Confiabilidad recuperada', pay: 'Pago agregado (%{duration})' },
   request: {
     title: 'Pedir una revisión',

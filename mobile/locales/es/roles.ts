@@ -10,7 +10,7 @@ export const roles: Translation<typeof english> = {
     one: '1 turno disponible',
     other: '%{count} turnos disponibles',
   },
-  highestDemand: 'Con más turnos: %{role}',
+  highestDemand: 'El más buscado: %{role}',
   nearbyShiftCount: {
     one: '1 turno cerca',
     other: '%{count} turnos cerca',
@@ -43,7 +43,7 @@ export const roles: Translation<typeof english> = {
     body: 'Te avisaremos en cuanto haya una decisión. Mientras tanto no puedes editar la solicitud.',
   },
   approved: {
-    title: 'Ya tienes la verificación de este puesto',
+    title: 'Tienes este puesto verificado',
     body: 'Ya puedes reservar sus turnos.',
   },
   rejected: {

@@ -35,6 +35,5 @@ export const shift: Translation<typeof english> = {
   notFound: {
     title: 'No encontramos este turno',
     body: 'Puede que el enlace esté incompleto. Pídelo de nuevo o mira qué más hay cerca de ti.',
-    action: 'Ver turnos',
   },
 };

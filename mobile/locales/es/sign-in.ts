@@ -14,12 +14,12 @@ export const signIn: Translation<typeof english> = {
   phoneLabel: 'Número de celular',
   emailLabel: 'Correo electrónico',
   emailExample: 'nombre@ejemplo.com',
-  noPassword: 'Te enviamos un código de 6 dígitos. Sin contraseña.',
+  noPassword: 'Te enviamos un código. Sin contraseña.',
   dataUse: 'Cómo usamos tus datos',
   codeTitle: 'Escribe tu código',
   checkEmail: 'Revisa tu correo',
   checkPhone: 'Revisa tus mensajes',
-  sentTo: 'Enviamos un código de 6 dígitos a %{contact}. Sirve durante 10 minutos.',
+  sentTo: 'Enviamos un código a %{contact}.\nVence en 10 minutos.',
   codeLabel: 'Código de 6 dígitos',
   resend: 'Enviar otro código',
   resendIn: 'Puedes pedir otro código en %{time}',
@@ -28,7 +28,7 @@ export const signIn: Translation<typeof english> = {
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
-    body: 'Quitaremos tu información de este dispositivo. Para volver, pide un código con %{contact}.',
+    body: 'Quitaremos tu información de este dispositivo. Para volver, inicia sesión con %{contact}.',
     revokeFailed:
       'No podemos conectar con Relevo para terminar tu sesión. Puedes borrar tus datos de este dispositivo, pero podría seguir recibiendo tus notificaciones.',
     localOnly: 'Salir de todos modos',

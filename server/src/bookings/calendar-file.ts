@@ -9,7 +9,7 @@ import { createEvent } from 'ics';
 const MAX_LINE_OCTETS = 75;
 
 const LABELS = {
-  pay: { en: 'Estimated pay before taxes', es: 'Pago estimado antes de impuestos' },
+  pay: { en: 'Estimated earnings before taxes', es: 'Ganancia estimada antes de impuestos' },
   dressCode: { en: 'Dress code', es: 'Vestimenta' },
 } satisfies Record<string, Wording>;
 
