@@ -36,3 +36,18 @@ test('the worker sees an upheld review without refreshing', async ({ page, world
   await expect(shown(page, 'The site confirmed it.')).toBeVisible();
   await expect(shown(page, /^\+\$9\.00$/)).toBeVisible();
 });
+
+test('a declined review gives the worker its reason and adds no pay', async ({ page, world, openAs }) => {
+  const ops = await world.addOps();
+  const worker = await world.addWorker();
+  const booking = await createApprovedBooking(world, ops, worker, { minutes: 420 });
+  const { body: review } = await requestReview(worker, booking, 'hours');
+  await openAs(ops, `/app/ops/review/${review.id}`);
+  await button(page, 'Decline').click();
+  await field(page, 'Your answer to the worker').fill('The gate log shows 4:30.');
+  await button(page, 'Decline review').click();
+
+  await expect(shown(page, 'Review declined')).toBeVisible();
+  expect((await worker.get('/notices')).body.items[0].body).toContain('The gate log shows 4:30.');
+  expect((await worker.get('/earnings')).body.approvedCents).toBe(12600);
+});

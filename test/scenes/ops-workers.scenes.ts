@@ -32,7 +32,7 @@ scene('worker search and detail', async ({ page, world, openAs, t, capture }) =>
   await capture('ops-worker-revoke');
   await button(page, t('common.cancel')).click();
 
-  for (const section of ['bookings', 'history'] as const) {
+  for (const section of ['bookings', 'history', 'ledger'] as const) {
     await page.getByRole('checkbox', { name: t(`opsWorkers.section.${section}`) }).click();
     await shown(page, 'Canal Street Depot').last().scrollIntoViewIfNeeded();
     await capture(`ops-worker-${section}`);
@@ -56,6 +56,12 @@ scene('answering a review', async ({ page, world, openAs, t, capture }) => {
   await shown(page, 'Luz Vega').click();
   await expect(shown(page, t('opsHistory.action.no_show_marked'))).toBeVisible();
   await capture('ops-review');
+  await button(page, t('opsReviews.decline.action')).click();
+  await field(page, t('opsReviews.answerLabel')).fill('The gate log has no entry for you.');
+  await capture('ops-review-decline');
+  await button(page, t('common.cancel')).click();
+  await capture('ops-review-discard');
+  await button(page, t('common.discard.confirm')).click();
   await button(page, t('opsReviews.uphold.action')).click();
   await page.getByRole('radio', { name: t('attendance.stars', { count: 5 }) }).click();
   await field(page, t('opsReviews.answerLabel')).fill('Marcus confirmed it. Sorry about that.');

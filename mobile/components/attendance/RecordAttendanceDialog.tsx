@@ -64,6 +64,7 @@ export function RecordAttendanceDialog({ booking, workerName, onClose }: Props):
       title={t('opsTimesheets.record.action')}
       subtitle={t('opsTimesheets.record.subtitle', { name })}
       footer={footer}
+      hasUnsavedInput={form.changed}
       onClose={onClose}
     >
       {booking.checkInAt === null ? (

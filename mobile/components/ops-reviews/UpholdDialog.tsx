@@ -36,6 +36,7 @@ export function UpholdDialog({
       busy={form.submitting}
       error={form.error}
       onConfirm={form.submit}
+      hasUnsavedInput={form.changed}
       onClose={onClose}
     >
       {isPayOptional && <SwitchRow title={t('opsReviews.uphold.addPay')} {...form.field('addsPay')} />}

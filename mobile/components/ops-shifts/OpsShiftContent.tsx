@@ -28,13 +28,8 @@ export function OpsShiftContent({ shift }: { shift: OpsShift }): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNow();
   const [openDialog, setOpenDialog] = useState<'cancel' | 'message'>();
-  const [messageDraft, setMessageDraft] = useState('');
   const isEditable = findEditError(shift, shift.roster, nowMs) === null;
-
-  function closeMessageDialog(draft: string): void {
-    setMessageDraft(draft);
-    setOpenDialog(undefined);
-  }
+  const closeDialog = (): void => setOpenDialog(undefined);
 
   return (
     <>
@@ -80,12 +75,8 @@ export function OpsShiftContent({ shift }: { shift: OpsShift }): ReactNode {
           />
         </Footer>
       )}
-      {openDialog === 'cancel' && (
-        <CancelShiftDialog shift={shift} onClose={() => setOpenDialog(undefined)} />
-      )}
-      {openDialog === 'message' && (
-        <RosterMessageDialog shiftId={shift.id} draft={messageDraft} onClose={closeMessageDialog} />
-      )}
+      {openDialog === 'cancel' && <CancelShiftDialog shift={shift} onClose={closeDialog} />}
+      {openDialog === 'message' && <RosterMessageDialog shiftId={shift.id} onClose={closeDialog} />}
     </>
   );
 }

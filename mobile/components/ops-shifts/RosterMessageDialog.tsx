@@ -10,21 +10,19 @@ import { ConfirmDialog } from '../overlay/ConfirmDialog';
 
 interface Props {
   shiftId: string;
-  draft: string;
-  /** Receives the unsent text, which is empty after a successful send. */
-  onClose: (draft: string) => void;
+  onClose: () => void;
 }
 
-export function RosterMessageDialog({ shiftId, draft, onClose }: Props): ReactNode {
+export function RosterMessageDialog({ shiftId, onClose }: Props): ReactNode {
   const { t } = useText();
   const mutation = useSendRosterMessage(shiftId);
   const form = useRuledForm({
-    defaults: { message: draft },
+    defaults: { message: '' },
     rules: { message: validateRosterMessage },
     async onSubmit({ message }) {
       const { recipientCount } = await mutation.mutateAsync(message);
       showToast(t('opsShifts.message.success', { count: recipientCount }));
-      onClose('');
+      onClose();
     },
   });
   return (
@@ -36,7 +34,8 @@ export function RosterMessageDialog({ shiftId, draft, onClose }: Props): ReactNo
       busy={form.submitting}
       error={form.error}
       onConfirm={form.submit}
-      onClose={() => onClose(form.values.message)}
+      hasUnsavedInput={form.changed}
+      onClose={onClose}
     >
       <TextField multiline label={t('opsShifts.message.label')} {...form.field('message')} />
     </ConfirmDialog>

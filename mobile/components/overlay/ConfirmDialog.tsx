@@ -9,6 +9,7 @@ import { FormError } from '../form/FormError';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
+import { useCloseGuard } from './useCloseGuard';
 
 interface Props {
   icon: LucideIcon;
@@ -21,6 +22,8 @@ interface Props {
   busy?: boolean;
   error?: string;
   onConfirm: () => void;
+  /** When true, closing asks for confirmation. */
+  hasUnsavedInput?: boolean;
   onClose: () => void;
   /** Details, or a field for a reason. */
   children?: ReactNode;
@@ -38,13 +41,15 @@ export function ConfirmDialog(props: Props): ReactNode {
     busy,
     error,
     onConfirm,
+    hasUnsavedInput,
     onClose,
     children,
   } = props;
   const { t } = useText();
+  const { requestClose, discardPrompt } = useCloseGuard(onClose, hasUnsavedInput);
   const focusedInputScrollProps = useFocusedInputScroll();
   return (
-    <Overlay label={title} onClose={onClose} style={styles.dialog}>
+    <Overlay label={title} onClose={requestClose} style={styles.dialog}>
       <ScrollView
         {...focusedInputScrollProps}
         keyboardShouldPersistTaps="handled"
@@ -61,14 +66,19 @@ export function ConfirmDialog(props: Props): ReactNode {
         </View>
         {children}
         <FormError error={error} />
-        <Button
-          variant={destructive ? 'red' : 'navy'}
-          label={confirmLabel}
-          loading={busy}
-          onPress={onConfirm}
-        />
-        <Button variant="tinted" label={keepLabel ?? t('common.cancel')} onPress={onClose} />
+        {!discardPrompt && (
+          <>
+            <Button
+              variant={destructive ? 'red' : 'navy'}
+              label={confirmLabel}
+              loading={busy}
+              onPress={onConfirm}
+            />
+            <Button variant="tinted" label={keepLabel ?? t('common.cancel')} onPress={requestClose} />
+          </>
+        )}
       </ScrollView>
+      {discardPrompt}
     </Overlay>
   );
 }

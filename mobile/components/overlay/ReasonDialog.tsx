@@ -18,7 +18,13 @@ export function ReasonDialog({ fieldLabel, onConfirm, children, ...dialog }: Pro
     onSubmit: ({ reason }) => onConfirm(reason).then(dialog.onClose),
   });
   return (
-    <ConfirmDialog {...dialog} busy={form.submitting} error={form.error} onConfirm={form.submit}>
+    <ConfirmDialog
+      {...dialog}
+      busy={form.submitting}
+      error={form.error}
+      hasUnsavedInput={form.changed}
+      onConfirm={form.submit}
+    >
       {children}
       <TextField multiline label={fieldLabel} {...form.field('reason')} />
     </ConfirmDialog>

@@ -10,12 +10,15 @@ import { IconButton } from '../IconButton';
 import { Row } from '../layout/Row';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
+import { useCloseGuard } from './useCloseGuard';
 
 interface Props {
   title: string;
   subtitle?: string;
   /** A tile before the title. */
   lead?: ReactNode;
+  /** When true, closing asks for confirmation. */
+  hasUnsavedInput?: boolean;
   onClose: () => void;
   children: ReactNode;
   /** Stays in view while the rest scrolls. */
@@ -23,15 +26,24 @@ interface Props {
 }
 
 /** Shows while mounted. On a wide screen it is a centred panel. */
-export function Sheet({ title, subtitle, lead, onClose, children, footer }: Props): ReactNode {
+export function Sheet({
+  title,
+  subtitle,
+  lead,
+  hasUnsavedInput,
+  onClose,
+  children,
+  footer,
+}: Props): ReactNode {
   const { t } = useText();
+  const { requestClose, discardPrompt } = useCloseGuard(onClose, hasUnsavedInput);
   const focusedInputScrollProps = useFocusedInputScroll();
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay
       label={title}
-      onClose={onClose}
+      onClose={requestClose}
       atBottom={!wide}
       style={[styles.sheet, wide && styles.floating, { paddingBottom: Math.max(bottom, space.lg) }]}
     >
@@ -44,7 +56,7 @@ export function Sheet({ title, subtitle, lead, onClose, children, footer }: Prop
           </Text>
           {subtitle ? <Text muted>{subtitle}</Text> : null}
         </View>
-        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
       </Row>
       <ScrollView
         {...focusedInputScrollProps}
@@ -54,7 +66,8 @@ export function Sheet({ title, subtitle, lead, onClose, children, footer }: Prop
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {discardPrompt}
+      {footer && !discardPrompt ? <View style={styles.content}>{footer}</View> : null}
     </Overlay>
   );
 }

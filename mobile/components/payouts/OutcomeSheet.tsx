@@ -47,11 +47,12 @@ export function OutcomeSheet({ subtitle, statuses, onSubmit, onClose }: Props): 
       showToast(t('opsPayouts.outcome.success'));
     },
   });
-  const { status } = form.values;
+  const { status, providerRef, failureReason } = form.values;
   return (
     <Sheet
       title={t('opsPayouts.outcome.title')}
       subtitle={subtitle}
+      hasUnsavedInput={providerRef !== '' || failureReason !== ''}
       onClose={onClose}
       footer={
         <>

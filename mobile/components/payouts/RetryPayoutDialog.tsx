@@ -37,6 +37,7 @@ export function RetryPayoutDialog({
       busy={form.submitting}
       error={form.error}
       onConfirm={form.submit}
+      hasUnsavedInput={form.changed}
       onClose={onClose}
     >
       {isAnonymised && (

@@ -99,6 +99,7 @@ export function BulkApprovalSheet({
       title={t('opsTimesheets.bulk.title')}
       subtitle={t('opsTimesheets.bulk.subtitle')}
       footer={footer}
+      hasUnsavedInput={bookingIds.length < timesheets.length}
       onClose={onClose}
     >
       {timesheets.map((timesheet) => (
