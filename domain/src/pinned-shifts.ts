@@ -1,4 +1,6 @@
+import type { Page } from './api/common';
 import type { FeedShift } from './api/feed';
+import { isSortedAfter } from './feed-pages';
 
 export interface PinnedShifts {
   /** The rows to display. */
@@ -9,16 +11,19 @@ export interface PinnedShifts {
   deferredShifts: FeedShift[];
 }
 
-function isSortedAfter(a: FeedShift, b: FeedShift | undefined): boolean {
-  if (!b) return true;
-  return a.startAt === b.startAt ? a.id > b.id : a.startAt > b.startAt;
+function isAfterPage(shift: FeedShift, page: Page<FeedShift> | undefined): boolean {
+  if (!page?.nextCursor) return false;
+  return isSortedAfter(shift, page.items.at(-1));
 }
 
-/** Merges a fetched feed into `displayedShifts` without changing the index of any displayed row. */
+/**
+ * Merges a fetched feed into `displayedShifts` without changing the index of any displayed row.
+ * A missing shift that sorts after `lastFreshPage` is not delisted, because it may be on a later page.
+ */
 export function mergePinnedShifts(
   displayedShifts: FeedShift[],
   fetchedShifts: FeedShift[],
-  hasNextPage: boolean,
+  lastFreshPage: Page<FeedShift> | undefined,
 ): PinnedShifts {
   const fetchedById = new Map(fetchedShifts.map((shift) => [shift.id, shift]));
   const displayedIds = new Set(displayedShifts.map((shift) => shift.id));
@@ -28,8 +33,7 @@ export function mergePinnedShifts(
 
   for (const shift of displayedShifts) {
     shifts.push(fetchedById.get(shift.id) ?? shift);
-    const mayBeOnLaterPage = hasNextPage && isSortedAfter(shift, fetchedShifts.at(-1));
-    if (!fetchedById.has(shift.id) && !mayBeOnLaterPage) delistedIds.add(shift.id);
+    if (!fetchedById.has(shift.id) && !isAfterPage(shift, lastFreshPage)) delistedIds.add(shift.id);
   }
   for (const shift of fetchedShifts) {
     if (displayedIds.has(shift.id)) continue;

@@ -27,7 +27,8 @@ export function usePinnedShifts(feed: Feed): PinnedFeed {
   if (pinState && pinState.criteriaKey !== source.criteriaKey) {
     setPinState(undefined);
   } else if (pinState && pinState.fetchedShifts !== feed.shifts) {
-    setPinState({ ...source, ...mergePinnedShifts(pinState.shifts, feed.shifts, feed.query.hasNextPage) });
+    const lastFreshPage = feed.query.data?.pages.filter((page) => !page.isStale).at(-1);
+    setPinState({ ...source, ...mergePinnedShifts(pinState.shifts, feed.shifts, lastFreshPage) });
   }
 
   useEffect(() => {

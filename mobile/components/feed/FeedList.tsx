@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { siteDate } from '@relevo/domain/site-time';
 import type { FeedFilters } from '@relevo/domain/visibility';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeed } from '@/hooks/useFeed';
@@ -66,6 +66,16 @@ export function FeedList(): ReactNode {
     scrollToShift(firstShift);
   }
 
+  function handleViewableItemsChanged({
+    viewableItems,
+  }: {
+    viewableItems: ViewToken<FeedRow | undefined>[];
+  }): void {
+    // FlashList reports after a delay, so `item` is undefined if the list has since become shorter.
+    const row = viewableItems.map(({ item }) => item).find((item) => item?.type === 'shift');
+    if (row) feed.setFirstVisibleShift(row.shift);
+  }
+
   function renderRow(row: FeedRow): ReactNode {
     if (row.type === 'heading') return <DayHeading date={row.date} today={siteDate(now, row.timeZone)} />;
     return (
@@ -97,6 +107,7 @@ export function FeedList(): ReactNode {
         header={header}
         empty={<EmptyFeed filters={filters} onClearFilters={() => handleApplyFilters({})} />}
         onRefresh={handleRefresh}
+        onViewableItemsChanged={handleViewableItemsChanged}
       />
       <NewShiftsButton
         feed={feed}

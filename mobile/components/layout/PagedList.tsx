@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,7 @@ interface Props<Row> {
   empty: ReactNode;
   /** Replaces refetching the query alone. */
   onRefresh?: () => Promise<unknown>;
+  onViewableItemsChanged?: FlashListProps<Row>['onViewableItemsChanged'];
   ref?: Ref<FlashListRef<Row>>;
 }
 
@@ -33,6 +34,7 @@ export function PagedList<Row extends { id: string }>({
   header,
   empty,
   onRefresh,
+  onViewableItemsChanged,
   ref,
 }: Props<Row>): ReactNode {
   const { bottom } = useSafeAreaInsets();
@@ -63,6 +65,7 @@ export function PagedList<Row extends { id: string }>({
       renderItem={renderItem}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={onViewableItemsChanged}
       // Left on, a row added at the top would arrive above the fold, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
