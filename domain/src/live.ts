@@ -43,3 +43,6 @@ export interface ClientEvents {
 }
 
 export const MAX_FOLLOWED_SHIFTS = 20;
+
+/** The largest `auth.replayMs` of a handshake. The server resends the signals of that many past milliseconds. */
+export const MAX_REPLAY_MS = 5000;

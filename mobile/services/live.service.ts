@@ -1,8 +1,15 @@
-import { MAX_FOLLOWED_SHIFTS, type ClientEvents, type ServerEvents } from '@relevo/domain/live';
-import { io, type Socket } from 'socket.io-client';
+import {
+  MAX_FOLLOWED_SHIFTS,
+  MAX_REPLAY_MS,
+  type ClientEvents,
+  type ServerEvents,
+} from '@relevo/domain/live';
+import type { io, Socket } from 'socket.io-client';
 import { apiUrl } from './client';
 
 const RETRY_MS = 3000;
+/** Covers the handshake's transit time. */
+const REPLAY_MARGIN_MS = 250;
 
 interface LiveHandlers {
   onStale: ServerEvents['stale'];
@@ -11,6 +18,13 @@ interface LiveHandlers {
   onTrouble: () => void;
   /** The server turned the socket away, which it does when the session has ended or its rights changed. */
   onDismissed: () => void;
+}
+
+interface ConnectOptions {
+  createSocket: typeof io;
+  token: string;
+  /** The `performance.now()` at which the session's screens began to fetch. */
+  startedAtMs: number;
 }
 
 let socket: Socket<ServerEvents, ClientEvents> | undefined;
@@ -34,18 +48,29 @@ export function onShiftPulses(listener: ServerEvents['shifts']): () => void {
   return () => void pulseListeners.delete(listener);
 }
 
-/** Opens the one socket. Gives the function that closes it. */
-export function connectLive(token: string, handlers: LiveHandlers): () => void {
-  const opened: NonNullable<typeof socket> = io(apiUrl(), {
-    auth: { token },
+/** Opens the session's socket. Returns the function that closes it. */
+export function connectLive(
+  { createSocket, token, startedAtMs }: ConnectOptions,
+  handlers: LiveHandlers,
+): () => void {
+  let hasMissedSignals = false;
+
+  // Screens fetch while the socket connects, so the first handshake asks for the signals of that interval.
+  function sendAuth(send: (auth: { token: string; replayMs?: number }) => void): void {
+    const replayMs = performance.now() - startedAtMs + REPLAY_MARGIN_MS;
+    if (replayMs > MAX_REPLAY_MS) hasMissedSignals = true;
+    send(hasMissedSignals ? { token } : { token, replayMs });
+  }
+
+  const opened: NonNullable<typeof socket> = createSocket(apiUrl(), {
+    auth: sendAuth,
     transports: ['websocket'],
     forceNew: true,
   });
-  let interrupted = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   function onInterrupted(): void {
-    interrupted = true;
+    hasMissedSignals = true;
     if (opened.active) return handlers.onTrouble();
     // socket.io retries a lost connection by itself, but not one that the server refused.
     handlers.onDismissed();
@@ -54,7 +79,7 @@ export function connectLive(token: string, handlers: LiveHandlers): () => void {
 
   opened.on('connect', () => {
     if (followedShifts.length > 0) refollow();
-    if (interrupted) handlers.onReconnect();
+    if (hasMissedSignals) handlers.onReconnect();
   });
   opened.on('connect_error', onInterrupted);
   opened.on('disconnect', onInterrupted);

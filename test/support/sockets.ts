@@ -3,8 +3,16 @@ import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
 /** Connects a socket that records its messages. Rejects with the server's handshake error. */
-export async function connectSocket(url: string, { token }: { token?: unknown }) {
-  const socket = io(url, { auth: { token }, transports: ['websocket'], forceNew: true, reconnection: false });
+export async function connectSocket(
+  url: string,
+  { token, replayMs }: { token?: unknown; replayMs?: unknown },
+) {
+  const socket = io(url, {
+    auth: { token, replayMs },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+  });
   onTestFinished(() => void socket.disconnect());
   const pulseMessages: ShiftPulse[][] = [];
   const staleTopics: Topic[] = [];

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Notification, Pool } from 'pg';
-import type { LiveServer } from './signals';
+import type { LiveServer } from './live-server';
 
 const HEARTBEAT_INTERVAL_MS = 1000;
 const MAX_MISSED_HEARTBEATS = 5;

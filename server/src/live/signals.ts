@@ -1,22 +1,12 @@
 import { cellOf, type Point } from '@relevo/domain/geo';
-import type { ClientEvents, ServerEvents, ShiftPulse, Topic } from '@relevo/domain/live';
+import type { ShiftPulse, Topic } from '@relevo/domain/live';
 import type { Tier } from '@relevo/domain/reputation';
 import { mergePulsesByShift } from '@relevo/domain/shift-pulse';
-import type { Server } from 'socket.io';
 import type { Clock } from '../providers';
 import type { ShiftRow } from '../shifts/tables';
+import type { LiveServer } from './live-server';
+import { createSignalRelay } from './signal-relay';
 import { groupStaleMessages } from './stale-messages';
-
-export interface SocketData {
-  token: string;
-}
-
-interface InterServerEvents {
-  heartbeat: (processId: string, lastFaultId: string | null) => void;
-  shutdown: (processId: string) => void;
-}
-
-export type LiveServer = Server<ClientEvents, ServerEvents, InterServerEvents, SocketData>;
 
 type PulseColumns = Pick<ShiftRow, Exclude<keyof ShiftPulse, 'change' | 'changedAt'>>;
 
@@ -72,6 +62,7 @@ function toPulse(change: ShiftPulse['change'], row: PulseColumns, now: Date): Sh
 }
 
 export function createSignals(io: LiveServer, clock: Clock): Signals & { flush(): void } {
+  const publishSignal = createSignalRelay(io);
   const topicsByRoom = new Map<string, Set<Topic>>();
   const batchesByCellRoom = new Map<string, { minTier: Tier; pulses: ShiftPulse[] }>();
   let timer: NodeJS.Timeout | undefined;
@@ -82,10 +73,9 @@ export function createSignals(io: LiveServer, clock: Clock): Signals & { flush()
     for (const [cellRoom, batch] of batchesByCellRoom) {
       const pulses = mergePulsesByShift(batch.pulses);
       const shiftRooms = pulses.map((pulse) => rooms.shift(pulse.id, batch.minTier));
-      io.to([cellRoom, ...shiftRooms]).emit('shifts', pulses);
+      publishSignal({ rooms: [cellRoom, ...shiftRooms], pulses });
     }
-    for (const message of groupStaleMessages(topicsByRoom))
-      io.to(message.rooms).emit('stale', message.topics);
+    for (const message of groupStaleMessages(topicsByRoom)) publishSignal(message);
     topicsByRoom.clear();
     batchesByCellRoom.clear();
   }

@@ -3,7 +3,7 @@ import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool, PoolClient } from 'pg';
 import { Server } from 'socket.io';
-import type { LiveServer } from './signals';
+import type { LiveServer } from './live-server';
 
 const MAX_MESSAGE_BYTES = 4096;
 

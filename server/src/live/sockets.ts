@@ -1,11 +1,11 @@
 import { id } from '@relevo/domain/api/common';
-import { MAX_FOLLOWED_SHIFTS, type ClientEvents, type ServerEvents } from '@relevo/domain/live';
+import { MAX_FOLLOWED_SHIFTS } from '@relevo/domain/live';
 import { MINUTE_MS } from '@relevo/domain/time';
-import type { Socket } from 'socket.io';
 import { z } from 'zod';
 import { findViewerWithoutRenewal } from '../auth/sessions';
 import type { Context } from '../context';
-import { rooms, type LiveServer, type SocketData } from './signals';
+import type { LiveServer, LiveSocket } from './live-server';
+import { rooms } from './signals';
 import { listAllowedRooms } from './socket-rooms';
 
 const MAX_SOCKETS_PER_ACCOUNT = 20;
@@ -14,8 +14,6 @@ const MAX_PACKETS_PER_MINUTE = 300;
 const REAUTHORIZE_INTERVAL_MS = MINUTE_MS;
 
 const followedShiftIdsSchema = z.array(id).max(MAX_FOLLOWED_SHIFTS);
-
-type LiveSocket = Socket<ClientEvents, ServerEvents, Record<string, never>, SocketData>;
 
 /** Counts on the transport, so that handshake packets with an invalid token are limited too. */
 function limitPacketRate({ clock }: Context, connection: LiveSocket['conn']): void {

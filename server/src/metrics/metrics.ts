@@ -3,7 +3,7 @@ import { Gauge, Histogram, Registry } from 'prom-client';
 import type { ServerPools } from '../db/server-pools';
 import type { Routes } from '../http/routes';
 import type { Sweep } from '../jobs/sweep';
-import type { LiveServer } from '../live/signals';
+import type { LiveServer } from '../live/live-server';
 
 export interface Metrics {
   registry: Registry;
