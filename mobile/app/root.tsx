@@ -6,8 +6,8 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from '@/components/layout/GestureRoot';
 import { ToastHost } from '@/components/overlay/ToastHost';
 import { CrashGuard } from '@/components/states/CrashGuard';
 import { colors } from '@/constants/theme';
@@ -58,7 +58,7 @@ export function Root({ apiUrl, pushGateway }: Props): ReactNode {
   // A browser swaps a font in when it arrives. A phone would keep text laid out in the wrong one.
   if (!fontsLoaded && !fontError && Platform.OS !== 'web') return null;
   return (
-    <GestureHandlerRootView role="main" style={styles.root}>
+    <GestureRoot role="main" style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
         <QueryClientProvider client={queryClient}>
@@ -69,7 +69,7 @@ export function Root({ apiUrl, pushGateway }: Props): ReactNode {
           </CrashGuard>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

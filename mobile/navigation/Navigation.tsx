@@ -7,6 +7,7 @@ import { DeletionScreen } from '@/app/deletion';
 import { ProfileSetupScreen } from '@/app/profile-setup';
 import { WelcomeScreen } from '@/app/welcome';
 import { Body } from '@/components/layout/Body';
+import { useSwipeModule } from '@/components/my-shifts/LazySwipeToCancel';
 import { Skeleton } from '@/components/states/Skeleton';
 import { colors } from '@/constants/theme';
 import { currentStage, useStage } from '@/hooks/useStage';
@@ -19,6 +20,8 @@ import { WORKER_SCREENS, WORKER_TABS } from './worker-screens';
 const DeskStack = lazy(() => import('./DeskStack'));
 
 function WorkerTabs(): ReactNode {
+  // Preloaded, because the cards of My shifts remount if the module arrives after them.
+  useSwipeModule();
   return <TabNavigator screens={WORKER_TABS} />;
 }
 

@@ -15,7 +15,7 @@ import { TravelWarnings } from '../booking/TravelWarnings';
 import { Callout } from '../Callout';
 import { ShiftCard } from '../shift/ShiftCard';
 import { TextButton } from '../TextButton';
-import { SwipeToCancel } from './SwipeToCancel';
+import { LazySwipeToCancel } from './LazySwipeToCancel';
 
 interface Props {
   booking: Booking;
@@ -37,7 +37,7 @@ export function UpcomingBookingCard({ booking, travelWarnings, now }: Props): Re
 
   return (
     <>
-      <SwipeToCancel enabled={isCancellable && !isOffline} onSwipe={openDialog}>
+      <LazySwipeToCancel enabled={isCancellable && !isOffline} onSwipe={openDialog}>
         {isCurrentBooking(booking, now) ? (
           <CurrentShiftCard booking={booking} cancelAction={cancelButton} />
         ) : (
@@ -55,7 +55,7 @@ export function UpcomingBookingCard({ booking, travelWarnings, now }: Props): Re
             <TravelWarnings warnings={travelWarnings} />
           </ShiftCard>
         )}
-      </SwipeToCancel>
+      </LazySwipeToCancel>
       {isDialogOpen && <CancelBookingDialog booking={booking} onClose={() => setIsDialogOpen(false)} />}
     </>
   );
