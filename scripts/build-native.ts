@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { EXPO_CLI, EXPO_ENV } from './expo';
+import { EXPO_CLI, EXPO_ENV, HAS_HERMES_COMPILER } from './expo';
 
 // Exports the production JavaScript for both phones. It needs neither Apple's nor Google's SDK.
 const exportArguments = [
@@ -12,8 +12,7 @@ const exportArguments = [
   'dist-native',
 ];
 
-// The Hermes compiler has no binary for Linux on Arm.
-if (process.platform === 'linux' && process.arch === 'arm64') exportArguments.push('--no-bytecode');
+if (!HAS_HERMES_COMPILER) exportArguments.push('--no-bytecode');
 
 execFileSync(process.execPath, [EXPO_CLI, 'export', ...exportArguments], {
   cwd: 'mobile',

@@ -9,3 +9,6 @@ export const EXPO_ENV = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };
+
+/** The Hermes compiler has no binary for Linux on Arm. */
+export const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@relevo/domain/time';
+import { callProbe, PROBE_SOURCE } from '../../bench/app/probe';
 import { blockApi, getShiftRows, recordApiRequests, waitForLiveConnection } from './support/feed';
 import { button, expect, shown, test } from './support/fixtures';
 
@@ -31,6 +32,22 @@ test('Shift detail renders from the row before its request completes', async ({ 
 
   await expect(shown(page, 'Closed-toe shoes, long pants')).toBeVisible();
   await expect(button(page, 'Book · $135.00')).toBeEnabled();
+});
+
+test('one spot changing renders one row', async ({ page, world, openAs }) => {
+  const shift = await world.addShift({ headcount: 1, rateCents: 1800 });
+  await world.addShift({ rateCents: 2000 });
+  const otherWorker = await world.addWorker();
+  await page.addInitScript(PROBE_SOURCE);
+  await Promise.all([waitForLiveConnection(page), openAs(await world.addWorker())]);
+  await expect(getShiftRows(page)).toHaveCount(2);
+  await page.waitForLoadState('networkidle');
+  await callProbe(page, 'takeFormattedAmounts');
+
+  await otherWorker.post(`/shifts/${shift.id}/book`);
+
+  await expect(button(page, /Filled/)).toBeVisible();
+  expect(await callProbe(page, 'takeFormattedAmounts')).toEqual([135, 18]);
 });
 
 test('an idle feed makes no requests', async ({ page, world, openAs }) => {

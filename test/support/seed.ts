@@ -20,7 +20,7 @@ export const HOME = { lat: 41.8858, lng: -87.6181 };
 
 /** The instant at which Chicago's clocks read "2027-01-11 09:00". */
 export function chicago(reading: string) {
-  const [date, time] = reading.split(' ');
+  const [date = '', time = ''] = reading.split(' ');
   return instantAt({ date, time }, 'America/Chicago')!;
 }
 
