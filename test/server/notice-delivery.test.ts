@@ -44,6 +44,16 @@ describe('mail', () => {
     ]);
   });
 
+  test("never goes to a phone account's unverified payout e-mail", async ({ world }) => {
+    const worker = await world.addWorker({ authId: PHONE });
+    await worker.post(`/shifts/${(await world.addShift()).id}/book`);
+    await world.sweep('deliver-notices');
+    expect(world.outbox.mail.sent).toEqual([]);
+    expect(world.outbox.sms.sent).toEqual([
+      { to: PHONE, text: expect.stringContaining("Relevo: You're booked") },
+    ]);
+  });
+
   test('for a payout e-mail change is replaced by a text to the sign-in phone', async ({ world }) => {
     const worker = await world.addWorker({ authId: PHONE });
     await worker.patch('/me', { payoutEmail: 'changed@example.com' });

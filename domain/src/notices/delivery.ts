@@ -1,5 +1,4 @@
-import { isPhone } from '../contact';
-import type { NoticeEvent, NoticeKind } from '../notice-events';
+import type { NoticeEvent } from '../notice-events';
 import { wallClock } from '../site-time';
 import { DAY_MS, epochMs, HOUR_MS, MINUTE_MS, type Instant } from '../time';
 
@@ -14,18 +13,6 @@ const ALERT_DELIVERY_TTL_MS = 30 * MINUTE_MS;
 export function isQuietHours(now: Instant, timeZone: string): boolean {
   const { time } = wallClock(now, timeZone);
   return time >= '21:00' || time < '08:00';
-}
-
-/**
- * The address that a notice is sent to. A phone account gets mail at its payout e-mail, except for the notice that
- * this address changed, which must reach the sign-in contact.
- */
-export function selectNoticeContact(
-  kind: NoticeKind,
-  user: { authId: string; payoutEmail: string | null },
-): string {
-  if (kind === 'payout_email_changed' || !isPhone(user.authId)) return user.authId;
-  return user.payoutEmail ?? user.authId;
 }
 
 export type UnsentNotice = NoticeEvent & {

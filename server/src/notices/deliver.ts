@@ -1,4 +1,5 @@
-import { isDeliverable, selectNoticeContact } from '@relevo/domain/notices/delivery';
+import { isPhone } from '@relevo/domain/contact';
+import { isDeliverable } from '@relevo/domain/notices/delivery';
 import { formatNotice } from '@relevo/domain/notices/format-notice';
 import type { Context } from '../context';
 import { sendToContact } from '../mail/send-to-contact';
@@ -10,13 +11,25 @@ import type { DeliveryChannel } from './tables';
 const SEND_BATCH_SIZE = 10;
 const MAX_BATCHES_PER_RUN = 20;
 
+/** Uses the sign-in contact. The payout e-mail is unverified, and a notice says where and when someone works. */
+function sendToSignInContact(ctx: Context, delivery: Delivery): Promise<void> {
+  const { authId, locale } = delivery;
+  const { subject, text } = formatNoticeMail(delivery, locale, ctx.publicUrl);
+  // An SMS has no subject and no sender name.
+  const smsText = `Relevo: ${subject}\n${text}`;
+  return sendToContact(ctx, authId, { subject, text: isPhone(authId) ? smsText : text });
+}
+
 async function sendMessage(ctx: Context, delivery: Delivery): Promise<void> {
-  if (delivery.device === null) {
-    const mail = formatNoticeMail(delivery, delivery.locale, ctx.publicUrl);
-    return sendToContact(ctx, selectNoticeContact(delivery.kind, delivery), mail);
-  }
+  const { device } = delivery;
+  if (device === null) return sendToSignInContact(ctx, delivery);
   if (!ctx.push) throw new Error(`Delivery ${delivery.id} requires a push sender, but ctx.push is undefined`);
-  return withinDeadline(ctx.push.send({ ...delivery.device, ...formatNotice(delivery, delivery.locale) }));
+  try {
+    await withinDeadline(ctx.push.send({ ...device, ...formatNotice(delivery, delivery.locale) }));
+  } catch (error) {
+    // Push services quote the token that they reject, and this error is logged.
+    throw new Error(`push.send failed: ${String(error).replaceAll(device.token, '[token]')}`);
+  }
 }
 
 /** A rejected send leaves the row in the queue, where the claim has already scheduled its retry. */

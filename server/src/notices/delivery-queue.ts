@@ -11,7 +11,6 @@ const MAX_BACKOFF_EXPONENT = 4;
 export type Delivery = UnsentNotice & {
   id: number;
   authId: string;
-  payoutEmail: string | null;
   locale: Locale;
   anonymisedAt: Date | null;
   /** Null on the `contact` channel. */
@@ -73,7 +72,7 @@ export async function claimDeliveries(
       ))
       returning id, notice_id, device_token
     )
-    select claimed.id, kind, "values", notices.created_at, auth_id, payout_email, locale, anonymised_at,
+    select claimed.id, kind, "values", notices.created_at, auth_id, locale, anonymised_at,
       (
         select json_build_object('token', token, 'platform', platform)
         from device_tokens where token = claimed.device_token

@@ -1,7 +1,7 @@
 import type { NoticeEvent } from '@relevo/domain/notice-events';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-/** `contact` is e-mail, or SMS for a security notice to a phone sign-in. */
+/** `contact` is an e-mail or an SMS to the sign-in contact. */
 export type DeliveryChannel = 'contact' | 'push';
 
 export interface NoticeTables {
