@@ -166,3 +166,42 @@ test('pending reviews page oldest first', async ({ world }) => {
     { id: newerReview.id },
   ]);
 });
+
+describe('after operations cancel a shift', () => {
+  async function createCancelledBooking(world: World, startInHours: number) {
+    const ops = await world.addOps();
+    const worker = await world.addWorker();
+    const booking = await world.addBooking(worker, await world.addShift({ inHours: startInHours }));
+    await ops.post(`/ops/shifts/${booking.shiftId}/cancel`, { reason: 'The site lost power.' });
+    return { ops, worker, booking };
+  }
+
+  test('a worker whose check-in failed is paid for the hours before the cancellation', async ({ world }) => {
+    const { ops, worker, booking } = await createCancelledBooking(world, -3);
+    const { body: review } = await requestReview(worker, booking, 'check_in');
+
+    await ops.post(`/ops/reviews/${review.id}/answer`, { ...UPHOLD, minutes: 180, rating: 5 });
+
+    expect((await worker.get(`/bookings/${booking.id}`)).body).toMatchObject({
+      status: 'approved',
+      cancelCause: null,
+      payLines: [{ amountCents: 5400 }],
+      shift: { status: 'cancelled', bookedCount: 1 },
+    });
+  });
+
+  test('a replacement shift does not block that pay', async ({ world }) => {
+    const { ops, worker, booking } = await createCancelledBooking(world, -3);
+    await world.addBooking(worker, await world.addShift({ inHours: 1 }));
+    const { body: review } = await requestReview(worker, booking, 'check_in');
+
+    await ops.post(`/ops/reviews/${review.id}/answer`, { ...UPHOLD, minutes: 180, rating: 5 });
+
+    expect((await worker.get('/earnings')).body.approvedCents).toBe(5400);
+  });
+
+  test('there is nothing to review if it had not started', async ({ world }) => {
+    const { worker, booking } = await createCancelledBooking(world, 1);
+    expect((await requestReview(worker, booking, 'check_in')).body.code).toBe('not_reviewable');
+  });
+});

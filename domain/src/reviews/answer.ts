@@ -6,16 +6,18 @@ import { formatDuration } from '../format';
 import { payCents } from '../pay';
 import { invalid, Refusal } from '../refusal';
 import { epochMs, type Instant } from '../time';
+import { isCancelledAfterStart } from './request';
 
 export type ReviewRemedy = Pick<Review, 'restoredReliability' | 'addedMinutes' | 'addedCents'>;
 
 /** `correction` adds a line to approved pay. `approval` settles a booking that was never approved. */
 export type PayRemedyKind = 'correction' | 'approval';
 
-/** Returns null while `booking` cannot be paid: it was cancelled, or the shift is still in progress. */
-export function getPayRemedyKind({ status, shift }: Booking, now: Instant): PayRemedyKind | null {
+/** Returns null while `booking` cannot be paid: it was cancelled before the start, or is still in progress. */
+export function getPayRemedyKind(booking: Booking, now: Instant): PayRemedyKind | null {
+  const { status, shift } = booking;
   if (status === 'approved') return 'correction';
-  if (status === 'submitted') return 'approval';
+  if (status === 'submitted' || isCancelledAfterStart(booking)) return 'approval';
   const hasEnded = epochMs(now) >= epochMs(shift.endAt);
   return hasEnded && (status === 'booked' || status === 'no_show') ? 'approval' : null;
 }

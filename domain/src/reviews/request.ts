@@ -14,6 +14,12 @@ export const validateReviewMessage = textRule({
   required: { en: 'Tell us what happened.', es: 'Cuéntanos qué pasó.' },
 });
 
+/** True when operations cancelled the shift after its start. A worker whose check-in failed may be owed wages. */
+export function isCancelledAfterStart({ cancelCause, cancelledAt, shift }: Booking): boolean {
+  if (cancelCause !== 'shift_cancelled' || cancelledAt === null) return false;
+  return epochMs(cancelledAt) > epochMs(shift.startAt);
+}
+
 function findCheckInWindowStart(booking: Booking, now: Instant): string | null {
   const { startAt, endAt } = booking.shift;
   switch (booking.status) {
@@ -24,7 +30,9 @@ function findCheckInWindowStart(booking: Booking, now: Instant): string | null {
       return getMinutesLate(booking) > 0 ? endAt : null;
     case 'no_show':
       return booking.settledAt;
-    default:
+    case 'cancelled':
+      return isCancelledAfterStart(booking) ? booking.cancelledAt : null;
+    case 'approved':
       return null;
   }
 }

@@ -1,7 +1,5 @@
-import type { Booking } from '@relevo/domain/api/booking';
 import type { ReviewAnswer, ReviewFacts } from '@relevo/domain/api/reviews';
-import type { ApprovalRequest } from '@relevo/domain/api/timesheet';
-import { notFound, Refusal } from '@relevo/domain/refusal';
+import { notFound } from '@relevo/domain/refusal';
 import { calculateRemedy, findReviewAnswerError, type ReviewRemedy } from '@relevo/domain/reviews/answer';
 import { labelOf } from '@relevo/domain/shift-label';
 import type { Tx } from '../db/transaction';
@@ -9,32 +7,11 @@ import { recordHistory } from '../history/record';
 import { notify } from '../notices/notify';
 import { insertPayLine } from '../payouts/pay-lines';
 import { changeReliability } from '../reputation/ledger';
-import { errorCode } from '../startup-error';
-import { applyApproval } from '../timesheets/approve';
 import { lockBookingForDecision } from '../timesheets/decision';
 import { getHistorySubject } from '../timesheets/update-attendance';
+import { approveBooking } from './approve-booking';
 import { readReviewFacts } from './review-view';
 import { signalReviewChange } from './signals';
-
-const EXCLUSION_VIOLATION = '23P01';
-
-/** A no-show holds no time, so approving it can collide with a shift that the worker booked afterwards. */
-async function approveBooking(
-  tx: Tx,
-  actorId: string,
-  booking: Booking,
-  request: ApprovalRequest,
-): Promise<void> {
-  try {
-    await applyApproval(tx, actorId, booking, request);
-  } catch (error) {
-    if (errorCode(error) !== EXCLUSION_VIOLATION) throw error;
-    throw new Refusal(409, 'overlap', {
-      en: "This worker had another shift at the same time, so this one can't be paid. You can still reverse the penalty.",
-      es: 'Esta persona tenía otro turno a la misma hora, así que este no se puede pagar. Aún puedes anular la penalización.',
-    });
-  }
-}
 
 async function applyRemedy(
   tx: Tx,
