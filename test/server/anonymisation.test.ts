@@ -1,12 +1,15 @@
 import { DELETION_GRACE_MS } from '@relevo/domain/deletion';
 import { ROLE_CRITERIA } from '@relevo/domain/role-criteria';
 import { contactKeyOf } from '@relevo/server/auth/keyed-hash';
+import { updateProfile } from '@relevo/server/profile/update-profile';
+import { submitVerification } from '@relevo/server/roles/submit-verification';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { TEST_START } from '../support/clock';
 import { test } from '../support/payout-test';
 import { addQueuedPayout, postOutcome, runNextSendSweep, UNPAYABLE_EMAIL } from '../support/payouts';
 import type { Person } from '../support/seed';
+import { createAnswers } from '../support/verification-form';
 import { TEST_SECRET, type World } from '../support/world';
 
 const PROFILE = {
@@ -190,4 +193,22 @@ test("an anonymised poster's shifts stay open", async ({ world, ops, worker }) =
   const shift = await world.addShift({ postedBy: ops.id, inHours: 40 * 24 });
   await anonymiseAccount(world, ops);
   expect((await worker.get('/shifts')).body.items).toMatchObject([{ id: shift.id }]);
+});
+
+test('a profile update that was in progress during anonymisation is rejected', async ({ world, worker }) => {
+  const viewer = { user: worker.user, sessionId: 'expired', signedInAt: world.clock.now() };
+  await anonymiseAccount(world, worker);
+  await expect(updateProfile(world.ctx, viewer, { name: PROFILE.name })).rejects.toThrow('unauthorized');
+});
+
+test('an upload that was in progress during anonymisation is rejected', async ({ world, worker }) => {
+  const documents = [new File([DOCUMENT], 'licence.pdf')];
+  await anonymiseAccount(world, worker);
+  await expect(
+    submitVerification(world.ctx, worker.id, {
+      roleId: 'cleaner',
+      answers: createAnswers('cleaner'),
+      documents,
+    }),
+  ).rejects.toThrow('unauthorized');
 });

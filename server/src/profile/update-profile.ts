@@ -3,9 +3,9 @@ import type { User } from '@relevo/domain/api/user';
 import { resolveProfileUpdate } from '@relevo/domain/profile';
 import { assertRecentSignIn } from '@relevo/domain/reauthentication';
 import type { Viewer } from '../auth/sessions';
-import { lockWorkers } from '../bookings/locks';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
+import { lockActiveAccount } from '../deletion/account-lock';
 import { notify } from '../notices/notify';
 import { retryFailedPayouts } from '../payouts/retry';
 import { findPostcode } from './postcodes';
@@ -29,7 +29,7 @@ export async function updateProfile(ctx: Context, viewer: Viewer, update: Profil
   if (Object.keys(columns).length === 0) return viewer.user;
 
   return transact(ctx, async (tx) => {
-    await lockWorkers(tx, [userId]);
+    await lockActiveAccount(tx, userId);
     const previous = await readUser(tx.db, userId);
     const isPayoutEmailChanged =
       update.payoutEmail !== undefined && update.payoutEmail !== previous.payoutEmail;

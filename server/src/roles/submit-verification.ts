@@ -2,9 +2,9 @@ import type { Verification, VerificationRequest } from '@relevo/domain/api/verif
 import { invalid } from '@relevo/domain/refusal';
 import type { RoleId } from '@relevo/domain/roles';
 import { assertCanSubmit, validateAnswers, validateDocumentCount } from '@relevo/domain/verification';
-import { lockWorkers } from '../bookings/locks';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
+import { lockActiveAccount } from '../deletion/account-lock';
 import { normalizeDocument, type NormalizedDocument } from './normalize-document';
 import { readVerification } from './verification-view';
 
@@ -40,7 +40,7 @@ export async function submitVerification(
   for (const file of files.value) documents.push(await normalizeDocument(file));
 
   return transact(ctx, async (tx) => {
-    await lockWorkers(tx, [userId]);
+    await lockActiveAccount(tx, userId);
     await deleteRejectedRequest(tx, userId, roleId);
     const { id: verificationId } = await tx.db
       .insertInto('verifications')
