@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@relevo/domain/time';
-import { afterEach, beforeEach, describe, expect, vi } from 'vitest';
+import { afterEach, describe, expect, vi } from 'vitest';
 import { getPointFromHome, postShift } from '../support/feed-data';
 import type { Person } from '../support/seed';
 import { test } from '../support/server-test';
@@ -90,14 +90,19 @@ describe('pulses', () => {
 });
 
 describe('periodic reauthorization', () => {
-  beforeEach(() => void vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] }));
+  /** Fakes `setInterval` after the server has started, so that only this socket's timer is affected. */
+  function connectWithFakeInterval(world: World, person: Person) {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    return connectSocket(world.url, person);
+  }
+
   afterEach(() => void vi.useRealTimers());
 
   test('stops the pulses of a tier that the worker has lost', async ({ world }) => {
     const newShift = await world.addShift();
     await world.addShift({ minTier: 'trusted' });
     const worker = await world.addWorker({ tier: 'trusted' });
-    const recorder = await connectSocket(world.url, worker);
+    const recorder = await connectWithFakeInterval(world, worker);
 
     await world.db.updateTable('users').set({ tier: 'new' }).execute();
     vi.advanceTimersByTime(MINUTE_MS);
@@ -108,7 +113,7 @@ describe('periodic reauthorization', () => {
   test('disconnects a socket 12 hours after the last operations call', async ({ world }) => {
     const ops = await world.addOps();
     world.clock.advance(11 * HOUR_MS);
-    const recorder = await connectSocket(world.url, ops);
+    const recorder = await connectWithFakeInterval(world, ops);
     vi.advanceTimersByTime(MINUTE_MS);
     await waitForSignals(world, ops, recorder);
 

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { tooManyRequests } from '@relevo/domain/refusal';
 import { MINUTE_MS, secondsUntil, shifted } from '@relevo/domain/time';
 import { sql } from 'kysely';
@@ -16,10 +17,12 @@ export async function limitNetwork(
   address: string,
 ): Promise<void> {
   const now = clock.now();
+  // One IPv6 subscriber controls a whole /64, which normalizeIP maps to one value.
+  const key = keyedHash(appSecret, step, normalizeIP(address));
   const running = sql`sign_in_windows.started_at > ${shifted(now, -NETWORK_WINDOW_MS)}`;
   const { calls, startedAt } = await db
     .insertInto('signInWindows')
-    .values({ key: keyedHash(appSecret, step, address), startedAt: now, calls: 1 })
+    .values({ key, startedAt: now, calls: 1 })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         calls: sql`case when ${running} then sign_in_windows.calls + 1 else 1 end`,

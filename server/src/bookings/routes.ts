@@ -41,7 +41,7 @@ export const registerBookingRoutes: Routes = (api, ctx) => {
   api.post(
     '/bookings/:id/cancel',
     {
-      config: { access: 'worker' },
+      config: { access: 'account' },
       schema: {
         summary: 'Cancel a booking, with a reliability penalty in the last 24 hours',
         params: idParams,
@@ -54,7 +54,7 @@ export const registerBookingRoutes: Routes = (api, ctx) => {
   api.get(
     '/bookings/:id/calendar.ics',
     {
-      config: { access: 'worker' },
+      config: { access: 'account' },
       schema: {
         summary: 'Download a booking as an iCalendar event',
         params: idParams,

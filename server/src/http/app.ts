@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { notFound, tooManyRequests } from '@relevo/domain/refusal';
+import { MINUTE_MS } from '@relevo/domain/time';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { guardAccess } from './access';
+import { registerBodyParsers } from './body-parsers';
 import { closeConnectionsOnDrain } from './drain';
 import { answerError, localeOf } from './errors';
 import { collectRouteSchemas } from './openapi';
@@ -15,6 +17,8 @@ import { serveWebApp } from './web-app';
 
 const MAX_JSON_BYTES = 64 * 1024;
 const CALLS_PER_MINUTE = 3000;
+/** Frees the memory of a stalled upload. It exceeds the app's upload timeout. */
+const RECEIVE_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export function createHttpApp(log: FastifyBaseLogger, trustProxy: number | string[] | undefined): Api {
   const app = fastify({
@@ -23,6 +27,7 @@ export function createHttpApp(log: FastifyBaseLogger, trustProxy: number | strin
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: RECEIVE_TIMEOUT_MS,
     trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
     frameworkErrors: answerError,
     // A request that arrives on an open connection during shutdown is served, with `Connection: close`.
@@ -39,12 +44,7 @@ export function createHttpApp(log: FastifyBaseLogger, trustProxy: number | strin
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
-
-  // Many clients label every POST as JSON, even one with no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    parseJson(request, body || '{}', done),
-  );
+  registerBodyParsers(app);
   return app;
 }
 
@@ -90,7 +90,7 @@ export async function mountRoutes(
     await api.register(rateLimit, {
       max: CALLS_PER_MINUTE,
       keyGenerator: (request) =>
-        request.routeOptions.config.access === 'public' ? request.ip : request.viewer.user.id,
+        request.routeOptions.config.access === 'public' ? normalizeIP(request.ip) : request.viewer.user.id,
       errorResponseBuilder: (_request, { ttl }) => tooManyRequests(Math.ceil(ttl / 1000)),
     });
     await collectRouteSchemas(api);

@@ -1,3 +1,4 @@
+import { parseAcceptLanguage } from '@relevo/domain/accept-language';
 import { notFound, Refusal } from '@relevo/domain/refusal';
 import { preferredLocale, type Locale } from '@relevo/domain/wording';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
@@ -41,7 +42,7 @@ function refusalFor(error: FastifyError | Refusal): Refusal {
 }
 
 export const localeOf = (request: FastifyRequest): Locale =>
-  preferredLocale(request.headers['accept-language']?.split(',') ?? []);
+  preferredLocale(parseAcceptLanguage(request.headers['accept-language']));
 
 export function answerError(
   error: FastifyError | Refusal,

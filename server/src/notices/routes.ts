@@ -1,3 +1,4 @@
+import { parseAcceptLanguage } from '@relevo/domain/accept-language';
 import { done, idParams, pageOf } from '@relevo/domain/api/common';
 import { deviceTokenSchema, noticeQuerySchema, noticeSchema } from '@relevo/domain/api/notices';
 import { preferredLocale } from '@relevo/domain/wording';
@@ -18,7 +19,7 @@ export const registerNoticeRoutes: Routes = (api, ctx) => {
       },
     },
     ({ viewer, query, headers }) => {
-      const languageTags = headers['accept-language']?.split(',') ?? [];
+      const languageTags = parseAcceptLanguage(headers['accept-language']);
       const locale = preferredLocale([...languageTags, viewer.user.locale]);
       return listNotices(ctx.db, viewer.user.id, query, locale);
     },

@@ -18,7 +18,7 @@ export const registerReviewRoutes: Routes = (api, ctx) => {
   api.get(
     '/bookings/:id/reviews',
     {
-      config: { access: 'worker' },
+      config: { access: 'account' },
       schema: {
         summary: "A booking's reviews, and those that can still be requested",
         params: idParams,
@@ -31,7 +31,7 @@ export const registerReviewRoutes: Routes = (api, ctx) => {
   api.post(
     '/bookings/:id/reviews',
     {
-      config: { access: 'worker' },
+      config: { access: 'account' },
       schema: {
         summary: 'Request a review of the hours, a penalty or a failed check-in',
         params: idParams,

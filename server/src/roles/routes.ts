@@ -1,26 +1,28 @@
-import multipart from '@fastify/multipart';
 import { idParams, pageOf, pageQuery } from '@relevo/domain/api/common';
 import {
   queuedVerificationSchema,
   roleSchema,
   verificationDecisionSchema,
   verificationDetailSchema,
-  verificationRequestSchema,
   verificationSchema,
 } from '@relevo/domain/api/verification';
 import { DOCUMENT_CONTENT_TYPES } from '@relevo/domain/documents';
 import { buildRoleList } from '@relevo/domain/role-list';
 import { z } from 'zod';
-import type { Routes } from '../http/routes';
+import type { Api, Routes } from '../http/routes';
 import { decideVerification } from './decide-verification';
 import { openDocument } from './open-document';
-import { parseVerificationUpload } from './parse-upload';
-import { submitVerification } from './submit-verification';
+import { registerUploadRoute } from './upload-route';
 import { listPendingVerifications, listUserVerifications, readVerificationDetail } from './verification-view';
 
+/** RFC 8187 forbids the parentheses that `encodeURIComponent` leaves in a sanitized `fileName`. */
+function formatContentDisposition(fileName: string): string {
+  const encodedName = encodeURIComponent(fileName).replaceAll('(', '%28').replaceAll(')', '%29');
+  return `attachment; filename*=UTF-8''${encodedName}`;
+}
+
 export const registerRoleRoutes: Routes = (api, ctx) => {
-  // `parseVerificationUpload` reports an oversized file itself, with the file's name.
-  api.register(multipart, { throwFileSizeLimit: false });
+  api.register((uploadApi: Api) => registerUploadRoute(uploadApi, ctx));
 
   api.get(
     '/roles',
@@ -35,21 +37,6 @@ export const registerRoleRoutes: Routes = (api, ctx) => {
       const verifications = await listUserVerifications(ctx.db, viewer.user.id);
       return { items: buildRoleList(verifications, locale), nextCursor: null };
     },
-  );
-
-  api.post(
-    '/verifications',
-    {
-      config: { access: 'worker' },
-      preValidation: parseVerificationUpload,
-      schema: {
-        summary: 'Request verification for a role',
-        consumes: ['multipart/form-data'],
-        body: verificationRequestSchema,
-        response: { 200: verificationSchema },
-      },
-    },
-    ({ viewer, body }) => submitVerification(ctx, viewer.user.id, body),
   );
 
   api.get(
@@ -67,7 +54,7 @@ export const registerRoleRoutes: Routes = (api, ctx) => {
       const { fileName, contentType, content } = await openDocument(ctx, viewer.user, params.id);
       return reply
         .type(contentType)
-        .header('content-disposition', `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`)
+        .header('content-disposition', formatContentDisposition(fileName))
         .send(content);
     },
   );

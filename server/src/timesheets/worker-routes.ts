@@ -11,7 +11,7 @@ export const registerAttendanceRoutes: Routes = (api, ctx) => {
   api.get(
     '/bookings/:id',
     {
-      config: { access: 'worker' },
+      config: { access: 'account' },
       schema: {
         summary: 'Read a booking with its pay lines and their payout state',
         params: idParams,
@@ -24,7 +24,7 @@ export const registerAttendanceRoutes: Routes = (api, ctx) => {
   api.post(
     '/bookings/:id/checkin',
     {
-      config: { access: 'worker' },
+      config: { access: 'account' },
       schema: {
         summary: 'Check in within 500 m of the site',
         params: idParams,
@@ -38,7 +38,7 @@ export const registerAttendanceRoutes: Routes = (api, ctx) => {
   api.post(
     '/bookings/:id/checkout',
     {
-      config: { access: 'worker' },
+      config: { access: 'account' },
       schema: { summary: 'Check out and submit the timesheet', params: idParams, response: { 200: booking } },
     },
     ({ viewer, params }) => transact(ctx, (tx) => checkOut(tx, viewer.user.id, params.id)),
