@@ -16,7 +16,10 @@ export const createDatabaseIfMissing = (url: string): Promise<void> =>
     const { rowCount } = await pool.query('select from pg_database where datname = $1', [
       getDatabaseName(url),
     ]);
-    if (rowCount === 0) await pool.query(`create database ${pg.escapeIdentifier(getDatabaseName(url))}`);
+    if (rowCount !== 0) return;
+    // A cluster that was initialised without a locale defaults to SQL_ASCII.
+    const name = pg.escapeIdentifier(getDatabaseName(url));
+    await pool.query(`create database ${name} template template0 encoding 'UTF8'`);
   });
 
 export const dropDatabase = (url: string): Promise<void> =>

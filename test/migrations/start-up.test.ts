@@ -1,6 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { migrate } from '@relevo/server/db/migrate';
 import { withDatabase } from '@relevo/server/db/one-off';
 import { expect, onTestFinished, test } from 'vitest';
+import { dropDatabase, localDatabaseUrl, siblingUrl } from '../../dev/database';
 import { MIGRATIONS } from '../../server/migrations';
 import { holdLock } from '../faults/support/locks';
 import { apiClient } from '../support/api-client';
@@ -53,3 +55,13 @@ test('a database that is newer than the code is refused in one line', () =>
       output: 'The database at DATABASE_URL is newer than this code. Run the newer release of Relevo.',
     });
   }));
+
+test('a database that is not UTF-8 is refused', async () => {
+  const name = `relevo_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = siblingUrl(localDatabaseUrl(), name);
+  const statement = `create database ${name} template template0 encoding 'SQL_ASCII' locale 'C'`;
+  await runStatement(siblingUrl(databaseUrl, 'postgres'), statement);
+  onTestFinished(() => dropDatabase(databaseUrl));
+
+  await expect(migrate(databaseUrl)).rejects.toThrow('has the encoding SQL_ASCII');
+});

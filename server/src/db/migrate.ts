@@ -13,6 +13,16 @@ const migrations = Object.fromEntries(
   ]),
 );
 
+/** In another encoding the migrations succeed, but `normalize()` then fails whenever a name is saved. */
+async function assertUtf8Encoding(pool: Pool): Promise<void> {
+  const { rows } = await pool.query<{ server_encoding: string }>('show server_encoding');
+  const encoding = rows[0]?.server_encoding;
+  if (encoding === 'UTF8') return;
+  throw new StartupError(
+    `The database at DATABASE_URL has the encoding ${encoding}. Create it with: createdb --encoding=UTF8 --template=template0 NAME`,
+  );
+}
+
 async function applyMigrations(pool: Pool): Promise<void> {
   const migrator = new Migrator({ db: dbOn(pool), provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
@@ -26,14 +36,15 @@ async function applyMigrations(pool: Pool): Promise<void> {
   await runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });
 }
 
-/** Brings our tables and the job queue's up to date. Processes that start together take turns. */
+/** Applies our migrations and the job queue's. An advisory lock serialises concurrent processes. */
 export const migrate = (url: string): Promise<void> =>
   withDatabase(url, async (pool) => {
-    const turn = await pool.connect();
+    await assertUtf8Encoding(pool);
+    const lockClient = await pool.connect();
     try {
-      await turn.query(`select pg_advisory_lock(hashtext('relevo migrations'))`);
+      await lockClient.query(`select pg_advisory_lock(hashtext('relevo migrations'))`);
       await applyMigrations(pool);
     } finally {
-      turn.release(true);
+      lockClient.release(true);
     }
   });
