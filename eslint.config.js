@@ -14,9 +14,22 @@ const TOO_HEAVY_FOR_THE_APP = {
 
 const restricted = (...patterns) => ({ '@typescript-eslint/no-restricted-imports': ['error', { patterns }] });
 
+/**
+ * TypeScript checks global names itself. In its files, the 1,100 browser globals would only be serialized
+ * by eslint-plugin-import once for each import that it follows, which triples the run time.
+ */
+function limitGlobalsToJavaScript(config) {
+  const { globals, ...languageOptions } = config.languageOptions ?? {};
+  if (!globals) return config;
+  return [
+    { ...config, languageOptions },
+    { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals } },
+  ];
+}
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/dist-*', '**/.expo', '**/expo-env.d.ts', 'test-results', 'screenshots']),
-  expo,
+  expo.map(limitGlobalsToJavaScript),
   {
     settings: {
       'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
