@@ -20,7 +20,7 @@ export interface WorldOptions extends Partial<
   realTime?: boolean;
 }
 
-/** Starts the real server in this process. Sweeps run only through `sweep(name)` until `startTimedWork()`. */
+/** Starts the real server in this process. Sweeps run only through `sweep(name)` until `runSweepsOnWake()`. */
 export async function startWorld(
   databaseUrl: string,
   { providers, realTime, ...options }: WorldOptions = {},
@@ -36,6 +36,18 @@ export async function startWorld(
   if (!realTime) clock.jumpTo(TEST_START);
   const url = `http://127.0.0.1:${server.port}`;
   const { ctx } = server;
+  let wokenSweeps: Promise<unknown> = Promise.resolve();
+
+  const runSweep = (name: SweepName) => SWEEPS.find((sweep) => sweep.name === name)!.run(ctx);
+
+  /** Unlike the job queue, this has no schedule: one on the machine's clock would race with a test's steps. */
+  function runSweepsOnWake() {
+    ctx.wake = (name) => {
+      wokenSweeps = wokenSweeps
+        .then(() => runSweep(name))
+        .catch((err) => log.error({ err, sweep: name }, 'sweep failed'));
+    };
+  }
 
   return {
     url,
@@ -47,9 +59,12 @@ export async function startWorld(
     logLines,
     stranger: apiClient(url),
     ...seeder(ctx.db, clock, url),
-    sweep: (name: SweepName) => SWEEPS.find((sweep) => sweep.name === name)!.run(ctx),
+    sweep: runSweep,
+    runSweepsOnWake,
     startTimedWork: server.startTimedWork,
     async close() {
+      ctx.wake = () => undefined;
+      await wokenSweeps;
       await server.close();
       await deleteAllRows(databaseUrl);
     },

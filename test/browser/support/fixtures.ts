@@ -21,7 +21,7 @@ function watchForFaults(context: BrowserContext, faults: string[]) {
 
 export interface Fixtures {
   worldOptions: WorldOptions;
-  /** The real server with its timed work running, serving the built web app. */
+  /** The real server, serving the built web app. A sweep runs when a write wakes it, never on a schedule. */
   world: World;
   /** Console errors and outside requests. Any that are left when the test ends fail it. */
   faults: string[];
@@ -39,7 +39,7 @@ export const test = base.extend<Fixtures, { databaseUrl: string }>({
 
   async world({ databaseUrl, worldOptions }, provide) {
     const world = await startWorld(databaseUrl, { webRoot: resolve('mobile/dist'), ...worldOptions });
-    world.startTimedWork();
+    world.runSweepsOnWake();
     await provide(world);
     const failures = world.logLines.filter((line) => /(request|sweep) failed/.test(line));
     await world.close();
@@ -74,13 +74,14 @@ export const test = base.extend<Fixtures, { databaseUrl: string }>({
       const language = locale?.startsWith('es') ? 'es' : user.locale;
       await world.db.updateTable('users').set({ locale: language }).where('id', '=', id).execute();
       const saved = (state: object) => JSON.stringify({ state, version: 0 });
-      await on.goto('/health');
-      await on.evaluate((items) => void Object.assign(localStorage, items), {
+      const sessionScript = await on.addInitScript((items) => void Object.assign(localStorage, items), {
         'relevo.token': token,
         'relevo.account': saved({ user: { ...user, locale: language } }),
         'relevo.clock': saved({ aheadMs: world.clock.now().getTime() - Date.now() }),
       });
       await on.goto(path);
+      // A later navigation must find only what the app itself has saved.
+      await sessionScript.dispose();
       return on;
     }),
 });
