@@ -1,10 +1,10 @@
 import { mkdirSync } from 'node:fs';
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { LOCALES, REGIONAL_LOCALE, type Locale } from '@relevo/domain/wording';
 import sharp from 'sharp';
 import { translators, type Translate } from '../../mobile/locales';
 import { expect, test, type Fixtures } from '../browser/support/fixtures';
+import { findAccessibilityViolations } from './accessibility';
 
 const PHONE = { width: 390, height: 844 };
 const SIZES = [{ width: 320, height: 640 }, PHONE, { width: 1280, height: 844 }];
@@ -45,14 +45,7 @@ export function scene(title: string, play: (stage: Stage) => Promise<void>) {
         async function capture(name: string) {
           await page.evaluate(() => document.fonts.ready);
           if (project.name === 'screenshots') await photograph(page, `screenshots/${name}.${locale}.png`);
-          const { violations } = await new AxeBuilder({ page })
-            .setLegacyMode()
-            .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-            .analyze();
-          const found = violations.flatMap(({ id, nodes }) =>
-            nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-          );
-          expect.soft(found, `axe on ${name}`).toEqual([]);
+          expect.soft(await findAccessibilityViolations(page), `axe on ${name}`).toEqual([]);
         }
         await play({ page, world, openAs, faults, locale, t: translators[locale], capture });
       });
