@@ -1,10 +1,9 @@
-import { openSession } from '@relevo/server/auth/sessions';
 import { button, expect, field, shown, test } from './support/fixtures';
 import { requestSignInCode } from './support/profile-actions';
 
 test('requesting deletion signs out every device', async ({ page, world, openAs, newDevice }) => {
   const worker = await world.addWorker();
-  const token = await openSession(world.db, worker.id, world.clock.now());
+  const { token } = await world.addSession(worker);
   const otherDevice = await openAs({ ...worker, token }, '/app/earnings', await newDevice());
   await expect(shown(otherDevice, 'No payouts yet')).toBeVisible();
 

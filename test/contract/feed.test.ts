@@ -1,7 +1,8 @@
 import { dayCountsSchema, feedPageSchema, shiftDetailSchema } from '@relevo/domain/api/feed';
 import { postedShiftSchema } from '@relevo/domain/api/ops-shifts';
 import { expect } from 'vitest';
-import { POSTING, type ApiClient } from '../support/scenario';
+import type { ApiClient } from '../support/api-client';
+import { POSTING } from '../support/scenario';
 import { testContract } from './contract-test';
 
 async function listShiftIds(worker: ApiClient, path: string) {

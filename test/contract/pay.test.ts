@@ -1,7 +1,8 @@
 import { booking as bookingSchema } from '@relevo/domain/api/booking';
 import { earningsSchema, payoutDetailSchema } from '@relevo/domain/api/payouts';
 import { expect } from 'vitest';
-import { SAME_DAY_SCHEDULE, SITE_POSITION, type ApiClient } from '../support/scenario';
+import type { ApiClient } from '../support/api-client';
+import { SAME_DAY_SCHEDULE, SITE_POSITION } from '../support/scenario';
 import { testContract } from './contract-test';
 
 async function getEarnings(worker: ApiClient) {

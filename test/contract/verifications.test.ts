@@ -6,7 +6,8 @@ import {
   verificationSchema,
 } from '@relevo/domain/api/verification';
 import { expect } from 'vitest';
-import type { ApiClient, Scenario } from '../support/scenario';
+import type { ApiClient } from '../support/api-client';
+import type { Scenario } from '../support/scenario';
 import { createPdf } from '../support/verification-fixtures';
 import { createVerificationForm } from '../support/verification-form';
 import { testContract } from './contract-test';

@@ -5,6 +5,7 @@ import { updateProfile } from '@relevo/server/profile/update-profile';
 import { submitVerification } from '@relevo/server/roles/submit-verification';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { readSuccessBody } from '../support/api-client';
 import { TEST_START } from '../support/clock';
 import { test } from '../support/payout-test';
 import { addQueuedPayout, postOutcome, runNextSendSweep, UNPAYABLE_EMAIL } from '../support/payouts';
@@ -47,57 +48,61 @@ async function findPersonalValues(world: World) {
   return valuesByTable;
 }
 
-async function postSuccessfully(client: Pick<Person, 'post'>, path: string, body?: unknown) {
-  const response = await client.post(path, body);
-  expect(response, path).toMatchObject({ status: 200 });
-  return response.body;
-}
-
 async function addRejectedVerification(worker: Person, ops: Person) {
   const answers = ROLE_CRITERIA.bartender.questions.map(({ id }) => [id, true]);
   const form = new FormData();
   form.append('roleId', 'bartender');
   form.append('answers', JSON.stringify(Object.fromEntries(answers)));
   form.append('documents', new Blob([DOCUMENT]), `${FREE_TEXT}.pdf`);
-  const { id } = await postSuccessfully(worker, '/verifications', form);
-  await postSuccessfully(ops, `/ops/verifications/${id}/decision`, {
-    decision: 'rejected',
-    reason: FREE_TEXT,
-  });
+  const { id } = await readSuccessBody(worker.post('/verifications', form));
+  await readSuccessBody(
+    ops.post(`/ops/verifications/${id}/decision`, {
+      decision: 'rejected',
+      reason: FREE_TEXT,
+    }),
+  );
 }
 
 /** Uses every route that stores text by or about a worker. */
 async function addWorkerWithHistory(world: World, ops: Person) {
   const worker = await world.addWorker({ ...PROFILE, roles: ['picker_packer'] });
   await addRejectedVerification(worker, ops);
-  await postSuccessfully(worker, '/me/device-token', { token: FREE_TEXT, platform: 'ios' });
+  await readSuccessBody(worker.post('/me/device-token', { token: FREE_TEXT, platform: 'ios' }));
 
   const shift = await world.addShift({ inHours: -24 });
   const { id: bookingId } = await world.addBooking(worker, shift);
   const attendance = { checkIn: '09:00', checkOut: '17:00', reason: FREE_TEXT };
-  await postSuccessfully(ops, `/ops/timesheets/${bookingId}/attendance`, attendance);
-  await postSuccessfully(ops, `/ops/timesheets/${bookingId}/approve`, {
-    minutes: 400,
-    rating: 5,
-    reason: FREE_TEXT,
-  });
-  const review = await postSuccessfully(worker, `/bookings/${bookingId}/reviews`, {
-    subject: 'hours',
-    message: FREE_TEXT,
-  });
-  await postSuccessfully(ops, `/ops/reviews/${review.id}/answer`, {
-    decision: 'declined',
-    reason: FREE_TEXT,
-  });
-  await postSuccessfully(ops, `/ops/workers/${worker.id}/roles/picker_packer/revoke`, { reason: FREE_TEXT });
+  await readSuccessBody(ops.post(`/ops/timesheets/${bookingId}/attendance`, attendance));
+  await readSuccessBody(
+    ops.post(`/ops/timesheets/${bookingId}/approve`, {
+      minutes: 400,
+      rating: 5,
+      reason: FREE_TEXT,
+    }),
+  );
+  const review = await readSuccessBody(
+    worker.post(`/bookings/${bookingId}/reviews`, {
+      subject: 'hours',
+      message: FREE_TEXT,
+    }),
+  );
+  await readSuccessBody(
+    ops.post(`/ops/reviews/${review.id}/answer`, {
+      decision: 'declined',
+      reason: FREE_TEXT,
+    }),
+  );
+  await readSuccessBody(
+    ops.post(`/ops/workers/${worker.id}/roles/picker_packer/revoke`, { reason: FREE_TEXT }),
+  );
 
-  const run = await postSuccessfully(ops, '/ops/payouts');
+  const run = await readSuccessBody(ops.post('/ops/payouts'));
   await postOutcome(ops, run.items[0].id, 'paid');
   return worker;
 }
 
 async function expireDeletionRequest(world: World, person: Person) {
-  await postSuccessfully(person, '/me/deletion');
+  await readSuccessBody(person.post('/me/deletion'));
   world.clock.advance(DELETION_GRACE_MS);
   await world.renewSessions();
 }
@@ -109,7 +114,7 @@ async function anonymiseAccount(world: World, person: Person) {
 
 test('no table keeps personal data, except the payee in the payout record', async ({ world, ops }) => {
   await expireDeletionRequest(world, await addWorkerWithHistory(world, ops));
-  await postSuccessfully(world.stranger, '/auth/otp/request', { contact: PROFILE.authId });
+  await readSuccessBody(world.stranger.post('/auth/otp/request', { contact: PROFILE.authId }));
   const valuesBefore = Object.values(await findPersonalValues(world)).flat();
   expect(new Set(valuesBefore)).toEqual(new Set(PERSONAL_VALUES));
 
@@ -138,7 +143,7 @@ test('hours approved after anonymisation are still paid', async ({ world, ops, w
     status: 'submitted',
   });
   await anonymiseAccount(world, worker);
-  await postSuccessfully(ops, `/ops/timesheets/${booking.id}/approve`, { minutes: 450, rating: 5 });
+  await readSuccessBody(ops.post(`/ops/timesheets/${booking.id}/approve`, { minutes: 450, rating: 5 }));
   await world.sweep('batch-payouts');
   await runNextSendSweep(world);
   expect(provider.calls).toMatchObject([{ email: 'ana@example.com', amountCents: 13500 }]);
@@ -151,14 +156,16 @@ test('a no-show review upheld after anonymisation is still paid', async ({
   provider,
 }) => {
   const booking = await world.addBooking(worker, await world.addShift({ inHours: -24 }));
-  await postSuccessfully(ops, `/ops/timesheets/${booking.id}/no-show`);
-  const review = await postSuccessfully(worker, `/bookings/${booking.id}/reviews`, {
-    subject: 'penalty',
-    message: 'I was there',
-  });
+  await readSuccessBody(ops.post(`/ops/timesheets/${booking.id}/no-show`));
+  const review = await readSuccessBody(
+    worker.post(`/bookings/${booking.id}/reviews`, {
+      subject: 'penalty',
+      message: 'I was there',
+    }),
+  );
   await anonymiseAccount(world, worker);
   const answer = { decision: 'upheld', reason: 'The site confirmed it', minutes: 450, rating: 5 };
-  await postSuccessfully(ops, `/ops/reviews/${review.id}/answer`, answer);
+  await readSuccessBody(ops.post(`/ops/reviews/${review.id}/answer`, answer));
   await world.sweep('batch-payouts');
   await runNextSendSweep(world);
   expect(provider.calls).toMatchObject([{ email: 'ana@example.com', amountCents: 13500 }]);
@@ -169,7 +176,7 @@ test("operations can correct an anonymised worker's failed address", async ({ wo
   const payoutId = await addQueuedPayout(world, ops, worker);
   await runNextSendSweep(world);
   await anonymiseAccount(world, worker);
-  await postSuccessfully(ops, `/ops/payouts/${payoutId}/retry`, { payoutEmail: ' New@Example.com' });
+  await readSuccessBody(ops.post(`/ops/payouts/${payoutId}/retry`, { payoutEmail: ' New@Example.com' }));
   await runNextSendSweep(world);
   expect([...provider.transfersByKey.values()]).toMatchObject([{ email: 'new@example.com' }]);
 });
@@ -180,11 +187,13 @@ test('the retained payee and later free text are erased once nothing is owed', a
     status: 'submitted',
   });
   await anonymiseAccount(world, worker);
-  await postSuccessfully(ops, `/ops/timesheets/${booking.id}/approve`, {
-    minutes: 0,
-    rating: 3,
-    reason: FREE_TEXT,
-  });
+  await readSuccessBody(
+    ops.post(`/ops/timesheets/${booking.id}/approve`, {
+      minutes: 0,
+      rating: 3,
+      reason: FREE_TEXT,
+    }),
+  );
   await world.sweep('anonymise');
   expect(await findPersonalValues(world)).toEqual({});
 });

@@ -1,18 +1,7 @@
 import { expect } from 'vitest';
-import { chicago, type Person } from '../support/seed';
+import { fetchAllIds } from '../support/api-client';
+import { chicago } from '../support/seed';
 import { test } from '../support/server-test';
-
-/** Follows the cursor through pages of two rows. */
-async function fetchBookingIds(worker: Person, tab: string) {
-  const ids: string[] = [];
-  let cursor = '';
-  do {
-    const { body } = await worker.get(`/bookings?tab=${tab}&limit=2&cursor=${cursor}`);
-    ids.push(...body.items.map((booking: { id: string }) => booking.id));
-    cursor = body.nextCursor;
-  } while (cursor);
-  return ids;
-}
 
 test("Upcoming lists the caller's active bookings, earliest first", async ({ world }) => {
   const worker = await world.addWorker();
@@ -24,7 +13,11 @@ test("Upcoming lists the caller's active bookings, earliest first", async ({ wor
   await world.addBooking(worker, await world.addShift({ inHours: 48 }), { status: 'cancelled' });
   await world.addBooking(await world.addWorker(), await world.addShift());
 
-  expect(await fetchBookingIds(worker, 'upcoming')).toEqual([earliest.id, middle.id, latest.id]);
+  expect(await fetchAllIds(worker, '/bookings?tab=upcoming&limit=2')).toEqual([
+    earliest.id,
+    middle.id,
+    latest.id,
+  ]);
 });
 
 test('Past lists ended and cancelled bookings, latest first', async ({ world }) => {
@@ -38,7 +31,11 @@ test('Past lists ended and cancelled bookings, latest first', async ({ world }) 
   });
   await world.addBooking(worker, await world.addShift());
 
-  expect(await fetchBookingIds(worker, 'past')).toEqual([cancelled.id, unattended.id, approved.id]);
+  expect(await fetchAllIds(worker, '/bookings?tab=past&limit=2')).toEqual([
+    cancelled.id,
+    unattended.id,
+    approved.id,
+  ]);
 });
 
 test('a 23:00–02:00 shift is under Upcoming at 00:30', async ({ world }) => {
@@ -49,5 +46,5 @@ test('a 23:00–02:00 shift is under Upcoming at 00:30', async ({ world }) => {
   );
   world.clock.freezeAt(chicago('2027-01-09 00:30'));
 
-  expect(await fetchBookingIds(worker, 'upcoming')).toEqual([booking.id]);
+  expect(await fetchAllIds(worker, '/bookings?tab=upcoming&limit=2')).toEqual([booking.id]);
 });

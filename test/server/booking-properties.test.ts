@@ -43,7 +43,7 @@ test('random concurrent book, cancel and waitlist steps preserve the booking inv
   world,
 }) => {
   const property = fc.asyncProperty(batchesArbitrary, async (batches) => {
-    const workers = await Promise.all(Array.from({ length: WORKER_COUNT }, () => world.addWorker()));
+    const workers = await world.addWorkers(WORKER_COUNT);
     const shifts = await Promise.all(SHIFT_OPTIONS.map((options) => world.addShift(options)));
 
     for (const steps of batches) {

@@ -5,7 +5,6 @@ import { countOutcomes, findBookedUserIds, findInvariantViolations } from '../su
 import type { Person } from '../support/seed';
 import { startServerProcess } from '../support/server-process';
 import { createServerTest } from '../support/server-test';
-import type { World } from '../support/world';
 
 type SendPost = (worker: Person, path: string) => Promise<Answer>;
 
@@ -23,13 +22,10 @@ const test = createServerTest({ realTime: true }).extend<{ sendPost: SendPost }>
   },
 });
 
-const addWorkers = (world: World, workerCount: number) =>
-  Promise.all(Array.from({ length: workerCount }, () => world.addWorker()));
-
 test.for([1, 50])(
   '200 workers racing for a headcount of %i fill it exactly',
   async (headcount, { world, sendPost }) => {
-    const workers = await addWorkers(world, 200);
+    const workers = await world.addWorkers(200);
     const shift = await world.addShift({ headcount });
 
     const responses = await Promise.all(
@@ -46,7 +42,7 @@ test.for([1, 50])(
 );
 
 test('a worker racing for two overlapping shifts gets exactly one', async ({ world, sendPost }) => {
-  const workers = await addWorkers(world, 40);
+  const workers = await world.addWorkers(40);
   const shifts = [
     await world.addShift({ headcount: 50 }),
     await world.addShift({ headcount: 50, inHours: 100 }),
@@ -62,7 +58,7 @@ test('a worker racing for two overlapping shifts gets exactly one', async ({ wor
 });
 
 test('a double tap on the last spot returns one booking to both requests', async ({ world, sendPost }) => {
-  for (const worker of await addWorkers(world, 40)) {
+  for (const worker of await world.addWorkers(40)) {
     const shift = await world.addShift({ headcount: 1 });
     const path = `/shifts/${shift.id}/book`;
 
@@ -78,7 +74,7 @@ test('book and cancel churn keeps the count equal to the acknowledged bookings',
   world,
   sendPost,
 }) => {
-  const workers = await addWorkers(world, 20);
+  const workers = await world.addWorkers(20);
   const shift = await world.addShift({ headcount: 5 });
   const bookPath = `/shifts/${shift.id}/book`;
   const responses: Answer[] = [];
@@ -103,7 +99,7 @@ test('book and cancel churn keeps the count equal to the acknowledged bookings',
 });
 
 test('control: an unguarded check followed by an insert overbooks the shift', async ({ world }) => {
-  const workers = await addWorkers(world, 20);
+  const workers = await world.addWorkers(20);
   const { id: shiftId } = await world.addShift({ headcount: 1 });
 
   async function bookWithoutGuard({ id: userId }: Person) {

@@ -3,7 +3,8 @@ import { readBookingState } from '@relevo/server/bookings/booking-state';
 import { readBooking } from '@relevo/server/bookings/booking-view';
 import { expect } from 'vitest';
 import { IN_SPANISH } from '../support/api-client';
-import { findBookedUserIds, findNoticeKinds } from '../support/booking-assertions';
+import { findBookedUserIds } from '../support/booking-assertions';
+import { fetchNoticeKinds } from '../support/notices';
 import { chicago } from '../support/seed';
 import { test } from '../support/server-test';
 
@@ -44,7 +45,7 @@ test('booking a held shift again returns the same booking and writes nothing', a
   const secondResponse = await worker.post(`/shifts/${shift.id}/book`);
 
   expect(secondResponse.body).toEqual(firstResponse.body);
-  expect(await findNoticeKinds(world.db, worker.id)).toEqual(['booked']);
+  expect(await fetchNoticeKinds(worker)).toEqual(['booked']);
 });
 
 test.for([

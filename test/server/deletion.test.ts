@@ -1,14 +1,7 @@
 import { DAY_MS } from '@relevo/domain/time';
-import { openSession } from '@relevo/server/auth/sessions';
 import { expect } from 'vitest';
-import { apiClient } from '../support/api-client';
 import { test } from '../support/payout-test';
-import type { Person } from '../support/seed';
 import type { World } from '../support/world';
-
-async function openNewSession(world: World, person: Person) {
-  return apiClient(world.url, await openSession(world.db, person.id, world.clock.now()));
-}
 
 const listBookings = (world: World) => world.db.selectFrom('bookings').selectAll().execute();
 
@@ -25,7 +18,7 @@ test('a request keeps a shift that is being worked', async ({ world, worker }) =
 });
 
 test("a request revokes every device's token", async ({ world, worker }) => {
-  const otherDevice = await openNewSession(world, worker);
+  const otherDevice = await world.addSession(worker);
   await worker.post('/me/deletion');
   expect((await worker.get('/me')).status).toBe(401);
   expect((await otherDevice.get('/me')).status).toBe(401);
@@ -34,14 +27,14 @@ test("a request revokes every device's token", async ({ world, worker }) => {
 test('a repeated request keeps the first date', async ({ world, worker }) => {
   const { deletionRequestedAt } = (await worker.post('/me/deletion')).body;
   world.clock.advance(DAY_MS);
-  const session = await openNewSession(world, worker);
+  const session = await world.addSession(worker);
   expect(await session.post('/me/deletion')).toMatchObject({ status: 200, body: { deletionRequestedAt } });
 });
 
 test('withdrawing leaves cancelled bookings cancelled', async ({ world, worker }) => {
   await world.addBooking(worker, await world.addShift());
   await worker.post('/me/deletion');
-  const session = await openNewSession(world, worker);
+  const session = await world.addSession(worker);
   expect((await session.delete('/me/deletion')).body.deletionRequestedAt).toBeNull();
   expect(await listBookings(world)).toMatchObject([{ status: 'cancelled' }]);
 });
@@ -49,7 +42,7 @@ test('withdrawing leaves cancelled bookings cancelled', async ({ world, worker }
 test('a withdrawn request is not anonymised', async ({ world, worker }) => {
   await worker.post('/me/deletion');
   world.clock.advance(29 * DAY_MS);
-  const session = await openNewSession(world, worker);
+  const session = await world.addSession(worker);
   await session.delete('/me/deletion');
   world.clock.advance(2 * DAY_MS);
   await world.sweep('anonymise');

@@ -7,6 +7,7 @@ import { createFeedCriteria, isShiftVisible, toVisibilityFields } from '@relevo/
 import { WHOLE_WEEK } from '@relevo/domain/week';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
+import { fetchAllIds } from '../support/api-client';
 import { TEST_START } from '../support/clock';
 import { HOME, type Person } from '../support/seed';
 import { test } from '../support/server-test';
@@ -74,18 +75,6 @@ async function addRandomShifts(world: World) {
   return shifts.sort(compareShifts);
 }
 
-async function readAllPages(worker: Person, query: object, afterPage?: (page: Shift[]) => Promise<void>) {
-  const shiftIds: string[] = [];
-  let cursor = '';
-  do {
-    const { body } = await worker.get(`/shifts?${toQueryString({ ...query, cursor })}`);
-    shiftIds.push(...body.items.map((shift: Shift) => shift.id));
-    await afterPage?.(body.items);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return shiftIds;
-}
-
 /** Calls `assertResult` for random workers and filters, with the shifts that `isShiftVisible` accepts. */
 async function checkRandomSearches(
   world: World,
@@ -116,7 +105,7 @@ test('the pages of the feed contain exactly the shifts that isShiftVisible accep
   world,
 }) => {
   await checkRandomSearches(world, async (worker, filters, expectedShifts) => {
-    expect(await readAllPages(worker, { ...filters, limit: 7 })).toEqual(
+    expect(await fetchAllIds(worker, `/shifts?${toQueryString({ ...filters, limit: 7 })}`)).toEqual(
       expectedShifts.map((shift) => shift.id),
     );
   });
@@ -134,11 +123,11 @@ test('paging neither skips nor repeats a shift while others are posted and cance
   world.clock.freezeAt(TEST_START);
   await addRandomShifts(world);
   const worker = await world.addWorker({ tier: 'top', radiusKm: 50 });
-  const originalIds = await readAllPages(worker, { limit: 100 });
+  const originalIds = await fetchAllIds(worker, '/shifts?limit=100');
   const unpostedShifts = fc.sample(shiftArbitrary, { ...SAMPLING, numRuns: 40 });
   const postedIds = new Set<string>();
 
-  const pagedIds = await readAllPages(worker, { limit: 9 }, async (page) => {
+  const pagedIds = await fetchAllIds(worker, '/shifts?limit=9', async (page) => {
     await world.db
       .updateTable('shifts')
       .set({ status: 'cancelled' })

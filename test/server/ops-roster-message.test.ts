@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@relevo/domain/time';
 import { expect } from 'vitest';
-import { listNoticeRows, seedBookedShift } from '../support/booked-shift';
+import { seedBookedShift } from '../support/booked-shift';
+import { listNoticeRows } from '../support/notices';
 import { test } from '../support/server-test';
 
 const MESSAGE = { message: 'Use the north gate.' };

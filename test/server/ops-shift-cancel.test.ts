@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
-import { listNoticeRows, seedBookedShift } from '../support/booked-shift';
+import { seedBookedShift } from '../support/booked-shift';
+import { listNoticeRows } from '../support/notices';
 import { chicago } from '../support/seed';
 import { test } from '../support/server-test';
 

@@ -4,7 +4,8 @@ import { transact } from '@relevo/server/db/transaction';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import type { Answer } from '../support/api-client';
-import { listNoticeRows, seedBookedShift } from '../support/booked-shift';
+import { seedBookedShift } from '../support/booked-shift';
+import { listNoticeRows } from '../support/notices';
 import type { Person } from '../support/seed';
 import { test } from '../support/server-test';
 import type { World } from '../support/world';
@@ -18,7 +19,7 @@ async function runWithBookingChurn(
   shiftId: string,
   operation: (round: number) => Promise<Answer>,
 ) {
-  const workers = await Promise.all(Array.from({ length: WORKER_COUNT }, () => world.addWorker()));
+  const workers = await world.addWorkers(WORKER_COUNT);
 
   async function bookAndCancel(worker: Person, shouldCancel: boolean) {
     const response = await worker.post(`/shifts/${shiftId}/book`);

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { fetchAllItems } from '../support/api-client';
 import { chicago, type Person } from '../support/seed';
 import { test } from '../support/server-test';
 import type { World } from '../support/world';
@@ -16,14 +17,8 @@ async function seedShifts(world: World) {
 
 /** Reads one row per page, so that every filter also exercises its cursor. */
 async function listLabels(ops: Person, filter: string) {
-  const labels: string[] = [];
-  let cursor: string | null = '';
-  while (cursor !== null) {
-    const { body } = await ops.get(`/ops/shifts?${filter}&limit=1&cursor=${cursor}`);
-    for (const shift of body.items) labels.push(shift.instructions);
-    cursor = body.nextCursor;
-  }
-  return labels;
+  const shifts = await fetchAllItems(ops, `/ops/shifts?${filter}&limit=1`);
+  return shifts.map((shift) => shift.instructions);
 }
 
 test.for([

@@ -1,18 +1,8 @@
 import { expect } from 'vitest';
+import { fetchAllIds } from '../support/api-client';
 import { createTimesheet, toShiftDayInstant } from '../support/attendance';
-import { chicago, type Person } from '../support/seed';
+import { chicago } from '../support/seed';
 import { test } from '../support/server-test';
-
-async function listIdsPageByPage(ops: Person, tab: string) {
-  const ids: string[] = [];
-  let cursor: string | null = '';
-  while (cursor !== null) {
-    const { body } = await ops.get(`/ops/timesheets?tab=${tab}&limit=1&cursor=${cursor}`);
-    ids.push(...body.items.map((item: { id: string }) => item.id));
-    cursor = body.nextCursor;
-  }
-  return ids;
-}
 
 test.for([
   { options: { booking: { checkInAt: toShiftDayInstant('09:05') } }, expectedFlags: [] },
@@ -36,7 +26,7 @@ test('the waiting list pages submitted and unattended bookings together, oldest 
   await createAt('18:01', 'booked');
 
   const expectedIds = [first.booking.id, second.booking.id, third.booking.id];
-  expect(await listIdsPageByPage(first.ops, 'waiting')).toEqual(expectedIds);
+  expect(await fetchAllIds(first.ops, '/ops/timesheets?tab=waiting&limit=1')).toEqual(expectedIds);
 });
 
 test('the settled list pages by latest decision', async ({ world }) => {
@@ -45,5 +35,8 @@ test('the settled list pages by latest decision', async ({ world }) => {
   });
   const later = await createTimesheet(world, { booking: { status: 'approved' } });
   await createTimesheet(world);
-  expect(await listIdsPageByPage(later.ops, 'settled')).toEqual([later.booking.id, earlier.booking.id]);
+  expect(await fetchAllIds(later.ops, '/ops/timesheets?tab=settled&limit=1')).toEqual([
+    later.booking.id,
+    earlier.booking.id,
+  ]);
 });

@@ -1,7 +1,8 @@
 import { cancelFutureBookings } from '@relevo/server/bookings/cancel-future-bookings';
 import { transact } from '@relevo/server/db/transaction';
 import { expect } from 'vitest';
-import { findBookedUserIds, findNoticeKinds } from '../support/booking-assertions';
+import { findBookedUserIds } from '../support/booking-assertions';
+import { fetchNoticeKinds } from '../support/notices';
 import type { Person } from '../support/seed';
 import { test } from '../support/server-test';
 import type { World } from '../support/world';
@@ -74,7 +75,7 @@ test('over 36 h ahead, concurrent sweeps book the first worker once', async ({ w
   await Promise.all([world.sweep('offer-spots'), world.sweep('offer-spots')]);
 
   expect(await findBookedUserIds(world.db, shift.id)).toEqual([firstWorker.id]);
-  expect(await findNoticeKinds(world.db, firstWorker.id)).toEqual(['waitlist_booked']);
+  expect(await fetchNoticeKinds(firstWorker)).toEqual(['waitlist_booked']);
   expect(await fetchPositions(secondWorker)).toEqual([1]);
 });
 
@@ -94,8 +95,8 @@ test('within 36 h, repeated sweeps alert each worker once and book nobody', asyn
 
   await Promise.all([world.sweep('offer-spots'), world.sweep('offer-spots')]);
 
-  expect(await findNoticeKinds(world.db, firstWorker.id)).toEqual(['waitlist_spot_open']);
-  expect(await findNoticeKinds(world.db, secondWorker.id)).toEqual(['waitlist_spot_open']);
+  expect(await fetchNoticeKinds(firstWorker)).toEqual(['waitlist_spot_open']);
+  expect(await fetchNoticeKinds(secondWorker)).toEqual(['waitlist_spot_open']);
   expect(await findBookedUserIds(world.db, shift.id)).toEqual([]);
 });
 
@@ -108,10 +109,7 @@ test('a second reopening alerts the waitlist again', async ({ world }) => {
 
   await world.sweep('offer-spots');
 
-  expect(await findNoticeKinds(world.db, firstWorker.id)).toEqual([
-    'waitlist_spot_open',
-    'waitlist_spot_open',
-  ]);
+  expect(await fetchNoticeKinds(firstWorker)).toEqual(['waitlist_spot_open', 'waitlist_spot_open']);
 });
 
 test('after the start, the sweep clears the waitlist and offers nothing', async ({ world }) => {
@@ -121,7 +119,7 @@ test('after the start, the sweep clears the waitlist and offers nothing', async 
 
   await world.sweep('offer-spots');
 
-  expect(await findNoticeKinds(world.db, firstWorker.id)).toEqual([]);
+  expect(await fetchNoticeKinds(firstWorker)).toEqual([]);
   expect(await world.db.selectFrom('waitlistEntries').selectAll().execute()).toEqual([]);
 });
 

@@ -42,4 +42,35 @@ export function apiClient(url: string, token?: string, fetchResponse: FetchFunct
   };
 }
 
+export type ApiClient = ReturnType<typeof apiClient>;
+
+/** Returns the body of a setup request. Throws unless its status is 200. */
+export async function readSuccessBody(request: Promise<Answer>) {
+  const { status, body } = await request;
+  if (status !== 200) throw new Error(`A setup request failed with ${status}: ${JSON.stringify(body)}`);
+  return body;
+}
+
+/** Follows `nextCursor` to the last page. `path` must have a query string. */
+export async function fetchAllItems(
+  client: ApiClient,
+  path: string,
+  afterPage?: (items: any[]) => Promise<void>,
+) {
+  const items: any[] = [];
+  let cursor = '';
+  do {
+    const page = await readSuccessBody(client.get(`${path}&cursor=${cursor}`));
+    items.push(...page.items);
+    await afterPage?.(page.items);
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  return items;
+}
+
+export async function fetchAllIds(...args: Parameters<typeof fetchAllItems>): Promise<string[]> {
+  const items = await fetchAllItems(...args);
+  return items.map((item) => item.id);
+}
+
 export const IN_SPANISH = { 'accept-language': 'es-US' };

@@ -1,4 +1,3 @@
-import type { NoticeKind } from '@relevo/domain/notice-events';
 import { chicago } from './seed';
 import type { World } from './world';
 
@@ -9,13 +8,4 @@ export async function seedBookedShift(world: World, columns: Parameters<World['a
   const shift = await world.addShift({ startAt: chicago('2027-01-11 09:00'), ...columns });
   const booking = await world.addBooking(worker, shift);
   return { ops, worker, shift, booking, shiftPath: `/ops/shifts/${shift.id}` };
-}
-
-export function listNoticeRows(world: World, kind: NoticeKind) {
-  return world.db
-    .selectFrom('notices')
-    .select(['userId', 'values'])
-    .where('kind', '=', kind)
-    .orderBy('seq')
-    .execute();
 }

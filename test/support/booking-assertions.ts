@@ -22,16 +22,6 @@ export async function findBookedUserIds(db: Db, shiftId: string) {
   return bookings.map(({ userId }) => userId).sort();
 }
 
-export async function findNoticeKinds(db: Db, userId: string) {
-  const notices = await db
-    .selectFrom('notices')
-    .select('kind')
-    .where('userId', '=', userId)
-    .orderBy('seq')
-    .execute();
-  return notices.map(({ kind }) => kind);
-}
-
 /** Returns one row for each violation of a booking invariant. */
 export async function findInvariantViolations(db: Db) {
   const { rows } = await sql<{ violation: string; id: string }>`

@@ -1,28 +1,17 @@
-import { EARTH_RADIUS_KM } from '@relevo/domain/geo';
+import { readSuccessBody } from './api-client';
+import { offsetNorth } from './attendance';
+import { POSTING } from './scenario';
 import { chicago, HOME, type Person } from './seed';
 import type { World } from './world';
 
 /** Returns the point `distanceKm` due north of HOME. */
 export function getPointFromHome(distanceKm: number) {
-  return { lat: HOME.lat + (distanceKm / EARTH_RADIUS_KM) * (180 / Math.PI), lng: HOME.lng };
+  return offsetNorth(HOME, distanceKm * 1000);
 }
 
 /** Posts a shift through the API, which emits a pulse. `world.addShift` does not. */
-export async function postShift(ops: Person, siteId: string, overrides: Record<string, unknown> = {}) {
-  const { status, body } = await ops.post('/ops/shifts', {
-    siteId,
-    roleId: 'picker_packer',
-    date: '2027-01-11',
-    start: '09:00',
-    end: '17:00',
-    breakMin: 30,
-    rateCents: 1800,
-    headcount: 5,
-    minTier: 'new',
-    ...overrides,
-  });
-  if (status !== 200) throw new Error(`POST /ops/shifts returned ${status}: ${JSON.stringify(body)}`);
-  return body;
+export function postShift(ops: Person, siteId: string, overrides: Record<string, unknown> = {}) {
+  return readSuccessBody(ops.post('/ops/shifts', { ...POSTING, siteId, ...overrides }));
 }
 
 /** Adds shifts in all three industries: three on 8 January, and one each on 9, 12 and 13 January. */

@@ -1,5 +1,5 @@
 import type { Notice } from '@relevo/domain/api/notices';
-import type { NoticeEvent } from '@relevo/domain/notice-events';
+import type { NoticeEvent, NoticeKind } from '@relevo/domain/notice-events';
 import { transact } from '@relevo/server/db/transaction';
 import { notifyMany } from '@relevo/server/notices/notify';
 import type { Person } from './seed';
@@ -22,4 +22,13 @@ export async function fetchNotices(worker: Person): Promise<Notice[]> {
 
 export async function fetchNoticeKinds(worker: Person) {
   return (await fetchNotices(worker)).map((notice) => notice.kind);
+}
+
+export function listNoticeRows(world: World, kind: NoticeKind) {
+  return world.db
+    .selectFrom('notices')
+    .select(['userId', 'values'])
+    .where('kind', '=', kind)
+    .orderBy('seq')
+    .execute();
 }

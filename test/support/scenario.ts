@@ -2,11 +2,9 @@ import type { Booking } from '@relevo/domain/api/booking';
 import type { ShiftPosting } from '@relevo/domain/api/ops-shifts';
 import type { NewSite } from '@relevo/domain/api/ops-sites';
 import type { Shift } from '@relevo/domain/api/shift';
-import type { Answer, apiClient } from './api-client';
+import { readSuccessBody, type ApiClient } from './api-client';
 import type { TestClock } from './clock';
 import { createVerificationForm } from './verification-form';
-
-export type ApiClient = ReturnType<typeof apiClient>;
 
 /** The real server or the stand-in. */
 export interface Backend {
@@ -46,12 +44,6 @@ const SITE = {
   areaLabel: 'West Loop',
   ...SITE_POSITION,
 };
-
-async function readSuccessBody(request: Promise<Answer>) {
-  const { status, body } = await request;
-  if (status !== 200) throw new Error(`A setup request failed with ${status}: ${JSON.stringify(body)}`);
-  return body;
-}
 
 /** Returns functions that set up test data through the API only, so that they work on any `backend`. */
 export async function createScenario(backend: Backend) {

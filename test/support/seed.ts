@@ -30,6 +30,12 @@ export function seeder(db: Db, clock: Clock, url: string) {
   let poster: Promise<{ id: string }> | undefined;
   let usualSite: ReturnType<typeof addSite> | undefined;
 
+  /** Opens another session for an account, and returns its token and API client. */
+  async function addSession({ id }: { id: string }) {
+    const token = await openSession(db, id, clock.now());
+    return { token, ...apiClient(url, token) };
+  }
+
   /** A signed-in account with no profile, and its API client. */
   async function addAccount({
     roles = [],
@@ -47,8 +53,8 @@ export function seeder(db: Db, clock: Clock, url: string) {
         .values(roles.map((roleId) => ({ userId: id, roleId, status: 'approved' as const, updatedAt: now })))
         .execute();
     }
-    const token = await openSession(db, id, now);
-    return { id, token, user: await readUser(db, id), ...apiClient(url, token) };
+    const session = await addSession({ id });
+    return { id, user: await readUser(db, id), ...session };
   }
 
   /** Lives in Chicago's Loop, and is verified for every role unless `roles` says otherwise. */
@@ -69,6 +75,9 @@ export function seeder(db: Db, clock: Clock, url: string) {
       ...columns,
     });
   }
+
+  const addWorkers = (workerCount: number) =>
+    Promise.all(Array.from({ length: workerCount }, () => addWorker()));
 
   const addOps = (columns: Columns<'users'> = {}) => addAccount({ isOps: true, ...columns });
 
@@ -188,7 +197,17 @@ export function seeder(db: Db, clock: Clock, url: string) {
   /** Keeps everyone signed in after the clock has jumped past a token's idle life. */
   const renewSessions = () => db.updateTable('sessions').set({ lastSeenAt: clock.now() }).execute();
 
-  return { addAccount, addWorker, addOps, addSite, addShift, addBooking, renewSessions };
+  return {
+    addSession,
+    addAccount,
+    addWorker,
+    addWorkers,
+    addOps,
+    addSite,
+    addShift,
+    addBooking,
+    renewSessions,
+  };
 }
 
 export type Person = Awaited<ReturnType<ReturnType<typeof seeder>['addAccount']>>;

@@ -2,9 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { withDatabase } from '@relevo/server/db/one-off';
 import { createDatabaseIfMissing, dropDatabase, localDatabaseUrl, siblingUrl } from '../../dev/database';
 
+export const createUniqueName = () => `relevo_test_${randomBytes(6).toString('hex')}`;
+
 /** Creates an empty database, passes its URL to `callback`, and drops it afterwards. */
 export async function withTestDatabase(callback: (databaseUrl: string) => Promise<void>) {
-  const databaseUrl = siblingUrl(localDatabaseUrl(), `relevo_test_${randomBytes(6).toString('hex')}`);
+  const databaseUrl = siblingUrl(localDatabaseUrl(), createUniqueName());
   await createDatabaseIfMissing(databaseUrl);
   try {
     await callback(databaseUrl);

@@ -1,8 +1,8 @@
 import { withDatabase } from '@relevo/server/db/one-off';
-import { io } from 'socket.io-client';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { runScript } from '../support/run-script';
 import { test } from '../support/server-test';
+import { connectSocket } from '../support/sockets';
 import { withTestDatabase } from '../support/test-database';
 import { TEST_SECRET } from '../support/world';
 
@@ -34,9 +34,7 @@ test('revoke-ops applies to the next call', async ({ world }) => {
 
 test('revoke-ops disconnects an open socket in a running server', async ({ world }) => {
   const ops = await world.addOps({ authId: CONTACT });
-  const socket = io(world.url, { auth: { token: ops.token }, transports: ['websocket'] });
-  onTestFinished(() => void socket.close());
-  await expect.poll(() => socket.connected).toBe(true);
+  const { socket } = await connectSocket(world.url, ops);
 
   await runAdmin(world.databaseUrl, 'revoke-ops', CONTACT);
 

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { migrate } from '@relevo/server/db/migrate';
 import { withDatabase } from '@relevo/server/db/one-off';
 import { expect, onTestFinished, test } from 'vitest';
@@ -6,8 +5,7 @@ import { claimDatabase } from '../../dev/claim-database';
 import { createDatabaseIfMissing, dropDatabase, localDatabaseUrl, siblingUrl } from '../../dev/database';
 import { findFreePort, occupyPort } from '../support/ports';
 import { runScript } from '../support/run-script';
-
-const createUniqueName = () => `relevo_test_${randomBytes(6).toString('hex')}`;
+import { createUniqueName } from '../support/test-database';
 
 /** Returns the URL of a database that does not exist yet, and drops it when the test ends. */
 function reserveDatabaseUrl() {

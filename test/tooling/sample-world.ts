@@ -1,12 +1,10 @@
 import { getTimesheetFlags } from '@relevo/domain/timesheet';
-import { openSession } from '@relevo/server/auth/sessions';
 import { test as baseTest } from 'vitest';
 import { claimDatabase } from '../../dev/claim-database';
 import { loadSampleData } from '../../dev/sample-data';
 import { findUserId } from '../../dev/sample-data/accounts';
 import { registerPostcodeHook } from '../../dev/sample-data/open-shifts';
 import { TEST_LOGINS } from '../../dev/test-logins';
-import { apiClient } from '../support/api-client';
 import { withTestDatabase } from '../support/test-database';
 import { startWorld, type World } from '../support/world';
 
@@ -30,7 +28,7 @@ export const createSampleDataTest = (startedAt: Date) =>
 
 export async function signIn(world: World, login: keyof typeof TEST_LOGINS) {
   const userId = await findUserId(world.db, TEST_LOGINS[login].contact);
-  return apiClient(world.url, await openSession(world.db, userId, world.clock.now()));
+  return world.addSession({ id: userId });
 }
 
 /** Returns the first column of every row. */
