@@ -26,7 +26,8 @@ function createProject(preset) {
 // NAME.test.tsx runs on both platforms; NAME.test.ios.tsx and NAME.test.android.tsx run on one.
 export default {
   projects: [createProject(iosPreset), createProject(androidPreset)],
-  maxWorkers: 2,
+  // A second worker would repeat the first one's transforms. `npm run check` gives that core to another step.
+  maxWorkers: 1,
   // With a cold cache, the first render transforms React Native's lazily required modules.
   testTimeout: 120_000,
 };
