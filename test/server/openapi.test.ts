@@ -73,6 +73,7 @@ test('a JSON body is described by its input type', ({ operations }) => {
 
 test('the verification request is described as a multipart form with files', ({ operations }) => {
   const { schema } = operations['POST /verifications'].requestBody.content['multipart/form-data'];
+  expect(schema.required).toEqual(['roleId', 'answers']);
   expect(schema.properties).toMatchObject({
     roleId: { enum: expect.arrayContaining(['bartender']) },
     answers: { type: 'object' },

@@ -46,7 +46,7 @@ export type Role = z.infer<typeof roleSchema>;
 export const verificationRequestSchema = z.object({
   roleId: z.enum(ROLE_IDS),
   answers: z.record(z.string(), z.boolean()),
-  documents: z.array(z.file()),
+  documents: z.array(z.file()).default([]),
 });
 export type VerificationRequest = z.infer<typeof verificationRequestSchema>;
 
