@@ -2,6 +2,8 @@ import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
+const COMPILED_MODULE_PATTERN =
+  '/node_modules/(@react-navigation|standard-navigation|lucide-react-native)/.+\\.m?js$';
 
 function createProject(preset) {
   const [transformer, presetOptions] = preset.transform[SOURCE_PATTERN];
@@ -12,9 +14,12 @@ function createProject(preset) {
     displayName: preset.displayName,
     preset: `jest-expo/${preset.haste.defaultPlatform}`,
     roots: ['<rootDir>/test/screens'],
-    transform: { [SOURCE_PATTERN]: [transformer, babelOptions], '\\.mjs$': [transformer, babelOptions] },
+    transform: {
+      [COMPILED_MODULE_PATTERN]: '<rootDir>/test/screens/support/esbuild-transformer.js',
+      [SOURCE_PATTERN]: [transformer, babelOptions],
+    },
     transformIgnorePatterns: [
-      '/node_modules/(?!@?(react-native|expo|react-navigation|shopify|lucide-react-native|standard-navigation))',
+      '/node_modules/(?!@?(react-native|expo|react-navigation|lucide-react-native|standard-navigation))',
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
