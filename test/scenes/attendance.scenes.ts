@@ -74,6 +74,7 @@ scene('booking detail', async ({ page, world, openAs, t, capture }) => {
   await ops.post(`/ops/payouts/${payout.id}/outcome`, { status: 'paid' });
   await openAs(worker, `/app/booking/${booking.id}`);
   await expect(shown(page, t('attendance.pay.paid'))).toBeVisible();
+  await expect(shown(page, t('shift.facts.checkInOpens', { time: '' }))).toBeHidden();
   await capture('booking-paid');
 
   const variants = [
@@ -99,6 +100,6 @@ scene('booking detail', async ({ page, world, openAs, t, capture }) => {
   await capture('past-booking-cards');
 
   await page.goto('/app/booking/unknown');
-  await expect(shown(page, t('common.error.title'))).toBeVisible();
-  await capture('booking-error');
+  await expect(shown(page, t('common.error.notFound'))).toBeVisible();
+  await capture('booking-not-found');
 });

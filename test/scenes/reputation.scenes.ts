@@ -72,3 +72,15 @@ scene('the ledger and a review request', async ({ page, world, openAs, t, captur
   await shown(page, t('reviews.pendingHint')).scrollIntoViewIfNeeded();
   await capture('review-pending');
 });
+
+scene('the top tier at the maximum reliability', async ({ page, world, openAs, t, capture }) => {
+  const worker = await world.addWorker({ tier: 'top', reliability: 100 });
+  await createApprovedBooking(world, await world.addOps(), worker);
+  await openAs(worker, '/app/profile');
+  await expect(shown(page, t('reputation.topTier.title'))).toBeVisible();
+  await capture('profile-top-tier');
+
+  await button(page, t('reputation.ledger.title')).click();
+  await expect(shown(page, t('reputation.ledger.unchanged'))).toBeVisible();
+  await capture('ledger-maximum');
+});
