@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { appLink } from '@relevo/domain/links';
 import { readShift } from '@relevo/server/shifts/shift-view';
-import { blockApi, swipeLeft } from './support/booking';
+import { blockApi } from './support/booking';
 import { button, expect, shown, test } from './support/fixtures';
+import { openTab } from './support/navigation';
+import { swipeFrom } from './support/touch';
 
 test('acceptance 7: cancelling 12 h ahead costs 10 reliability and reopens the shift', async ({
   page,
@@ -32,7 +34,7 @@ test('a swipe opens the cancellation preview with the tier that would be lost', 
   await world.addBooking(worker, await world.addShift({ inHours: 20 }));
   await openAs(worker, appLink('myShifts'));
 
-  await swipeLeft(button(page, /Canal Street Depot/), 160);
+  await swipeFrom(button(page, /Canal Street Depot/), { deltaX: -160 });
 
   await expect(page.getByRole('dialog')).toContainText("You'll drop from Trusted to New");
 });
@@ -63,6 +65,19 @@ test('My shifts opens offline after a restart, with Cancel disabled', async ({ p
 
   await expect(shown(page, 'Offline — showing saved shifts')).toBeVisible();
   await expect(button(page, 'Cancel')).toBeDisabled();
+});
+
+test('a listed past booking opens offline', async ({ page, world, openAs }) => {
+  const worker = await world.addWorker();
+  await world.addBooking(worker, await world.addShift({ inHours: -48 }), { status: 'submitted' });
+  await openAs(worker, appLink('myShifts'));
+  await openTab(page, 'Past');
+  await expect(button(page, /Canal Street Depot/)).toBeVisible();
+
+  await blockApi(page);
+  await button(page, /Canal Street Depot/).click();
+
+  await expect(shown(page, 'Expected pay')).toBeVisible();
 });
 
 test('Add to calendar downloads the booking as an .ics file', async ({ page, world, openAs }) => {

@@ -70,3 +70,15 @@ test('sign-out revokes the token and removes personal data from the device', asy
   for (const personalValue of [account.token, EMAIL, 'Ana Rivera'])
     expect(storedData).not.toContain(personalValue);
 });
+
+test('switching from e-mail to phone clears the field and its error', async ({ page }) => {
+  await page.goto('/');
+  await field(page, 'E-mail address').fill('ana@example');
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Phone' }).click();
+
+  await expect(field(page, 'Mobile number')).toBeEmpty();
+  await expect(page.getByRole('alert')).toBeHidden();
+});

@@ -82,3 +82,12 @@ test('a PDF over 5 MB is refused by name and the other selected file is kept', a
   await expect(page.getByRole('alert')).toContainText('"scan.pdf" is over 5 MB');
   await expect(button(page, /^Remove/)).toHaveAccessibleName('Remove resume.pdf');
 });
+
+test('submitting scrolls to the first unanswered question', async ({ page, world, openAs }) => {
+  await page.setViewportSize({ width: 320, height: 500 });
+  await openAs(await world.addWorker({ roles: [] }), '/app/roles/bartender');
+
+  await button(page, 'Send request').click();
+
+  await expect(shown(page, 'Choose yes or no.').first()).toBeInViewport({ ratio: 1 });
+});

@@ -12,6 +12,7 @@ import { useText } from '@/hooks/useText';
 import { useOffline } from '@/state/connection';
 import { Button } from '../Button';
 import { Callout } from '../Callout';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { FormError } from '../form/FormError';
 import { Footer } from '../layout/Footer';
 import { TextButton } from '../TextButton';
@@ -80,6 +81,7 @@ export function BookingFooter({ shift }: { shift: Shift }): ReactNode {
           onPress={() => navigation.navigate('Deletion')}
         />
       )}
+      <DoubleTapGuard />
     </Footer>
   );
 }

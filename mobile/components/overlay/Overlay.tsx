@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
   Keyboard,
@@ -13,6 +14,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, shadows, space } from '@/constants/theme';
 import { registerOverlay } from '@/state/toast';
+import { DoubleTapGuard } from '../DoubleTapGuard';
+import { DragArea } from './DragArea';
 import { ToastBanner } from './ToastBanner';
 
 interface Props {
@@ -23,27 +26,40 @@ interface Props {
   children: ReactNode;
 }
 
-const RISE_PX = 40;
+const INITIAL_OFFSET = 40;
+const DISMISS_DISTANCE = 80;
 
-/** The scrim and spring under sheets and dialogs. It shows while mounted; Back, Escape and the scrim close it. */
+function animateToOrigin(translateY: Animated.Value): void {
+  Animated.spring(translateY, {
+    toValue: 0,
+    speed: 24,
+    overshootClamping: true,
+    useNativeDriver: Platform.OS !== 'web',
+  }).start();
+}
+
+/** The scrim and panel of sheets and dialogs, visible while mounted. Back, Escape and the scrim call `onClose`. */
 export function Overlay({ label, onClose, atBottom, style, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
-  const [rise] = useState(() => new Animated.Value(RISE_PX));
+  const [translateY] = useState(() => new Animated.Value(INITIAL_OFFSET));
   useEffect(() => {
-    const spring = Animated.spring(rise, {
-      toValue: 0,
-      speed: 24,
-      overshootClamping: true,
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    spring.start();
-    return () => spring.stop();
-  }, [rise]);
+    animateToOrigin(translateY);
+    return () => translateY.stopAnimation();
+  }, [translateY]);
   useEffect(() => registerOverlay(), []);
+  // A Modal would otherwise stay above the screen that a link or the browser's history navigates to.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   // KeyboardAvoidingView ignores a keyboard that was open before it mounted. iOS closes that keyboard itself.
   useEffect(() => {
     if (Platform.OS === 'android') Keyboard.dismiss();
   }, []);
+
+  function handleDragRelease(distance: number): void {
+    // `onClose` can ask for confirmation and keep the panel mounted.
+    animateToOrigin(translateY);
+    if (distance >= DISMISS_DISTANCE) onClose();
+  }
 
   return (
     <Modal
@@ -64,11 +80,15 @@ export function Overlay({ label, onClose, atBottom, style, children }: Props): R
       >
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, style, { transform: [{ translateY: rise }] }]}
+          style={[styles.panel, style, { transform: [{ translateY }] }]}
         >
           {children}
+          {atBottom && (
+            <DragArea onDrag={(distance) => translateY.setValue(distance)} onRelease={handleDragRelease} />
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
       <ToastBanner />
     </Modal>
   );

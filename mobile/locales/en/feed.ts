@@ -62,7 +62,7 @@ export const feed = {
     instructions:
       "Tap the times that suit you, or a heading for its whole row or column. It's only a preference: you can still book any shift.",
     filterHint: 'Show only shifts at these times',
-    saved: 'Your week is saved',
+    saved: 'Your week is saved.',
     notSet: 'Choose when you like to work',
     anyTime: 'Any day, any time',
     dayCount: { one: '1 day', other: '%{count} days' },

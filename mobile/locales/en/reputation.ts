@@ -11,7 +11,7 @@ export const reputation = {
       one: '%{tier} opens 1 more shift near you, at %{rate}/h',
       other: '%{tier} opens %{count} more shifts near you, up to %{rate}/h',
     },
-    opensNone: 'No open shifts in your roles nearby need %{tier} right now',
+    opensNone: 'No shifts near you are reserved for %{tier} in your roles right now',
     opensUnknown: 'Some shifts are reserved for %{tier} workers',
   },
   topTier: {

@@ -22,14 +22,14 @@ export const reviews = {
   remedy: { reliability: 'Reliability restored', pay: 'Pay added (%{duration})' },
   request: {
     title: 'Ask for a review',
-    another: 'Ask about something else',
-    menuHint: 'Something wrong? A person will look into it.',
+    another: 'Ask for another review',
+    menuHint: 'A person will look into it',
     subjectLabel: 'What should we look at?',
     deadline: 'Ask by %{deadline}',
     messageLabel: 'What happened?',
     submit: 'Send request',
     note: 'Asking never lowers your pay or reliability.',
-    sent: 'We got your request',
+    sent: 'We got your request.',
   },
   unavailable: {
     title: 'Nothing left to review here',

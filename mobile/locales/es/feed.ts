@@ -68,7 +68,7 @@ export const feed: Translation<typeof english> = {
     instructions:
       'Toca los horarios que te convienen, o un título para marcar toda su fila o columna. Es solo una preferencia: puedes reservar cualquier turno.',
     filterHint: 'Ver solo turnos en estos horarios',
-    saved: 'Guardamos tu semana',
+    saved: 'Guardamos tu semana.',
     notSet: 'Elige cuándo prefieres trabajar',
     anyTime: 'Cualquier día y hora',
     dayCount: { one: '1 día', other: '%{count} días' },

@@ -26,13 +26,13 @@ export const reviews: Translation<typeof english> = {
   request: {
     title: 'Pedir una revisión',
     another: 'Pedir otra revisión',
-    menuHint: '¿Algo está mal? Una persona lo revisará.',
+    menuHint: 'Una persona verá tu caso',
     subjectLabel: '¿Qué debemos revisar?',
     deadline: 'Hasta el %{deadline}',
     messageLabel: '¿Qué pasó?',
     submit: 'Enviar solicitud',
     note: 'Pedirla no baja tu pago ni tu confiabilidad.',
-    sent: 'Recibimos tu solicitud',
+    sent: 'Recibimos tu solicitud.',
   },
   unavailable: {
     title: 'No queda nada por revisar',

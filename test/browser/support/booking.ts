@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { button } from './fixtures';
 
 export const getBookButton = (page: Page) => button(page, /^(Book|Reservar) · /);
@@ -19,22 +19,4 @@ export function dropBookingResponse(page: Page) {
     },
     { times: 1 },
   );
-}
-
-/** Swipes left across `target` with touch events. */
-export async function swipeLeft(target: Locator, distance: number) {
-  const page = target.page();
-  await target.hover();
-  const box = (await target.boundingBox())!;
-  const x = box.x + box.width - 10;
-  const y = box.y + box.height / 2;
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-  for (let offset = 10; offset <= distance; offset += 10) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: [{ x: x - offset, y }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
