@@ -15,9 +15,9 @@ import type { PushGateway } from '@/device/push-gateway';
 import { useAccountSync } from '@/hooks/useAccountSync';
 import { useBookingRecovery } from '@/hooks/useBookShift';
 import { useConnectionWatch } from '@/hooks/useConnectionWatch';
+import { useKeyboardSupport } from '@/hooks/useKeyboardSupport';
 import { useLiveSignals } from '@/hooks/useLiveSignals';
 import { usePush } from '@/hooks/usePush';
-import { useSpaceKeyActivation } from '@/hooks/useSpaceKeyActivation';
 import { useText } from '@/hooks/useText';
 import { Navigation } from '@/navigation/Navigation';
 import { pointClientAt } from '@/services/client';
@@ -50,7 +50,7 @@ export function Root({ apiUrl, pushGateway }: Props): ReactNode {
   const { locale } = useText();
   const [fontsLoaded, fontError] = useFonts({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold });
   useConnectionWatch();
-  useSpaceKeyActivation();
+  useKeyboardSupport();
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = locale;
   }, [locale]);

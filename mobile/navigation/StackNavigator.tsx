@@ -1,14 +1,18 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
 
 /** Screens by route name. The first is where the navigator starts. */
 export type ScreenSet = Record<string, (props: never) => ReactNode>;
 
 const Stack = createNativeStackNavigator();
 
-export function StackNavigator({ screens }: { screens: ScreenSet }): ReactNode {
+interface Props extends Pick<ComponentProps<typeof Stack.Navigator>, 'screenLayout'> {
+  screens: ScreenSet;
+}
+
+export function StackNavigator({ screens, screenLayout }: Props): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
       {Object.entries(screens).map(([name, screen]) => (
         <Stack.Screen key={name} name={name} component={screen as ComponentType} />
       ))}

@@ -1,11 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { BrandMark } from '@/components/BrandMark';
-import { Row } from '@/components/layout/Row';
-import { Text } from '@/components/Text';
-import { colors, sizes, space } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { SideRail } from './SideRail';
 import { TabButton } from './TabButton';
 import { isUnderMore, UNDER_MORE, type TabName } from './tabs';
 
@@ -36,28 +34,14 @@ export function TabBar({
       />
     ));
 
-  if (!wide) {
-    return (
-      <View
-        role="tablist"
-        style={[styles.bar, { height: sizes.tabBar + insets.bottom, paddingBottom: insets.bottom }]}
-      >
-        {tabs}
-      </View>
-    );
-  }
+  if (wide) return <SideRail>{tabs}</SideRail>;
   return (
-    <ScrollView style={styles.rail} contentContainerStyle={{ padding: space.md, paddingTop: insets.top }}>
-      <Row gap={space.md} style={styles.brand}>
-        <BrandMark size={36} />
-        <Text variant="amount" color={colors.navy}>
-          Relevo
-        </Text>
-      </Row>
-      <View role="tablist" aria-orientation="vertical" style={styles.railTabs}>
-        {tabs}
-      </View>
-    </ScrollView>
+    <View
+      role="tablist"
+      style={[styles.bar, { height: sizes.tabBar + insets.bottom, paddingBottom: insets.bottom }]}
+    >
+      {tabs}
+    </View>
   );
 }
 
@@ -68,14 +52,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.line,
     backgroundColor: colors.tabBar,
   },
-  rail: {
-    flexGrow: 0,
-    flexShrink: 0,
-    width: sizes.rail,
-    borderRightWidth: 1,
-    borderRightColor: colors.lineStrong,
-    backgroundColor: colors.tabBar,
-  },
-  brand: { height: sizes.tabBar, marginBottom: space.sm, paddingHorizontal: space.sm },
-  railTabs: { gap: space.xs },
 });

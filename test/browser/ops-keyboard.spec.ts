@@ -4,7 +4,7 @@ import { button, expect, shown, test } from './support/fixtures';
 import { WIDE_VIEWPORT } from './support/ops-actions';
 
 const MAX_TAB_PRESSES = 15;
-const WORKER_COUNT = 20;
+const WORKER_COUNT = 30;
 
 test.use({ viewport: WIDE_VIEWPORT });
 
@@ -45,4 +45,16 @@ test('Escape returns the focus from the detail pane to its row', async ({ page, 
   await pressTabUntilFocused(button(page, 'Revoke'));
   await page.keyboard.press('Escape');
   await expect(button(page, 'Ana Rivera')).toBeFocused();
+});
+
+test('Tab visits recycled rows in list order', async ({ page, world, openAs }) => {
+  const names = Array.from({ length: WORKER_COUNT }, (_, index) => `Worker ${100 + index}`);
+  for (const name of names) await world.addWorker({ name, roles: [] });
+  await openAs(await world.addOps(), '/app/ops/workers');
+  await button(page, names[0]).focus();
+  for (const name of names.slice(1)) {
+    await expect(button(page, name)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(button(page, name)).toBeFocused();
+  }
 });

@@ -1,6 +1,7 @@
 import { createTimesheet } from '../support/attendance';
 import { seedBookedShift } from '../support/booked-shift';
 import { button, expect, field, test } from './support/fixtures';
+import { openTab } from './support/navigation';
 import { WIDE_VIEWPORT } from './support/ops-actions';
 
 const ROW_SWITCH_CASES = [
@@ -44,4 +45,13 @@ test('a sheet with a typed reason closes after confirmation', async ({ page, wor
   await button(page, 'Close').click();
   await button(page, 'Leave').click();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('the side rail leaves a started posting form after confirmation', async ({ page, world, openAs }) => {
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await openAs(await world.addOps(), '/app/ops/post');
+  await field(page, 'Hourly rate').fill('18');
+  await openTab(page, 'Timesheets');
+  await button(page, 'Leave').click();
+  await expect(page.getByRole('heading', { name: 'Timesheets' })).toBeVisible();
 });

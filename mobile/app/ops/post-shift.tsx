@@ -33,6 +33,7 @@ export function OpsPostShiftScreen({ route }: StaticScreenProps<Params>): ReactN
       white
       header={
         <StackHeader
+          isFullWidth
           title={editId ? t('opsShifts.form.editTitle') : t('opsShifts.post', { count: 1 })}
           subtitle={copyId && t('opsShifts.form.duplicateSubtitle')}
         />

@@ -9,6 +9,7 @@ import { ErrorState } from '../states/ErrorState';
 import { RefreshFailure } from '../states/RefreshFailure';
 import { Skeleton } from '../states/Skeleton';
 import { column } from './column';
+import { ListCell } from './ListCell';
 
 interface Props<Row> {
   query: Pages<unknown>;
@@ -63,6 +64,7 @@ export function PagedList<Row extends { id: string }>({
       keyExtractor={(row) => row.id}
       getItemType={kindOf}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       onViewableItemsChanged={onViewableItemsChanged}

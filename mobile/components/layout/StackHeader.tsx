@@ -14,18 +14,20 @@ interface Props {
   title: string;
   subtitle?: string;
   action?: IconAction;
+  /** Spans the screen instead of the content column. */
+  isFullWidth?: boolean;
   /** Replaces going back. */
   onBack?: () => void;
 }
 
-export function StackHeader({ title, subtitle, action, onBack }: Props): ReactNode {
+export function StackHeader({ title, subtitle, action, isFullWidth, onBack }: Props): ReactNode {
   const { t } = useText();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const inPane = use(InDetailPane);
   return (
     <View style={[styles.band, !inPane && { paddingTop: top }]}>
-      <View style={styles.bar}>
+      <View style={[styles.bar, isFullWidth && styles.fullWidthBar]}>
         <View style={styles.side}>
           {!inPane && (
             <IconButton
@@ -54,6 +56,7 @@ export function StackHeader({ title, subtitle, action, onBack }: Props): ReactNo
 const styles = StyleSheet.create({
   band: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.line },
   bar: { ...column, minHeight: 68, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
+  fullWidthBar: { maxWidth: '100%' },
   side: { width: sizes.target },
   words: { flex: 1, paddingVertical: space.sm },
 });

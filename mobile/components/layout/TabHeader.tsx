@@ -48,16 +48,18 @@ export function TabHeader({ title, subtitle, action }: Props): ReactNode {
   const { wide } = useLayout();
   const atDesk = useStage() === 'desk';
   const goesBack = isUnderMore(useRoute().name) && !wide;
+
+  function handleBack(): void {
+    // A tab opened from a link has no history.
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.navigate('Desk', { screen: 'OpsMore' });
+  }
+
   return (
     <View style={[styles.band, { paddingTop: top }]}>
       <View style={[styles.bar, !atDesk && column]}>
         {goesBack ? (
-          <IconButton
-            framed
-            icon={ChevronLeft}
-            label={t('common.back')}
-            onPress={() => navigation.navigate('Desk', { screen: 'OpsMore' })}
-          />
+          <IconButton framed icon={ChevronLeft} label={t('common.back')} onPress={handleBack} />
         ) : (
           <Avatar name={name} />
         )}
