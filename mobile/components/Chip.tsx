@@ -11,16 +11,18 @@ interface Props {
   icon?: LucideIcon;
   /** Given, the chip is a toggle. Left out, it is a button. */
   selected?: boolean;
+  /** Gives a button the selected appearance, for a filter that is applied. */
+  isHighlighted?: boolean;
 }
 
-export function Chip({ label, onPress, icon: Icon, selected }: Props): ReactNode {
-  const ink = selected ? colors.card : colors.text;
+export function Chip({ label, onPress, icon: Icon, selected, isHighlighted = selected }: Props): ReactNode {
+  const ink = isHighlighted ? colors.card : colors.text;
   return (
     <Tappable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, isHighlighted && styles.selected]}
     >
       {Icon && <Icon size={16} color={ink} />}
       <Text variant="label" color={ink} style={styles.label}>

@@ -33,7 +33,7 @@ interface UpholdForm {
   remedy: ReviewRemedy;
 }
 
-export function useUpholdForm(review: OpsReviewDetail): UpholdForm {
+export function useUpholdForm(review: OpsReviewDetail, onUpheld: () => void): UpholdForm {
   const answerMutation = useAnswerReview(review.id);
   const payRemedyKind = getPayRemedyKind(review.booking, useNow());
 
@@ -57,7 +57,7 @@ export function useUpholdForm(review: OpsReviewDetail): UpholdForm {
     defaults,
     rules: { minutes: validateMinutesField, rating: validateRatingField, reason: checkReason },
     onSubmit: ({ minutes, rating, reason }) =>
-      answerMutation.mutateAsync({ decision: 'upheld', minutes, rating, reason }),
+      answerMutation.mutateAsync({ decision: 'upheld', minutes, rating, reason }).then(onUpheld),
   });
 
   const minutesResult = validateMinutesField(form.values.minutes, form.values);

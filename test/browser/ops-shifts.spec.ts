@@ -1,14 +1,13 @@
-import { MISSING_AFTER_MS } from '@relevo/domain/attendance';
 import { seedBookedShift } from '../support/booked-shift';
 import { chicago } from '../support/seed';
 import { button, expect, field, shown, test } from './support/fixtures';
-import { openTab } from './support/navigation';
+import { goBack, openTab } from './support/navigation';
 
 test('Today counts a late worker as missing when time passes', async ({ page, world, openAs }) => {
   const { ops } = await seedBookedShift(world, { startAt: chicago('2027-01-07 08:55') });
   await openAs(ops);
   await expect(button(page, '1 Late')).toBeVisible();
-  world.clock.advance(MISSING_AFTER_MS);
+  world.clock.freezeAt(chicago('2027-01-07 09:26'));
   // Repeats the sweep as its schedule does, in case the socket was still connecting.
   await expect(async () => {
     await world.sweep('signal-transitions');
@@ -25,6 +24,13 @@ test('the late list updates when the worker checks in', async ({ page, world, op
   await expect(shown(page, 'Ana Rivera')).toBeVisible();
   await worker.post(`/bookings/${booking.id}/checkin`, { lat: shift.site.lat, lng: shift.site.lng });
   await expect(shown(page, 'Nobody is late')).toBeVisible();
+});
+
+test('Back returns to Today from a list that Today opened', async ({ page, world, openAs }) => {
+  await openAs(await world.addOps());
+  await button(page, 'Failed payouts').click();
+  await goBack(page);
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
 
 test('attendance can be recorded from the roster', async ({ page, world, openAs }) => {

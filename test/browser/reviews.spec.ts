@@ -51,3 +51,17 @@ test('a declined review gives the worker its reason and adds no pay', async ({ p
   expect((await worker.get('/notices')).body.items[0].body).toContain('The gate log shows 4:30.');
   expect((await worker.get('/earnings')).body.approvedCents).toBe(12600);
 });
+
+test("an open answer form reports a colleague's earlier answer", async ({ page, world, openAs }) => {
+  const colleague = await world.addOps();
+  const worker = await world.addWorker();
+  const booking = await createApprovedBooking(world, colleague, worker);
+  const { body: review } = await requestReview(worker, booking, 'hours');
+  await openAs(await world.addOps(), `/app/ops/review/${review.id}`);
+  await button(page, 'Uphold').click();
+  await field(page, 'Your answer to the worker').fill('The site confirmed it.');
+  await colleague.post(`/ops/reviews/${review.id}/answer`, { decision: 'declined', reason: 'No record.' });
+  await expect(shown(page, 'Review declined')).toBeVisible();
+  await button(page, 'Uphold review').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('already');
+});

@@ -3,6 +3,7 @@ import { formatContact } from '@relevo/domain/contact';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { Card } from '@/components/Card';
 import { Body } from '@/components/layout/Body';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -61,7 +62,9 @@ export function OpsMoreScreen(): ReactNode {
           );
         })}
         <SectionTitle>{t('opsMore.account')}</SectionTitle>
-        <LanguageSwitch />
+        <Card>
+          <LanguageSwitch />
+        </Card>
         {hasProfile && (
           <MenuRow
             icon={ArrowLeftRight}
@@ -72,7 +75,9 @@ export function OpsMoreScreen(): ReactNode {
         )}
         <MenuRow
           icon={ShieldCheck}
-          title={t('opsMore.dataUse')}
+          tone="facilities"
+          title={t('reputation.menu.dataUse')}
+          status={t('reputation.menu.dataUseHint')}
           onPress={() => navigation.navigate('DataUse')}
         />
         <SignOutButton />

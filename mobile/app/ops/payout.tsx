@@ -31,6 +31,7 @@ export function OpsPayoutScreen({ route }: StaticScreenProps<{ id: string }>): R
               <PayoutWarning payout={payout} />
               <Card onPress={() => navigation.navigate('OpsWorker', { id: payout.userId })}>
                 <WorkerTitleRow
+                  subtitleLineCount={1}
                   worker={payout.worker}
                   subtitle={payout.worker.name === null ? undefined : payout.worker.authId}
                   trailing={<ChevronRight size={22} color={colors.textSecondary} />}

@@ -1,7 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { PayoutStatus } from '@relevo/domain/statuses';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { Segmented } from '@/components/form/Segmented';
 import { Screen } from '@/components/layout/Screen';
@@ -10,7 +8,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { BatchList } from '@/components/payouts/BatchList';
 import { ExportFooter } from '@/components/payouts/ExportFooter';
 import { PayoutList } from '@/components/payouts/PayoutList';
-import { EmptyState } from '@/components/states/EmptyState';
+import { NoBatchSelected, NoPayoutSelected } from '@/components/payouts/SelectionPlaceholders';
 import { useListSelection } from '@/hooks/useListSelection';
 import { usePayoutOverview } from '@/hooks/useOpsPayouts';
 import { useText } from '@/hooks/useText';
@@ -45,10 +43,10 @@ export function OpsPayoutsScreen({ route }: StaticScreenProps<Params | undefined
 
   function renderDetail(): ReactNode {
     if (tab === 'batches') {
-      if (!selectedId) return <EmptyState icon={FileSpreadsheet} title={t('opsPayouts.batch.noSelection')} />;
+      if (!selectedId) return <NoBatchSelected />;
       return <OpsPayoutBatchScreen key={selectedId} route={{ params: { id: selectedId } }} />;
     }
-    if (!selectedId) return <EmptyState icon={Wallet} title={t('opsPayouts.noSelection')} />;
+    if (!selectedId) return <NoPayoutSelected status={status} />;
     return <OpsPayoutScreen key={selectedId} route={{ params: { id: selectedId } }} />;
   }
 

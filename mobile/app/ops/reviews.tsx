@@ -23,6 +23,7 @@ export function OpsReviewsScreen(): ReactNode {
   const { t } = useText();
   const [tab, setTab] = useState<ReviewTab>('pending');
   const reviewsQuery = useOpsReviews(tab);
+  const reviews = itemsOf(reviewsQuery.data);
   const { selectedId, openItem } = useListSelection('OpsReview');
   const pendingCount = useWaitingCounts().OpsReviews;
   const subtitle =
@@ -36,11 +37,13 @@ export function OpsReviewsScreen(): ReactNode {
   const detail = selectedId ? (
     <ReviewDetail key={selectedId} reviewId={selectedId} />
   ) : (
-    <EmptyState
-      icon={Scale}
-      title={t('opsReviews.noSelection.title')}
-      body={t('opsReviews.noSelection.body')}
-    />
+    reviews.length > 0 && (
+      <EmptyState
+        icon={Scale}
+        title={t('opsReviews.noSelection.title')}
+        body={t('opsReviews.noSelection.body')}
+      />
+    )
   );
 
   return (
@@ -48,7 +51,7 @@ export function OpsReviewsScreen(): ReactNode {
       <SplitView selectedId={selectedId} detail={detail}>
         <PagedList
           query={reviewsQuery}
-          rows={itemsOf(reviewsQuery.data)}
+          rows={reviews}
           renderRow={(review) => (
             <ReviewListCard
               review={review}

@@ -18,6 +18,7 @@ import { ShiftFilters } from '@/components/ops-shifts/ShiftFilters';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useListSelection } from '@/hooks/useListSelection';
 import { useOpsShifts } from '@/hooks/useOpsShifts';
+import { itemsOf } from '@/hooks/usePages';
 import { useText } from '@/hooks/useText';
 
 /** The filter is held in the route params, so that Today and Sites can open a filtered list. */
@@ -50,7 +51,7 @@ export function OpsShiftsScreen({ route }: StaticScreenProps<ShiftFilter | undef
       />
     </EmptyState>
   );
-  const noSelection = (
+  const noSelection = itemsOf(query.data).length > 0 && (
     <EmptyState
       icon={Users}
       title={t('opsShifts.list.noSelectionTitle')}

@@ -31,6 +31,7 @@ export function OpsSitesScreen(): ReactNode {
   const [isArchived, setIsArchived] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const query = useSites(search, isArchived);
+  const sites = itemsOf(query.data);
   const openSiteForm = (): void => navigation.navigate('OpsSite');
   const tabs = [
     { value: false, label: t('opsSites.active') },
@@ -76,13 +77,13 @@ export function OpsSitesScreen(): ReactNode {
           selectedId ? (
             <SiteDetail key={selectedId} siteId={selectedId} />
           ) : (
-            <SitesEmptyState reason="noSelection" />
+            sites.length > 0 && <SitesEmptyState reason="noSelection" />
           )
         }
       >
         <PagedList
           query={query}
-          rows={itemsOf(query.data)}
+          rows={sites}
           renderRow={renderSite}
           header={
             <>

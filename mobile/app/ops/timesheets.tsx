@@ -60,11 +60,13 @@ export function OpsTimesheetsScreen(): ReactNode {
       <TimesheetDetail key={selectedId} bookingId={selectedId} onApproved={selectNextTimesheet} />
     </UnsavedInputListener>
   ) : (
-    <EmptyState
-      icon={ClipboardList}
-      title={t('opsTimesheets.noSelection.title')}
-      body={t('opsTimesheets.noSelection.body')}
-    />
+    timesheets.length > 0 && (
+      <EmptyState
+        icon={ClipboardList}
+        title={t('opsTimesheets.noSelection.title')}
+        body={t('opsTimesheets.noSelection.body')}
+      />
+    )
   );
 
   const header = (

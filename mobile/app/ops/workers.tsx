@@ -21,16 +21,19 @@ export function OpsWorkersScreen(): ReactNode {
   const [searchInput, setSearchInput] = useState('');
   const search = useDebouncedValue(searchInput.trim());
   const workersQuery = useWorkerSearch(search);
+  const workers = itemsOf(workersQuery.data);
   const { selectedId, openItem } = useListSelection('OpsWorker');
 
   const detail = selectedId ? (
     <WorkerDetailView key={selectedId} workerId={selectedId} />
   ) : (
-    <EmptyState
-      icon={Users}
-      title={t('opsWorkers.noSelection.title')}
-      body={t('opsWorkers.noSelection.body')}
-    />
+    workers.length > 0 && (
+      <EmptyState
+        icon={Users}
+        title={t('opsWorkers.noSelection.title')}
+        body={t('opsWorkers.noSelection.body')}
+      />
+    )
   );
 
   const emptyState = search ? (
@@ -46,7 +49,7 @@ export function OpsWorkersScreen(): ReactNode {
       <SplitView selectedId={selectedId} detail={detail}>
         <PagedList
           query={workersQuery}
-          rows={itemsOf(workersQuery.data)}
+          rows={workers}
           renderRow={(worker) => (
             <WorkerCard
               worker={worker}

@@ -16,6 +16,7 @@ import { ReasonDialog } from '../overlay/ReasonDialog';
 import { Text } from '../Text';
 import { UpholdDialog } from './UpholdDialog';
 
+/** An open dialog outlives a colleague's answer, so that submitting it reports the conflict. */
 export function AnswerFooter({ review }: { review: OpsReviewDetail }): ReactNode {
   const { t, locale } = useText();
   const now = useNow();
@@ -33,26 +34,30 @@ export function AnswerFooter({ review }: { review: OpsReviewDetail }): ReactNode
   const upholdBlockReason = getUpholdBlockReason();
 
   return (
-    <Footer>
-      <Row>
-        <Button
-          variant="redTinted"
-          label={t('opsReviews.decline.action')}
-          disabled={isOwnReview || isOffline}
-          onPress={() => setOpenDialog('decline')}
-          style={styles.button}
-        />
-        <Button
-          label={t('opsReviews.uphold.action')}
-          disabled={upholdBlockReason !== undefined}
-          onPress={() => setOpenDialog('uphold')}
-          style={styles.button}
-        />
-      </Row>
-      {upholdBlockReason !== undefined && (
-        <Text variant="caption" muted centered>
-          {upholdBlockReason}
-        </Text>
+    <>
+      {review.status === 'pending' && (
+        <Footer>
+          <Row>
+            <Button
+              variant="redTinted"
+              label={t('opsReviews.decline.action')}
+              disabled={isOwnReview || isOffline}
+              onPress={() => setOpenDialog('decline')}
+              style={styles.button}
+            />
+            <Button
+              label={t('opsReviews.uphold.action')}
+              disabled={upholdBlockReason !== undefined}
+              onPress={() => setOpenDialog('uphold')}
+              style={styles.button}
+            />
+          </Row>
+          {upholdBlockReason !== undefined && (
+            <Text variant="caption" muted centered>
+              {upholdBlockReason}
+            </Text>
+          )}
+        </Footer>
       )}
       {openDialog === 'uphold' && <UpholdDialog review={review} onClose={closeDialog} />}
       {openDialog === 'decline' && (
@@ -67,7 +72,7 @@ export function AnswerFooter({ review }: { review: OpsReviewDetail }): ReactNode
           onClose={closeDialog}
         />
       )}
-    </Footer>
+    </>
   );
 }
 

@@ -28,7 +28,7 @@ export function ReviewDetail({ reviewId }: { reviewId: string }): ReactNode {
               <ReviewSummary review={review} />
               <HistoryList bookingId={review.bookingId} />
             </Body>
-            {review.status === 'pending' && <AnswerFooter review={review} />}
+            <AnswerFooter review={review} />
           </>
         )}
       </Loaded>

@@ -18,7 +18,7 @@ export function UpholdDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useText();
-  const { form, payRemedyKind, remedy } = useUpholdForm(review);
+  const { form, payRemedyKind, remedy } = useUpholdForm(review, onClose);
   const { addsPay } = form.values;
   const isPayOptional = payRemedyKind !== null && review.subject !== 'hours';
 

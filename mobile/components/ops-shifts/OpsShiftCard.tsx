@@ -2,6 +2,7 @@ import type { Shift } from '@relevo/domain/api/shift';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
+import { getDeviceTimeZone } from '@/device/time-zone';
 import { useText } from '@/hooks/useText';
 import { Row } from '../layout/Row';
 import { ProgressBar } from '../ProgressBar';
@@ -21,7 +22,7 @@ export function OpsShiftCard({ shift, nowMs, isSelected, onPress }: Props): Reac
   const { bookedCount, headcount } = shift;
   const fillLabel = t('opsShifts.bookedOfTotal', { bookedCount, headcount });
   return (
-    <ShiftCard shift={shift} selected={isSelected} onPress={onPress}>
+    <ShiftCard shift={shift} showTimeZone={shift.site.timeZone !== getDeviceTimeZone()} selected={isSelected} onPress={onPress}>
       <Row wrap>
         <ShiftStatusPill shift={shift} nowMs={nowMs} />
         {shift.status !== 'cancelled' && (

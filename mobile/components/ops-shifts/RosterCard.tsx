@@ -67,7 +67,7 @@ export function RosterCard({ entry, nowMs, onAction, children }: Props): ReactNo
         {isRecordable && (
           <Row wrap>
             <ToolbarButton
-              label={t('opsTimesheets.record.action')}
+              label={t(checkInAt ? 'opsTimesheets.record.checkOutAction' : 'opsTimesheets.record.action')}
               onPress={() => onAction({ kind: 'record', entry })}
             />
             {!checkInAt && canMarkNoShow(entry, nowMs) && (
@@ -79,7 +79,7 @@ export function RosterCard({ entry, nowMs, onAction, children }: Props): ReactNo
             )}
           </Row>
         )}
-        {checkOutAt !== null && (
+        {(checkOutAt !== null || state === 'no_show') && (
           <ToolbarButton
             label={t('opsTimesheets.open')}
             onPress={() => navigation.navigate('OpsTimesheet', { id: entry.id })}

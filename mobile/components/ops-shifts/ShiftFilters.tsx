@@ -49,10 +49,16 @@ export function ShiftFilters({ filter, onChange }: Props): ReactNode {
     <>
       <ShiftDayFilter date={filter.date} onChange={(date) => onChange({ date })} />
       <Row wrap>
-        <Chip icon={Building} label={siteLabel} onPress={() => setOpenSheet('site')} />
+        <Chip
+          icon={Building}
+          label={siteLabel}
+          isHighlighted={filter.siteId !== undefined}
+          onPress={() => setOpenSheet('site')}
+        />
         <Chip
           icon={SlidersHorizontal}
           label={getStatusLabel(filter.status)}
+          isHighlighted={filter.status !== undefined}
           onPress={() => setOpenSheet('status')}
         />
       </Row>

@@ -1,4 +1,5 @@
-import type { OpsShift } from '@relevo/domain/api/ops-shifts';
+import type { OpsShift, RosterEntry } from '@relevo/domain/api/ops-shifts';
+import { getAttendanceState } from '@relevo/domain/attendance';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useText } from '@/hooks/useText';
@@ -13,6 +14,12 @@ import { RosterActionDialog, type RosterAction } from './RosterActionDialog';
 import { RosterCard } from './RosterCard';
 import { WorkerContactRow } from './WorkerContactRow';
 
+function sortAbsentFirst(roster: RosterEntry[], nowMs: number): RosterEntry[] {
+  const isAbsent = (entry: RosterEntry): boolean =>
+    ['late', 'missing'].includes(getAttendanceState(entry, nowMs));
+  return [...roster.filter(isAbsent), ...roster.filter((entry) => !isAbsent(entry))];
+}
+
 export function ShiftRoster({ shift, nowMs }: { shift: OpsShift; nowMs: number }): ReactNode {
   const { t } = useText();
   const [action, setAction] = useState<RosterAction>();
@@ -22,7 +29,7 @@ export function ShiftRoster({ shift, nowMs }: { shift: OpsShift; nowMs: number }
     <>
       <SectionTitle>{t('opsShifts.roster.title')}</SectionTitle>
       {roster.length === 0 && <Callout icon={Users}>{t('opsShifts.roster.empty')}</Callout>}
-      {roster.map((entry) => (
+      {sortAbsentFirst(roster, nowMs).map((entry) => (
         <RosterCard key={entry.id} entry={entry} nowMs={nowMs} onAction={setAction} />
       ))}
       {waitlistCount > 0 && (

@@ -29,7 +29,11 @@ export function WorkerContactRow({ worker }: { worker: WorkerSummary }): ReactNo
   return (
     <Row>
       <Tappable style={styles.link} onPress={() => navigation.navigate('OpsWorker', { id })}>
-        <WorkerTitleRow worker={worker} subtitle={name === null ? undefined : formatContact(authId)} />
+        <WorkerTitleRow
+          subtitleLineCount={1}
+          worker={worker}
+          subtitle={name === null ? undefined : formatContact(authId)}
+        />
       </Tappable>
       {name !== null && (
         <IconButton

@@ -20,11 +20,13 @@ interface Props {
   onDecided: () => void;
 }
 
+/** An open dialog outlives a colleague's decision, so that submitting it reports the conflict. */
 export function DecisionFooter({ verification, onDecided }: Props): ReactNode {
   const { t, locale, explain } = useText();
   const reviewer = useMe();
   const decideVerification = useDecideVerification(verification.id);
   const [isRejectDialogOpen, setIsRejectDialogOpen] = useState(false);
+  const isUndecided = verification.status === 'pending';
   const textValues = {
     name: verification.worker.name ?? t('common.deletedWorker'),
     role: ROLES[verification.roleId].name[locale],
@@ -37,11 +39,11 @@ export function DecisionFooter({ verification, onDecided }: Props): ReactNode {
   }
 
   function handleApprove(): void {
-    // A toast, because a conflicting decision unmounts this footer.
+    // A toast, because a conflicting decision removes the buttons.
     submitDecision({ decision: 'approved' }).catch((error: unknown) => showToast(explain(error), 'bad'));
   }
 
-  if (verification.userId === reviewer.id) {
+  if (isUndecided && verification.userId === reviewer.id) {
     return (
       <Footer>
         <Callout>{ownCase().wording[locale]}</Callout>
@@ -49,21 +51,25 @@ export function DecisionFooter({ verification, onDecided }: Props): ReactNode {
     );
   }
   return (
-    <Footer>
-      <Row gap={space.md}>
-        <Button
-          variant="redTinted"
-          label={t('opsVerify.reject')}
-          onPress={() => setIsRejectDialogOpen(true)}
-          style={styles.button}
-        />
-        <Button
-          label={t('opsVerify.approve')}
-          loading={decideVerification.isPending && !isRejectDialogOpen}
-          onPress={handleApprove}
-          style={styles.button}
-        />
-      </Row>
+    <>
+      {isUndecided && (
+        <Footer>
+          <Row gap={space.md}>
+            <Button
+              variant="redTinted"
+              label={t('opsVerify.reject')}
+              onPress={() => setIsRejectDialogOpen(true)}
+              style={styles.button}
+            />
+            <Button
+              label={t('opsVerify.approve')}
+              loading={decideVerification.isPending && !isRejectDialogOpen}
+              onPress={handleApprove}
+              style={styles.button}
+            />
+          </Row>
+        </Footer>
+      )}
       {isRejectDialogOpen && (
         <ReasonDialog
           destructive
@@ -76,7 +82,7 @@ export function DecisionFooter({ verification, onDecided }: Props): ReactNode {
           onClose={() => setIsRejectDialogOpen(false)}
         />
       )}
-    </Footer>
+    </>
   );
 }
 

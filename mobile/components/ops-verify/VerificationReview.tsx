@@ -54,9 +54,7 @@ export function VerificationReview({ id, onDecided }: { id: string; onDecided: (
         {(verification) => (
           <>
             <ReviewBody verification={verification} />
-            {verification.status === 'pending' && (
-              <DecisionFooter verification={verification} onDecided={onDecided} />
-            )}
+            <DecisionFooter verification={verification} onDecided={onDecided} />
           </>
         )}
       </Loaded>

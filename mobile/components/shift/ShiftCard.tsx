@@ -31,6 +31,8 @@ interface Props {
   /** Beneath the time. Pass `hasControls` if any of it can be tapped. */
   children?: ReactNode;
   hasControls?: boolean;
+  /** Appends the site's zone to the time. */
+  showTimeZone?: boolean;
   selected?: boolean;
   onPress?: () => void;
 }
@@ -45,6 +47,7 @@ export function ShiftCard(props: Props): ReactNode {
     action,
     children,
     hasControls,
+    showTimeZone,
     selected,
     onPress,
   } = props;
@@ -99,7 +102,7 @@ export function ShiftCard(props: Props): ReactNode {
             <TextPair
               variant="captionStrong"
               first={day}
-              second={formatTimeRange(shift, shift.site.timeZone, locale)}
+              second={formatTimeRange(shift, shift.site.timeZone, locale, showTimeZone ? 'zonedTime' : 'time')}
             />
           </View>
         </Row>

@@ -78,7 +78,9 @@ function TimesheetContent({
         <Footer>
           <Button
             icon={ClipboardPen}
-            label={t('opsTimesheets.record.action')}
+            label={t(
+              timesheet.checkInAt ? 'opsTimesheets.record.checkOutAction' : 'opsTimesheets.record.action',
+            )}
             disabled={isOffline}
             note={isOffline ? t('common.needsConnection') : undefined}
             onPress={() => setOpenDialog('attendance')}

@@ -18,7 +18,7 @@ export function WorkerCard({ worker, isSelected, onPress }: Props): ReactNode {
   const { t } = useText();
   return (
     <Card selected={isSelected} onPress={onPress}>
-      <WorkerTitleRow worker={worker} subtitle={formatContact(worker.authId)} />
+      <WorkerTitleRow subtitleLineCount={1} worker={worker} subtitle={formatContact(worker.authId)} />
       <Row spread wrap>
         <Text variant="captionStrong">
           {t('opsWorkers.reliability', { reliability: worker.reliability })}

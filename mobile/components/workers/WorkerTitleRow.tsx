@@ -7,18 +7,18 @@ import { TitleRow } from '../TitleRow';
 interface Props {
   worker: Pick<WorkerSummary, 'name'>;
   subtitle?: string;
+  subtitleLineCount?: number;
   trailing?: ReactNode;
 }
 
 /** The avatar and name of a worker in an operations list. `worker.name` is null after anonymisation. */
-export function WorkerTitleRow({ worker, subtitle, trailing }: Props): ReactNode {
+export function WorkerTitleRow({ worker, ...rowProps }: Props): ReactNode {
   const { t } = useText();
   return (
     <TitleRow
       lead={<Avatar tinted name={worker.name} />}
       title={worker.name ?? t('common.deletedWorker')}
-      subtitle={subtitle}
-      trailing={trailing}
+      {...rowProps}
     />
   );
 }

@@ -18,5 +18,4 @@ export const opsMore = {
   account: 'Your account',
   workerView: 'Switch to worker view',
   workerViewDescription: 'Find and book your own shifts',
-  dataUse: 'How we use your data',
 };

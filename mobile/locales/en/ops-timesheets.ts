@@ -58,6 +58,7 @@ export const opsTimesheets = {
   },
   record: {
     action: 'Record attendance',
+    checkOutAction: 'Record check-out',
     subtitle: "%{name} · site's local time",
     reasonHint: 'The worker sees the times and your reason.',
     checkIn: 'Check-in time',

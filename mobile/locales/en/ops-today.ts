@@ -1,7 +1,12 @@
 export const opsToday = {
+  firstSiteHint: 'Then you can post shifts there',
   rightNow: 'Right now',
   inProgressCount: { one: '1 shift under way', other: '%{formattedCount} shifts under way' },
-  unfilledCount: { one: '1 unfilled spot', other: '%{formattedCount} unfilled spots' },
+  unfilledCount: {
+    zero: 'No unfilled spots',
+    one: '1 unfilled spot',
+    other: '%{formattedCount} unfilled spots',
+  },
   unfilledWindow: 'In the next %{hours} hours',
   upcoming: 'Coming up',
   waiting: {

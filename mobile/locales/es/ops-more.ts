@@ -21,5 +21,4 @@ export const opsMore: Translation<typeof english> = {
   account: 'Tu cuenta',
   workerView: 'Cambiar a vista de trabajador',
   workerViewDescription: 'Busca y reserva tus propios turnos',
-  dataUse: 'Cómo usamos tus datos',
 };

@@ -14,7 +14,7 @@ export const opsShifts: Translation<typeof english> = {
     ended: 'Terminado',
     cancelled: 'Cancelado',
     completed: 'Completado',
-    unfilled: 'Sin cubrir, próximas 48 h',
+    unfilled: 'Sin cubrir, 48 h',
   },
   attendance: {
     expected: 'Reservó',

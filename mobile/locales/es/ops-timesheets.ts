@@ -61,6 +61,7 @@ export const opsTimesheets: Translation<typeof english> = {
   },
   record: {
     action: 'Registrar asistencia',
+    checkOutAction: 'Registrar salida',
     subtitle: '%{name} · hora local del sitio',
     reasonHint: 'La persona verá las horas y tu motivo.',
     checkIn: 'Hora de entrada',

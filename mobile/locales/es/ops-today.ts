@@ -2,9 +2,14 @@ import type { opsToday as english } from '../en/ops-today';
 import type { Translation } from '../translation';
 
 export const opsToday: Translation<typeof english> = {
+  firstSiteHint: 'Luego podrás publicar turnos ahí',
   rightNow: 'En este momento',
   inProgressCount: { one: '1 turno en curso', other: '%{formattedCount} turnos en curso' },
-  unfilledCount: { one: '1 lugar sin cubrir', other: '%{formattedCount} lugares sin cubrir' },
+  unfilledCount: {
+    zero: 'Ningún lugar sin cubrir',
+    one: '1 lugar sin cubrir',
+    other: '%{formattedCount} lugares sin cubrir',
+  },
   unfilledWindow: 'En las próximas %{hours} horas',
   upcoming: 'Próximos',
   waiting: {
