@@ -1,13 +1,14 @@
 import type { Locale } from '@relevo/domain/wording';
 import { I18n } from 'i18n-js';
 import { en } from './en';
+import type { enOps } from './en/ops';
 import { es } from './es';
 import type { KeysOf, Translation } from './translation';
 
-export type TextKey = KeysOf<typeof en>;
+export type TextKey = KeysOf<typeof en & typeof enOps>;
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
-const i18n = new I18n({ en, es } satisfies Record<Locale, Translation<typeof en>>);
+export const i18n = new I18n({ en, es } satisfies Record<Locale, Translation<typeof en>>);
 
 const translator =
   (locale: Locale): Translate =>

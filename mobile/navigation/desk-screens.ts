@@ -1,3 +1,4 @@
+import '@/locales/register-ops';
 // Loaded only for operations accounts, as one chunk of its own.
 import { OpsAttendanceScreen } from '@/app/ops/attendance';
 import { OpsMoreScreen } from '@/app/ops/more';

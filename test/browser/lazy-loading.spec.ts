@@ -12,17 +12,26 @@ async function blockLazyScripts(page: Page) {
   await page.route(isLazyScript, (route) => route.abort());
 }
 
-test('the JavaScript before sign-in is within its size budget', async ({ page }) => {
-  const scriptBodies: Promise<Buffer>[] = [];
+/** Returns the source of every script that loads before the sign-in screen appears. */
+async function readStartupSource(page: Page) {
+  const scriptSources: Promise<string>[] = [];
   page.on('response', (response) => {
-    if (response.request().resourceType() === 'script') scriptBodies.push(response.body());
+    if (response.request().resourceType() === 'script') scriptSources.push(response.text());
   });
   await page.goto('/');
   await expect(button(page, 'Continue')).toBeVisible();
+  expect(scriptSources).not.toHaveLength(0);
+  return (await Promise.all(scriptSources)).join('\n');
+}
 
-  const source = Buffer.concat(await Promise.all(scriptBodies));
-  expect(source.length).toBeGreaterThan(0);
+test('the JavaScript before sign-in is within its size budget', async ({ page }) => {
+  const source = await readStartupSource(page);
   expect(gzipSync(source, { level: 9 }).length).toBeLessThanOrEqual(MAX_SCRIPT_BYTES);
+});
+
+test('no worker screen uses a locale key that loads with the operations screens', async ({ page }) => {
+  const source = await readStartupSource(page);
+  expect(source.match(/['"`]ops[A-Z]\w+\.[\w.]*/g)).toBeNull();
 });
 
 test('My shifts opens when no lazy script can load', async ({ page, world, openAs }) => {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { LOCALES, REGIONAL_LOCALE, type Locale } from '@relevo/domain/wording';
 import sharp from 'sharp';
 import { translators, type Translate } from '../../mobile/locales';
+import '../../mobile/locales/register-ops';
 import { expect, test, type Fixtures } from '../browser/support/fixtures';
 import { findAccessibilityViolations } from './accessibility';
 

@@ -1,5 +1,6 @@
 import type { ShiftTerms } from '@relevo/domain/history-events';
 import { formatHistoryTitle, formatShiftChanges } from '@/components/history/format-history';
+import '@/locales/register-ops';
 
 const TERMS: ShiftTerms = {
   siteName: 'Harbor Hall',
