@@ -1,6 +1,6 @@
 import type { User } from '@relevo/domain/api/user';
 import { isPhone } from '@relevo/domain/contact';
-import { checkEmail } from '@relevo/domain/fields/email';
+import { validatePayoutEmail } from '@relevo/domain/fields/email';
 import { validateBirthDate, validateName, validatePostcode } from '@relevo/domain/fields/profile';
 import type { ProfileFormValues } from '@/state/profile-draft';
 import { serverNow } from '@/state/server-clock';
@@ -10,7 +10,7 @@ const PROFILE_RULES = {
   name: validateName,
   dob: (input: string) => validateBirthDate(input, serverNow()),
   postcode: validatePostcode,
-  payoutEmail: checkEmail,
+  payoutEmail: validatePayoutEmail,
 };
 
 /** The payout e-mail defaults to the sign-in address when `user` has none yet. */

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect } from 'vitest';
 import { z } from 'zod';
 import {
+  BAD_CONTENT_TYPES,
   BAD_CURSORS,
   BAD_HEADERS,
   BAD_JSON_BODIES,
@@ -107,11 +108,12 @@ test('no write to a resource of another type or state causes a server error', as
   expect(failures).toEqual([]);
 });
 
-test('no malformed JSON causes a server error', async ({ suite }) => {
-  const failures = await findFailures(suite, ({ route }) =>
-    route.startsWith('GET ') ? [] : BAD_JSON_BODIES.map((body) => ({ body })),
-  );
-  expect(failures).toEqual([]);
+test('no malformed body or content type causes a server error', async ({ suite }) => {
+  const mutations = [
+    ...BAD_JSON_BODIES.map((body) => ({ body })),
+    ...BAD_CONTENT_TYPES.map((contentType) => ({ body: '{', headers: { 'content-type': contentType } })),
+  ];
+  expect(await findFailures(suite, ({ route }) => (route.startsWith('GET ') ? [] : mutations))).toEqual([]);
 });
 
 test('no bad header causes a server error', async ({ suite }) => {

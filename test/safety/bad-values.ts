@@ -53,11 +53,10 @@ export const BAD_JSON_BODIES = [
   '['.repeat(9000) + ']'.repeat(9000),
 ];
 
+export const BAD_CONTENT_TYPES = [';', 'multipart/form-data', 'text/plain', 'application/json; charset=\xff'];
+
 export const BAD_HEADERS: Record<string, string>[] = [
   { authorization: `Bearer ${'\xff'.repeat(4000)}`, 'accept-language': ';q=,*;q=NaN,\xff' },
-  { 'content-type': ';' },
-  { 'content-type': 'multipart/form-data' },
-  { 'content-type': 'text/plain' },
   { 'idempotency-key': '\xff'.repeat(255), 'accept-language': '\xff;;', 'x-forwarded-for': '::,\xff' },
 ];
 

@@ -19,6 +19,14 @@ test('a formula saved as a name is one text cell in the payout CSV', async ({ wo
   expect(csv.toString()).toContain(`,"'=1+1,""<script>"" @SUM(A1)",ana@example.com,135.00,`);
 });
 
+test('a payout e-mail that the CSV would have to escape is rejected with the cause', async ({ world }) => {
+  const worker = await world.addWorker();
+  for (const payoutEmail of ['+ana@example.com', '-ana@example.com', ' =ana@example.com']) {
+    const { body } = await worker.patch('/me', { payoutEmail });
+    expect(body.fields.payoutEmail).toContain('starts with +, - or =');
+  }
+});
+
 test('no text of a shift can add a line to its calendar file', async ({ world }) => {
   const text = '=1+1<script>\\\nATTACH:a\rATTACH:b\r\nATTACH:c\u2028ATTACH:d';
   const site = await world.addSite({ name: text, address: text, instructions: text });

@@ -1,3 +1,4 @@
+import { parseAcceptLanguage } from '@relevo/domain/accept-language';
 import { assertAccess } from '@relevo/domain/access';
 import { notFound, Refusal, signedOut } from '@relevo/domain/refusal';
 import { preferredLocale, type Locale } from '@relevo/domain/wording';
@@ -50,7 +51,7 @@ export class StandInServer {
   }
 
   async handleRequest(request: Request): Promise<Response> {
-    const locale = preferredLocale(request.headers.get('accept-language')?.split(',') ?? []);
+    const locale = preferredLocale(parseAcceptLanguage(request.headers.get('accept-language') ?? ''));
     const headers: Record<string, string> = { 'x-server-time': String(this.clock.now().getTime()) };
     const body = await readBody(request);
     try {

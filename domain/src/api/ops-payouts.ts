@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { checkEmail } from '../fields/email';
+import { validatePayoutEmail } from '../fields/email';
 import { checkOptionalReason } from '../fields/text';
 import { OUTCOME_STATUSES, PAYOUT_CHANNELS, validateProviderRef } from '../payouts';
 import { PAYOUT_STATUSES } from '../statuses';
@@ -83,7 +83,7 @@ export const payoutOutcomeSchema = outcomeSchema.extend({ expectedAttemptId: id.
 export type PayoutOutcomeInput = z.infer<typeof payoutOutcomeSchema>;
 
 /** `payoutEmail` is accepted only for an anonymised worker, who can no longer change it. */
-export const retryPayoutSchema = z.object({ payoutEmail: ruled(z.string(), checkEmail).optional() });
+export const retryPayoutSchema = z.object({ payoutEmail: ruled(z.string(), validatePayoutEmail).optional() });
 
 export const payoutBatchSchema = payoutTotalSchema.extend({
   id,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { checkEmail } from '../fields/email';
+import { validatePayoutEmail } from '../fields/email';
 import { validateName, validatePostcode, validateRadius } from '../fields/profile';
 import { WHOLE_WEEK } from '../week';
 import { LOCALES } from '../wording';
@@ -23,7 +23,7 @@ export const profileUpdateSchema = z
     dob: z.string().trim(),
     postcode: ruled(z.string(), validatePostcode),
     radiusKm: ruled(z.number(), validateRadius),
-    payoutEmail: ruled(z.string(), checkEmail),
+    payoutEmail: ruled(z.string(), validatePayoutEmail),
     locale: z.enum(LOCALES),
     weekMask: z.int().min(0).max(WHOLE_WEEK),
     shiftAlerts: z.boolean(),

@@ -11,3 +11,15 @@ export function checkEmail(input: string): Checked<string> {
     es: 'Escribe un correo como nombre@ejemplo.com.',
   });
 }
+
+/** The payout CSV escapes a cell that starts like a formula, which would change the address that is paid. */
+export function validatePayoutEmail(input: string): Checked<string> {
+  const result = checkEmail(input);
+  if (result.ok && /^[+=-]/.test(result.value)) {
+    return reject({
+      en: "We can't pay an address that starts with +, - or =. Use another e-mail.",
+      es: 'No podemos pagar a un correo que empiece con +, - o =. Usa otro correo.',
+    });
+  }
+  return result;
+}

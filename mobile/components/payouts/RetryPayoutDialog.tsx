@@ -1,6 +1,6 @@
 import type { OpsPayoutDetail } from '@relevo/domain/api/ops-payouts';
 import { accept, type Checked } from '@relevo/domain/fields/checked';
-import { checkEmail } from '@relevo/domain/fields/email';
+import { validatePayoutEmail } from '@relevo/domain/fields/email';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useRetryPayout } from '@/hooks/useOpsPayouts';
@@ -10,7 +10,7 @@ import { TextField } from '../form/TextField';
 import { ConfirmDialog } from '../overlay/ConfirmDialog';
 
 function validateOptionalEmail(input: string): Checked<string | undefined> {
-  return input.trim() === '' ? accept(undefined) : checkEmail(input);
+  return input.trim() === '' ? accept(undefined) : validatePayoutEmail(input);
 }
 
 export function RetryPayoutDialog({

@@ -68,7 +68,7 @@ export const privacy = {
     },
     messages: {
       title: 'Messages we send',
-      body: 'Sign-in codes and news about your roles, shifts and pay go through our e-mail, text and notification services. If you sign in by phone, that news goes to your payout e-mail. Alerts about new shifts stay off unless you turn them on.',
+      body: 'Sign-in codes and news about your roles, shifts and pay go through our e-mail, text and notification services. We only write to the e-mail or phone you sign in with. Alerts about new shifts stay off unless you turn them on.',
     },
     device: {
       title: 'On this device',

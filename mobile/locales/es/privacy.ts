@@ -72,7 +72,7 @@ export const privacy: Translation<typeof english> = {
     },
     messages: {
       title: 'Mensajes que enviamos',
-      body: 'Los códigos de acceso y los avisos sobre tus puestos, turnos y pagos pasan por nuestros servicios de correo, texto y notificaciones. Si inicias sesión con tu teléfono, esos avisos van a tu correo para pagos. Los avisos de turnos nuevos solo llegan si los activas.',
+      body: 'Los códigos de acceso y los avisos sobre tus puestos, turnos y pagos pasan por nuestros servicios de correo, texto y notificaciones. Solo te escribimos al correo o teléfono con el que inicias sesión. Los avisos de turnos nuevos solo llegan si los activas.',
     },
     device: {
       title: 'En este dispositivo',

@@ -55,10 +55,10 @@ function getBookingReviews(request: RouteRequest): BookingReviewsResponse {
 
 export const BOOKING_ROUTES: Route[] = [
   { pattern: 'POST /shifts/:id/book', access: 'worker', handle: bookShift },
-  { pattern: 'POST /bookings/:id/cancel', access: 'worker', handle: cancelBooking },
+  { pattern: 'POST /bookings/:id/cancel', access: 'account', handle: cancelBooking },
   { pattern: 'GET /bookings', access: 'account', handle: listBookings },
-  { pattern: 'GET /bookings/:id', access: 'worker', handle: getOwnBooking },
+  { pattern: 'GET /bookings/:id', access: 'account', handle: getOwnBooking },
   // The booking screens read reviews and waitlist entries. The stand-in has no route that creates either.
-  { pattern: 'GET /bookings/:id/reviews', access: 'worker', handle: getBookingReviews },
+  { pattern: 'GET /bookings/:id/reviews', access: 'account', handle: getBookingReviews },
   { pattern: 'GET /waitlist', access: 'worker', handle: () => ({ items: [], nextCursor: null }) },
 ];
