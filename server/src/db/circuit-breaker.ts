@@ -15,6 +15,11 @@ export interface CircuitBreaker {
   stop: () => Promise<void>;
 }
 
+/** Each socket gets its own error, because pg-pool attaches an idle client to its error and that must not be logged. */
+function destroySocket(socket: Socket): void {
+  socket.destroy(new DatabaseTimeoutError(PROBE_TIMEOUT_MS));
+}
+
 /**
  * Detects a database that neither responds nor closes its connections. A probe that times out opens the circuit:
  * every connection is destroyed, which rejects its queries. The next probe that gets a response closes it.
@@ -44,9 +49,8 @@ export function startCircuitBreaker(databaseUrl: string, onError: (error: Error)
   }
 
   function openCircuit(): void {
-    const error = new DatabaseTimeoutError(PROBE_TIMEOUT_MS);
-    probeError = error;
-    for (const socket of sockets) socket.destroy(error);
+    probeError = new DatabaseTimeoutError(PROBE_TIMEOUT_MS);
+    for (const socket of sockets) destroySocket(socket);
   }
 
   const timer = setInterval(() => {
@@ -58,9 +62,8 @@ export function startCircuitBreaker(databaseUrl: string, onError: (error: Error)
   return {
     createSocket() {
       const socket = createTrackedSocket();
-      const error = probeError;
       // Deferred because pg calls `socket.connect()` next, which resets a destroyed socket.
-      if (error instanceof DatabaseTimeoutError) process.nextTick(() => socket.destroy(error));
+      if (probeError instanceof DatabaseTimeoutError) process.nextTick(destroySocket, socket);
       return socket;
     },
     isDatabaseUp: () => probeError === undefined,

@@ -11,6 +11,7 @@ export async function serveWebApp(app: FastifyInstance, { root }: { root: string
     setHeaders(response, path) {
       const hashed = /[.-][0-9a-f]{32}[.@]/.test(path);
       response.setHeader('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('vary', 'accept-encoding');
     },
   });
   for (const url of ['/', `/${APP_PATH}`, `/${APP_PATH}/*`]) {
