@@ -37,6 +37,12 @@ export type DateStyle = keyof typeof DATE_STYLES;
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
+/** es-US abbreviates to "8 ene" alone but to "8 de ene" after a weekday. List rows fit only the shorter form. */
+const shortenDate = (text: string): string => text.replace(' de ', ' ');
+
+/** Prevents a line break between "9:00" and "AM". */
+const joinDayPeriod = (text: string): string => text.replace(/(:\d\d) /, '$1\u00a0');
+
 export function formatInstant(instant: Instant, timeZone: string, style: DateStyle, locale: Locale): string {
   const key = `${locale} ${style} ${timeZone}`;
   const format =
@@ -44,13 +50,14 @@ export function formatInstant(instant: Instant, timeZone: string, style: DateSty
     new Intl.DateTimeFormat(REGIONAL_LOCALE[locale], { ...DATE_STYLES[style], timeZone });
   dateFormats.set(key, format);
   const text = format.format(epochMs(instant));
-  // es-US abbreviates to "8 ene" alone but to "8 de ene" after a weekday. List rows fit only the shorter form.
-  return style === 'day' || style === 'dayTime' ? text.replace(' de ', ' ') : text;
+  if (style === 'day') return shortenDate(text);
+  if (style === 'dayTime') return joinDayPeriod(shortenDate(text));
+  return text;
 }
 
 /** A time that follows a preposition. Spanish needs an article there: "la 1:45 p.m.", "las 8:45 a.m.". */
 export function formatTimeInSentence(instant: Instant, timeZone: string, locale: Locale): string {
-  const time = formatInstant(instant, timeZone, 'time', locale);
+  const time = joinDayPeriod(formatInstant(instant, timeZone, 'time', locale));
   if (locale === 'en') return time;
   return time.startsWith('1:') ? `la ${time}` : `las ${time}`;
 }

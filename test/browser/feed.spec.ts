@@ -31,7 +31,7 @@ test('acceptance 10: Spanish chosen in Profile applies to the feed, its buttons 
   await page.getByRole('tab', { name: 'Buscar' }).click();
 
   await expect(shown(page, 'Aún no hay turnos cerca de ti')).toBeVisible();
-  await expect(shown(page, '1 más a menos de 40 km')).toBeVisible();
+  await expect(shown(page, '1 más en un radio de 40 km')).toBeVisible();
   await button(page, 'Ampliar radio a 40 km').click();
   await expect(getShiftRows(page)).toHaveText([/Surtido y empaque.*5 lugares/]);
 });

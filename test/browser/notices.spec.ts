@@ -5,7 +5,7 @@ test('a new notice appears on the bell and opens its booking', async ({ page, wo
   const worker = await world.addWorker();
   const shift = await world.addShift();
   await openAs(worker, '/app/profile');
-  await expect(shown(page, 'No open shifts in your roles nearby')).toBeVisible();
+  await expect(shown(page, 'No shifts near you are reserved')).toBeVisible();
   const { body: booking } = await worker.post(`/shifts/${shift.id}/book`);
   await button(page, 'Notifications, 1 unread').click();
   await button(page, "You're booked").click();

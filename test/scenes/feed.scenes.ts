@@ -64,7 +64,7 @@ scene('feed before verification', async ({ page, world, openAs, t, capture }) =>
   await addFeedShifts(world);
   const worker = await world.addWorker({ roles: [] });
   await openAs(worker);
-  await expect(shown(page, '$26')).toBeVisible();
+  await expect(shown(page, t('feed.verification.suggestions'))).toBeVisible();
   await capture('feed-unverified');
 
   await world.db

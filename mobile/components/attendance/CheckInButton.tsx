@@ -1,6 +1,6 @@
 import type { Booking } from '@relevo/domain/api/booking';
 import { getCheckInOpensAt, hasCheckInOpened } from '@relevo/domain/attendance';
-import { formatInstant } from '@relevo/domain/format';
+import { formatTimeInSentence } from '@relevo/domain/format';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactNode } from 'react';
 import { useNow } from '@/hooks/useNow';
@@ -29,7 +29,7 @@ export function CheckInButton({
     if (isOffline) return t('attendance.checkIn.offline');
     if (isLocationDenied) return t('attendance.checkIn.needsPermission');
     if (hasCheckInOpened(shift, now)) return t('attendance.checkIn.radius');
-    const time = formatInstant(getCheckInOpensAt(shift), shift.site.timeZone, 'time', locale);
+    const time = formatTimeInSentence(getCheckInOpensAt(shift), shift.site.timeZone, locale);
     return t('attendance.checkIn.opensAt', { time });
   }
 

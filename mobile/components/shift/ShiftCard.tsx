@@ -15,7 +15,7 @@ import { TextPair } from '../TextPair';
 import { RoleTile } from './RoleTile';
 
 /** The badge stays beside the schedule while this width remains, and the time wraps below the date. */
-const TIME_RANGE_WIDTH = 168;
+const TIME_RANGE_WIDTH = 160;
 
 interface Props {
   shift: Pick<Shift, 'roleId' | 'startAt' | 'endAt' | 'rateCents' | 'estimatedCents'> & {
@@ -102,7 +102,12 @@ export function ShiftCard(props: Props): ReactNode {
             <TextPair
               variant="captionStrong"
               first={day}
-              second={formatTimeRange(shift, shift.site.timeZone, locale, showTimeZone ? 'zonedTime' : 'time')}
+              second={formatTimeRange(
+                shift,
+                shift.site.timeZone,
+                locale,
+                showTimeZone ? 'zonedTime' : 'time',
+              )}
             />
           </View>
         </Row>

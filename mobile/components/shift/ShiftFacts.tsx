@@ -1,5 +1,5 @@
 import type { Shift } from '@relevo/domain/api/shift';
-import { getCheckInOpensAt } from '@relevo/domain/attendance';
+import { getCheckInOpensAt, hasCheckInOpened } from '@relevo/domain/attendance';
 import {
   capitalised,
   formatInstant,
@@ -17,6 +17,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
 import { useMe } from '@/hooks/useMe';
+import { useNow } from '@/hooks/useNow';
 import { useText } from '@/hooks/useText';
 import { FactList, type Fact } from '../FactList';
 
@@ -38,8 +39,12 @@ interface Props {
 export function ShiftFacts({ shift, phase }: Props): ReactNode {
   const { t, locale } = useText();
   const me = useMe();
+  const now = useNow();
   const { site, minTier, dressCode, instructions, distanceKm } = shift;
   const checkInTime = formatTimeInSentence(getCheckInOpensAt(shift), site.timeZone, locale);
+  const checkInNote = hasCheckInOpened(shift, now)
+    ? undefined
+    : t('shift.facts.checkInOpens', { time: checkInTime });
   const tierRequirement =
     minTier === 'new'
       ? t('shift.facts.anyTier')
@@ -52,7 +57,7 @@ export function ShiftFacts({ shift, phase }: Props): ReactNode {
   };
   const facts = {
     schedule,
-    scheduleWithCheckIn: { ...schedule, detail: t('shift.facts.checkInOpens', { time: checkInTime }) },
+    scheduleWithCheckIn: { ...schedule, detail: checkInNote },
     area: {
       icon: MapPin,
       title: site.areaLabel,

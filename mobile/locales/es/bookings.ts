@@ -63,7 +63,7 @@ export const bookings: Translation<typeof english> = {
     success: 'Turno cancelado.',
   },
   calendar: { add: 'Agregar al calendario' },
-  confirmation: { title: '¡Turno reservado!', pay: '%{amount} estimados, antes de impuestos' },
+  confirmation: { title: '¡Turno reservado!', pay: '%{amount} aprox., antes de impuestos' },
   list: {
     upcoming: 'Próximos',
     past: 'Anteriores',
