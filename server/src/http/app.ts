@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { notFound, tooManyRequests } from '@relevo/domain/refusal';
 import { MINUTE_MS } from '@relevo/domain/time';
@@ -12,6 +11,7 @@ import { closeConnectionsOnDrain } from './drain';
 import { answerError, localeOf } from './errors';
 import { collectRouteSchemas } from './openapi';
 import type { Api, Routes } from './routes';
+import { setSecurityHeaders } from './security-headers';
 import { compileValidator } from './validation';
 import { serveWebApp } from './web-app';
 
@@ -54,17 +54,7 @@ export async function mountRoutes(
   features: Routes[],
   webRoot: string | undefined,
 ): Promise<void> {
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        frameSrc: ['blob:'],
-        // The app also has to open over plain HTTP on a private network.
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  app.addHook('onRequest', setSecurityHeaders);
   // Calls carry a bearer token and no cookie, so another origin gains nothing that it doesn't already hold.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
