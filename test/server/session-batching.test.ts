@@ -13,23 +13,22 @@ test('each token in one batch resolves to its own user', async ({ world }) => {
   expect(viewers.map((viewer) => viewer?.user)).toEqual([ops.user, undefined, worker.user, ops.user]);
 });
 
-test('keys requested together are loaded by one call', async () => {
-  const loadValues = vi.fn().mockResolvedValue(new Map());
+test('keys requested together are loaded by one call', async ({ world }) => {
+  const { pool } = world.ctx;
+  const loadValues = vi.fn().mockResolvedValue([]);
   const loadValue = createBatchLoader(loadValues);
 
-  await Promise.all([loadValue('a'), loadValue('b')]);
+  await Promise.all([loadValue(pool, 'a'), loadValue(pool, 'b')]);
 
-  expect(loadValues).toHaveBeenCalledExactlyOnceWith(['a', 'b']);
+  expect(loadValues).toHaveBeenCalledExactlyOnceWith(pool, ['a', 'b']);
 });
 
-test('a failed batch does not affect the next one', async () => {
-  const loadValues = vi
-    .fn()
-    .mockRejectedValueOnce(new Error('Connection terminated'))
-    .mockResolvedValue(new Map([['a', 1]]));
+test('a failed batch does not affect the next one', async ({ world }) => {
+  const { pool } = world.ctx;
+  const loadValues = vi.fn().mockRejectedValueOnce(new Error('Connection terminated')).mockResolvedValue([1]);
   const loadValue = createBatchLoader(loadValues);
 
-  await expect(loadValue('a')).rejects.toThrow('Connection terminated');
+  await expect(loadValue(pool, 'a')).rejects.toThrow('Connection terminated');
 
-  expect(await loadValue('a')).toBe(1);
+  expect(await loadValue(pool, 'a')).toBe(1);
 });

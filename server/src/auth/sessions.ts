@@ -3,7 +3,7 @@ import type { User } from '@relevo/domain/api/user';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@relevo/domain/time';
 import type { Pool } from 'pg';
 import type { Context } from '../context';
-import { createBatchLoader, type BatchLoader } from '../db/batch-loader';
+import { createBatchLoader } from '../db/batch-loader';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { toUser, USER_COLUMNS, type UserViewRow } from '../profile/user-view';
@@ -38,23 +38,14 @@ const selectSessions = prepared<[Buffer[]], SessionRow>(
    where token_hash = any((select $1::bytea[])::bytea[])`,
 );
 
-async function readSessions(pool: Pool, hexTokenHashes: string[]): Promise<Map<string, SessionRow>> {
-  const tokenHashes = hexTokenHashes.map((hexTokenHash) => Buffer.from(hexTokenHash, 'hex'));
+async function readSessions(pool: Pool, tokenHashes: Buffer[]): Promise<(SessionRow | undefined)[]> {
   const rows = await selectSessions(pool, tokenHashes);
-  return new Map(rows.map((row) => [row.tokenHash.toString('hex'), row]));
+  const rowsByHash = new Map(rows.map((row) => [row.tokenHash.toString('hex'), row]));
+  return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash.toString('hex')));
 }
-
-const sessionLoaders = new WeakMap<Pool, BatchLoader<SessionRow>>();
 
 /** Concurrent requests share one query, which removes a round trip from each request in a burst. */
-function loadSession(pool: Pool, token: string): Promise<SessionRow | undefined> {
-  let loader = sessionLoaders.get(pool);
-  if (!loader) {
-    loader = createBatchLoader((hexTokenHashes) => readSessions(pool, hexTokenHashes));
-    sessionLoaders.set(pool, loader);
-  }
-  return loader(hashToken(token).toString('hex'));
-}
+const loadSession = createBatchLoader(readSessions);
 
 export async function openSession(db: Db, userId: string, now: Date): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -67,7 +58,7 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
 
 /** Never cached, so a sign-out or a change of `isOps` applies to the next call. */
 async function findActiveSession({ pool, clock }: Context, token: string): Promise<SessionRow | null> {
-  const session = await loadSession(pool, token);
+  const session = await loadSession(pool, hashToken(token));
   if (!session) return null;
   const idleMs = clock.now().getTime() - session.lastSeenAt.getTime();
   return idleMs < (session.isOps ? OPS_IDLE_MS : WORKER_IDLE_MS) ? session : null;

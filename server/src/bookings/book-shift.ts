@@ -4,9 +4,10 @@ import { Refusal } from '@relevo/domain/refusal';
 import type { Context } from '../context';
 import { readBookingSnapshot } from './booking-snapshot';
 import { readBooking } from './booking-view';
-import { createBooking, type BookingRequest } from './create-booking';
+import type { BookingRequest } from './create-booking';
+import { queueBookingWrite } from './write-queue';
 
-/** Competing for a spot causes no retry. Only a concurrent change to this worker or to the shift's terms does. */
+/** An attempt is repeated only if the worker or the shift's terms changed, or the shift filled, since its read. */
 const MAX_ATTEMPTS = 10;
 
 type AttemptResult =
@@ -19,19 +20,12 @@ const createConflictError = (): Refusal =>
   });
 
 async function attemptBooking(ctx: Context, request: BookingRequest): Promise<AttemptResult> {
-  // Both statements use one client. Otherwise, in a burst, the first write would queue behind every other
-  // request's read, and all of those requests would see an open spot and contend for the shift's lock.
-  const client = await ctx.pool.connect();
-  try {
-    const snapshot = await readBookingSnapshot(client, request, ctx.clock.now());
-    if (snapshot.bookingId) return { outcome: 'exists', bookingId: snapshot.bookingId };
-    const block = bookingBlock(snapshot);
-    if (block) throw block;
-    const booking = await createBooking(ctx, client, request, snapshot);
-    return booking ? { outcome: 'created', booking } : { outcome: 'stale' };
-  } finally {
-    client.release();
-  }
+  const snapshot = await readBookingSnapshot(ctx.pool, request, ctx.clock.now());
+  if (snapshot.bookingId) return { outcome: 'exists', bookingId: snapshot.bookingId };
+  const block = bookingBlock(snapshot);
+  if (block) throw block;
+  const booking = await queueBookingWrite(ctx, request, snapshot);
+  return booking ? { outcome: 'created', booking } : { outcome: 'stale' };
 }
 
 /**

@@ -4,10 +4,11 @@ import { notFound } from '@relevo/domain/refusal';
 import type { Tier } from '@relevo/domain/reputation';
 import type { ShiftLabel } from '@relevo/domain/shift-label';
 import { CompiledQuery } from 'kysely';
-import type { Pool, PoolClient } from 'pg';
+import type { Pool } from 'pg';
+import { createBatchLoader } from '../db/batch-loader';
 import { prepared } from '../db/prepared';
 import type { Tx } from '../db/transaction';
-import { SHIFT_COLUMNS_SQL, toShift, type ShiftViewRow } from '../shifts/shift-view';
+import { SHIFT_COLUMNS_SQL, toShift, type ShiftSqlRow } from '../shifts/shift-view';
 import { lockShifts, lockWorkers } from './locks';
 
 export interface WorkerShiftIds {
@@ -15,7 +16,7 @@ export interface WorkerShiftIds {
   shiftId: string;
 }
 
-interface SnapshotShiftRow extends ShiftViewRow {
+interface SnapshotShiftRow extends ShiftSqlRow {
   localDate: string;
   weekMask: number;
   /** Compared by `create_booking` to detect a concurrent edit of the shift. */
@@ -32,18 +33,20 @@ export interface BookingSnapshot extends BookingFacts {
 }
 
 interface SnapshotRow extends SnapshotShiftRow {
+  userId: string;
   tier: Tier;
   deletionRequestedAt: Date | null;
   isVerified: boolean;
   overlap: (ShiftLabel & { bookingId: string }) | null;
 }
 
-/** Parameters: $1 user id, $2 shift id. */
+/** Parameters: $1 user ids and $2 shift ids, paired by index. The subqueries keep the plan generic. */
 export const BOOKING_SNAPSHOT_SQL = `
   select ${SHIFT_COLUMNS_SQL}, shifts.local_date "localDate", shifts.week_mask "weekMask",
-    serialize_shift_terms(shifts) "terms", users.tier, users.deletion_requested_at "deletionRequestedAt",
+    serialize_shift_terms(shifts) "terms",
+    users.id "userId", users.tier, users.deletion_requested_at "deletionRequestedAt",
     exists (
-      select from verifications where user_id = $1 and role_id = shifts.role_id and status = 'approved'
+      select from verifications where user_id = users.id and role_id = shifts.role_id and status = 'approved'
     ) "isVerified",
     (
       select json_build_object(
@@ -51,16 +54,29 @@ export const BOOKING_SNAPSHOT_SQL = `
         'startAt', booked_shift.start_at, 'endAt', booked_shift.end_at,
         'siteName', booked_site.name, 'timeZone', booked_site.time_zone
       )
-      from find_overlapping_booking($1, shifts.start_at, shifts.end_at) booking
+      from find_overlapping_booking(users.id, shifts.start_at, shifts.end_at) booking
       join shifts booked_shift on booked_shift.id = booking.shift_id
       join sites booked_site on booked_site.id = booked_shift.site_id
     ) "overlap"
-  from shifts
-  join sites on sites.id = shifts.site_id
-  join users on users.id = $1
-  where shifts.id = $2`;
+  from unnest((select $1::uuid[]), (select $2::uuid[])) as pair(user_id, shift_id)
+  join users on users.id = pair.user_id
+  join shifts on shifts.id = pair.shift_id
+  join sites on sites.id = shifts.site_id`;
 
-const selectSnapshot = prepared<[string, string], SnapshotRow>('booking-snapshot', BOOKING_SNAPSHOT_SQL);
+const selectSnapshots = prepared<[string[], string[]], SnapshotRow>(
+  'booking-snapshots',
+  BOOKING_SNAPSHOT_SQL,
+);
+
+async function readSnapshotRows(pool: Pool, pairs: WorkerShiftIds[]): Promise<(SnapshotRow | undefined)[]> {
+  const userIds = pairs.map((pair) => pair.userId);
+  const shiftIds = pairs.map((pair) => pair.shiftId);
+  const rows = await selectSnapshots(pool, userIds, shiftIds);
+  const rowsByIds = new Map(rows.map((row) => [row.userId + row.id, row]));
+  return pairs.map((pair) => rowsByIds.get(pair.userId + pair.shiftId));
+}
+
+const loadSnapshotRow = createBatchLoader(readSnapshotRows);
 
 function toSnapshot(row: SnapshotRow | undefined, now: Date): BookingSnapshot {
   if (!row) throw notFound();
@@ -76,14 +92,13 @@ function toSnapshot(row: SnapshotRow | undefined, now: Date): BookingSnapshot {
   };
 }
 
-/** Reads the snapshot without taking a lock. */
+/** Reads the snapshot without taking a lock. Concurrent calls share one query. */
 export async function readBookingSnapshot(
-  connection: Pool | PoolClient,
-  { userId, shiftId }: WorkerShiftIds,
+  pool: Pool,
+  ids: WorkerShiftIds,
   now: Date,
 ): Promise<BookingSnapshot> {
-  const rows = await selectSnapshot(connection, userId, shiftId);
-  return toSnapshot(rows[0], now);
+  return toSnapshot(await loadSnapshotRow(pool, ids), now);
 }
 
 /** Locks the worker and the shift, then reads the snapshot. */
@@ -93,7 +108,7 @@ export async function lockBookingSnapshot(
 ): Promise<BookingSnapshot> {
   await lockWorkers(tx, [userId]);
   await lockShifts(tx, [shiftId]);
-  const query = CompiledQuery.raw(BOOKING_SNAPSHOT_SQL, [userId, shiftId]);
+  const query = CompiledQuery.raw(BOOKING_SNAPSHOT_SQL, [[userId], [shiftId]]);
   const { rows } = await tx.db.executeQuery<SnapshotRow>(query);
   return toSnapshot(rows[0], tx.now);
 }

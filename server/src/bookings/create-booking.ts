@@ -78,7 +78,8 @@ export async function createBooking(
 
   const { status, bookedCount, headcount, version } = row;
   const updatedColumns = { status, bookedCount, headcount, version };
-  ctx.signals.shift('spots', { ...shiftRow, ...updatedColumns });
+  const times = { startAt: new Date(shift.startAt), endAt: new Date(shift.endAt) };
+  ctx.signals.shift('spots', { ...shiftRow, ...times, ...updatedColumns });
   ctx.signals.worker(userId, 'bookings', 'shifts');
   for (const waitlistUserId of row.waitlistUserIds ?? []) ctx.signals.worker(waitlistUserId, 'waitlist');
   signalNotice(ctx, userId);

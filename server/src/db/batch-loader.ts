@@ -1,34 +1,37 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Pool } from 'pg';
 
-export type BatchLoader<Value> = (key: string) => Promise<Value | undefined>;
-
-interface Batch<Value> {
-  keys: Set<string>;
-  values: Promise<Map<string, Value>>;
+interface Batch<Key, Value> {
+  keys: Key[];
+  values: Promise<Value[]>;
 }
 
 /**
- * Returns a loader that merges the keys requested in one event loop iteration into one `loadValues` call.
- * Nothing is cached: a key is always read by a query that starts after it was requested.
+ * Returns a loader that merges the keys requested in one event loop iteration into one `loadValues` call per pool.
+ * `loadValues` returns a value at each key's index. Nothing is cached: a key is always read by a query that starts
+ * after it was requested.
  */
-export function createBatchLoader<Value>(
-  loadValues: (keys: string[]) => Promise<Map<string, Value>>,
-): BatchLoader<Value> {
-  let openBatch: Batch<Value> | undefined;
+export function createBatchLoader<Key, Value>(
+  loadValues: (pool: Pool, keys: Key[]) => Promise<Value[]>,
+): (pool: Pool, key: Key) => Promise<Value | undefined> {
+  const openBatches = new Map<Pool, Batch<Key, Value>>();
 
-  async function runBatch(keys: Set<string>): Promise<Map<string, Value>> {
+  async function runBatch(pool: Pool, keys: Key[]): Promise<Value[]> {
     await setImmediate();
-    openBatch = undefined;
-    return loadValues([...keys]);
+    openBatches.delete(pool);
+    return loadValues(pool, keys);
   }
 
-  return async (key) => {
-    if (!openBatch) {
-      const keys = new Set<string>();
-      openBatch = { keys, values: runBatch(keys) };
+  return async (pool, key) => {
+    let batch = openBatches.get(pool);
+    if (!batch) {
+      const keys: Key[] = [];
+      batch = { keys, values: runBatch(pool, keys) };
+      openBatches.set(pool, batch);
     }
-    openBatch.keys.add(key);
-    const values = await openBatch.values;
-    return values.get(key);
+    const keyIndex = batch.keys.length;
+    batch.keys.push(key);
+    const values = await batch.values;
+    return values[keyIndex];
   };
 }

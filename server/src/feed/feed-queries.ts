@@ -9,14 +9,14 @@ import type { FeedCriteria, SearchArea } from '@relevo/domain/visibility';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { byInstant, readCursor, toPage } from '../http/paging';
-import { toShift, type ShiftViewRow } from '../shifts/shift-view';
+import { toShift, type ShiftSqlRow } from '../shifts/shift-view';
 import { DAY_COUNTS_SQL, FEED_PAGE_SQL, NEARBY_SUMMARY_SQL } from './feed-sql';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 /** Exceeds the UTC offset of every time zone. */
 const TIME_ZONE_MARGIN_MS = 15 * HOUR_MS;
 
-const selectFeedPage = prepared<unknown[], ShiftViewRow>('feed-page', FEED_PAGE_SQL);
+const selectFeedPage = prepared<unknown[], ShiftSqlRow>('feed-page', FEED_PAGE_SQL);
 const selectDayCounts = prepared<unknown[], DayCount>('feed-day-counts', DAY_COUNTS_SQL);
 const selectNearbySummary = prepared<unknown[], NearbySummaryRow>('feed-nearby-summary', NEARBY_SUMMARY_SQL);
 

@@ -31,24 +31,41 @@ export const SHIFT_COLUMNS = [
   'sites.instructions as siteInstructions',
 ] as const;
 
-/** `SHIFT_COLUMNS` as SQL text, for named statements. */
+function buildIsoStringSql(column: string): string {
+  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/**
+ * `SHIFT_COLUMNS` as SQL text, for named statements. It selects instants as ISO strings, because parsing and
+ * reformatting them would take a seventh of a feed request's time in Node.
+ */
 export const SHIFT_COLUMNS_SQL = `
-  shifts.id, shifts.site_id "siteId", shifts.role_id "roleId", shifts.start_at "startAt",
-  shifts.end_at "endAt", shifts.break_min "breakMin", shifts.rate_cents "rateCents", shifts.headcount,
+  ${buildIsoStringSql('shifts.start_at')} "startAt", ${buildIsoStringSql('shifts.end_at')} "endAt",
+  ${buildIsoStringSql('shifts.created_at')} "createdAt", shifts.id, shifts.site_id "siteId",
+  shifts.role_id "roleId", shifts.break_min "breakMin", shifts.rate_cents "rateCents", shifts.headcount,
   shifts.booked_count "bookedCount", shifts.min_tier "minTier", shifts.status, shifts.dress_code "dressCode",
-  shifts.instructions, shifts.posted_by "postedBy", shifts.created_at "createdAt", shifts.version,
+  shifts.instructions, shifts.posted_by "postedBy", shifts.version,
   sites.name "siteName", sites.address, sites.area_label "areaLabel", sites.lat, sites.lng,
   sites.time_zone "timeZone", sites.instructions "siteInstructions"`;
 
 export type ShiftViewRow = Selection<Tables, 'shifts' | 'sites', (typeof SHIFT_COLUMNS)[number]>;
 
-export function toShift(row: ShiftViewRow): Shift {
+type InstantField = 'startAt' | 'endAt' | 'createdAt';
+
+/** A row of `SHIFT_COLUMNS_SQL`. */
+export type ShiftSqlRow = Omit<ShiftViewRow, InstantField> & Pick<Shift, InstantField>;
+
+function toIsoString(instant: Date | string): string {
+  return typeof instant === 'string' ? instant : instant.toISOString();
+}
+
+export function toShift(row: ShiftViewRow | ShiftSqlRow): Shift {
   return {
     id: row.id,
     siteId: row.siteId,
     roleId: row.roleId,
-    startAt: row.startAt.toISOString(),
-    endAt: row.endAt.toISOString(),
+    startAt: toIsoString(row.startAt),
+    endAt: toIsoString(row.endAt),
     breakMin: row.breakMin,
     rateCents: row.rateCents,
     currency: CURRENCY,
@@ -59,7 +76,7 @@ export function toShift(row: ShiftViewRow): Shift {
     dressCode: row.dressCode,
     instructions: row.instructions,
     postedBy: row.postedBy,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: toIsoString(row.createdAt),
     version: row.version,
     site: {
       id: row.siteId,
