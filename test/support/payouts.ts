@@ -3,6 +3,7 @@ import { lockWorkers } from '@relevo/server/bookings/locks';
 import { transact } from '@relevo/server/db/transaction';
 import { insertPayLine } from '@relevo/server/payouts/pay-lines';
 import type { PayoutOrder, PayoutResult } from '@relevo/server/providers';
+import { readSuccessBody } from './api-client';
 import type { Person } from './seed';
 import type { World } from './world';
 
@@ -56,14 +57,8 @@ export async function addQueuedPayout(
   daysAgo = 1,
 ): Promise<string> {
   const booking = await addApprovedBooking(world, worker, daysAgo);
-  await ops.post('/ops/payouts', { bookingIds: [booking.id] });
-  // Not read from the response: in a browser test the batching job may have created the payout first.
-  const line = await world.db
-    .selectFrom('payLines')
-    .select('payoutId')
-    .where('bookingId', '=', booking.id)
-    .executeTakeFirstOrThrow();
-  return line.payoutId!;
+  const { items } = await readSuccessBody(ops.post('/ops/payouts', { bookingIds: [booking.id] }));
+  return items[0].id;
 }
 
 /** Adds a correction at the default rate of 30 cents a minute. */

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { SAME_DAY_SCHEDULE, SITE_POSITION, type ApiClient } from '../../support/scenario';
+import type { ApiClient } from '../../support/api-client';
+import { SAME_DAY_SCHEDULE, SITE_POSITION } from '../../support/scenario';
 import { expectText, launchSignedIn, pressButton, pressControl, scenario } from '../support/app';
 import { sendNativeRequest } from '../support/native-fetch';
 
