@@ -1,6 +1,5 @@
 import { exitWith } from '@relevo/server/startup-error';
 import { waitForStopSignal } from '@relevo/server/stop-signal';
-import { startBackend } from './backend';
 import { claimDatabase } from './claim-database';
 import { startExpoServer, type ExpoServer } from './expo-server';
 import { formatInstructions } from './instructions';
@@ -23,6 +22,8 @@ async function runDevelopment(): Promise<void> {
   );
   const stopSignal = waitForStopSignal();
   const expo = startExpoServer(settings);
+  // Loading the server takes seconds. Imported here, it delays neither Expo nor the errors above.
+  const { startBackend } = await import('./backend');
   const backend = await startBackend(settings);
   try {
     await Promise.race([stopSignal, serveApp(expo, settings)]);
