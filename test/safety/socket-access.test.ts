@@ -2,9 +2,11 @@ import { HOUR_MS, MINUTE_MS } from '@relevo/domain/time';
 import { afterEach, describe, expect, vi } from 'vitest';
 import { getPointFromHome, postShift } from '../support/feed-data';
 import type { Person } from '../support/seed';
-import { test } from '../support/server-test';
+import { createServerTest } from '../support/server-test';
 import { connectSocket, type SocketRecorder } from '../support/sockets';
 import type { World } from '../support/world';
+
+const test = createServerTest({});
 
 /** No action in this file signals this topic. */
 const MARKER_TOPIC = 'reviews';

@@ -2,9 +2,10 @@ import { expect } from 'vitest';
 import { getPointFromHome, postShift } from '../support/feed-data';
 import type { Person } from '../support/seed';
 import { startServerProcess } from '../support/server-process';
-import { createServerTest, test } from '../support/server-test';
+import { createServerTest } from '../support/server-test';
 import { connectSocket } from '../support/sockets';
 
+const test = createServerTest({});
 const realTimeTest = createServerTest({ realTime: true });
 
 /** Connects a socket and returns the array to which its `shifts` messages are appended. */

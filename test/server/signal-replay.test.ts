@@ -2,9 +2,11 @@ import { MAX_REPLAY_MS } from '@relevo/domain/live';
 import { expect } from 'vitest';
 import { getPointFromHome, postShift } from '../support/feed-data';
 import type { Person } from '../support/seed';
-import { test } from '../support/server-test';
+import { createServerTest } from '../support/server-test';
 import { connectSocket } from '../support/sockets';
 import type { World } from '../support/world';
+
+const test = createServerTest({});
 
 /** Posts a shift and waits until its pulse has been delivered to the connected sockets. */
 async function deliverPulse(world: World) {

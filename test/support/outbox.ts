@@ -16,6 +16,13 @@ export class Outbox {
   sms = new Recorder<{ to: string; text: string }>();
   push = new Recorder<PushMessage>();
 
+  clear() {
+    for (const recorder of [this.mail, this.sms, this.push]) {
+      recorder.sent = [];
+      recorder.failure = undefined;
+    }
+  }
+
   /** The newest sign-in code sent to a contact. */
   codeFor(contact: string) {
     const codes = [...this.mail.sent, ...this.sms.sent].flatMap(({ to, text }) =>

@@ -12,6 +12,7 @@ export function startProcess(command: string, args: string[], settings: Settings
     env: {
       PATH: process.env.PATH,
       HOME: process.env.HOME,
+      NODE_OPTIONS: process.env.NODE_OPTIONS,
       TMPDIR: process.env.TMPDIR,
       USER: process.env.USER,
       ...settings,

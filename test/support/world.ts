@@ -1,3 +1,4 @@
+import { withDatabase } from '@relevo/server/db/one-off';
 import { SWEEPS } from '@relevo/server/features';
 import { createLogger } from '@relevo/server/http/logging';
 import type { SweepName } from '@relevo/server/jobs/names';
@@ -36,6 +37,7 @@ export async function startWorld(
   if (!realTime) clock.jumpTo(TEST_START);
   const url = `http://127.0.0.1:${server.port}`;
   const { ctx } = server;
+  const initialContext = { payouts: undefined, ...ctx };
   let wokenSweeps: Promise<unknown> = Promise.resolve();
 
   const runSweep = (name: SweepName) => SWEEPS.find((sweep) => sweep.name === name)!.run(ctx);
@@ -49,7 +51,12 @@ export async function startWorld(
     };
   }
 
-  return {
+  async function stopSweeps() {
+    ctx.wake = initialContext.wake;
+    await wokenSweeps;
+  }
+
+  const world = {
     url,
     databaseUrl,
     ctx,
@@ -62,13 +69,23 @@ export async function startWorld(
     sweep: runSweep,
     runSweepsOnWake,
     startTimedWork: server.startTimedWork,
+    /** Restores the providers, the clock and the empty tables, and keeps the server running. */
+    async reset() {
+      await stopSweeps();
+      await deleteAllRows(ctx.pool);
+      Object.assign(ctx, initialContext);
+      Object.assign(world, seeder(ctx.db, clock, url));
+      clock.jumpTo(realTime ? Date.now() : TEST_START);
+      outbox.clear();
+      logLines.length = 0;
+    },
     async close() {
-      ctx.wake = () => undefined;
-      await wokenSweeps;
+      await stopSweeps();
       await server.close();
-      await deleteAllRows(databaseUrl);
+      await withDatabase(databaseUrl, deleteAllRows);
     },
   };
+  return world;
 }
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
