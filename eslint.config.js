@@ -16,7 +16,7 @@ const restricted = (...patterns) => ({ '@typescript-eslint/no-restricted-imports
 
 /**
  * TypeScript checks global names itself. In its files, the 1,100 browser globals would only be serialized
- * by eslint-plugin-import once for each import that it follows, which triples the run time.
+ * by eslint-plugin-import once for each import that it follows.
  */
 function limitGlobalsToJavaScript(config) {
   const { globals, ...languageOptions } = config.languageOptions ?? {};
