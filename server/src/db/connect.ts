@@ -1,9 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Db, Tables } from './tables';
 
 export const QUERY_CONNECTIONS = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
+const CLOSE_POLL_INTERVAL_MS = 5;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -29,6 +31,12 @@ export function openPool(
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
   return pool;
+}
+
+/** `pool.end()` discards queries that are waiting for a connection, such as the last signals of a shutdown. */
+export async function closePool(pool: Pool): Promise<void> {
+  while (pool.waitingCount > 0) await setTimeout(CLOSE_POLL_INTERVAL_MS);
+  await pool.end();
 }
 
 export const dbOn = (pool: pg.Pool): Db =>

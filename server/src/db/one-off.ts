@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import { errorCode, StartupError } from '../startup-error';
-import { openPool } from './connect';
+import { closePool, openPool } from './connect';
 
 function adviceFor(error: unknown, url: string): string | undefined {
   const { host, username, pathname } = new URL(url);
@@ -43,6 +43,6 @@ export async function withDatabase<Result>(
     const advice = adviceFor(error, url);
     throw advice ? new StartupError(advice, { cause: error }) : error;
   } finally {
-    await pool.end();
+    await closePool(pool);
   }
 }

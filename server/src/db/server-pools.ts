@@ -1,7 +1,6 @@
-import { setTimeout } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import { startCircuitBreaker } from './circuit-breaker';
-import { openPool, QUERY_CONNECTIONS } from './connect';
+import { closePool, openPool, QUERY_CONNECTIONS } from './connect';
 import { DatabaseTimeoutError } from './connection-errors';
 
 const JOB_QUEUE_CONNECTIONS = 3;
@@ -14,7 +13,6 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 12_000;
 /** The job queue's LISTEN connection may receive data only once a minute. */
 const JOB_QUEUE_SOCKET_TIMEOUT_MS = 90_000;
-const CLOSE_POLL_INTERVAL_MS = 5;
 
 /** Separate pools, so that request load cannot exhaust the job queue's or the socket.io adapter's connections. */
 export interface ServerPools {
@@ -23,12 +21,6 @@ export interface ServerPools {
   socketAdapterPool: Pool;
   isDatabaseUp: () => boolean;
   close: () => Promise<void>;
-}
-
-/** `pool.end()` discards queries that are waiting for a connection, such as the last signals of a shutdown. */
-async function closePool(pool: Pool): Promise<void> {
-  while (pool.waitingCount > 0) await setTimeout(CLOSE_POLL_INTERVAL_MS);
-  await pool.end();
 }
 
 /** Opens a server's pools. Unlike a migration's, their queries never wait indefinitely. */
