@@ -1,3 +1,4 @@
+import { blockApi } from './support/network';
 import { createDayBooking, createTimesheet, offsetNorth, toShiftDayInstant } from '../support/attendance';
 import { button, expect, shown, test } from './support/fixtures';
 import { denyLocation, grantLocation, stallNextLocationRequest } from './support/geolocation';
@@ -51,9 +52,7 @@ test('offline, a saved booking opens after a restart with Check in disabled', as
   await openAs(worker, MY_SHIFTS_PATH);
   await expect(button(page, /^Check in$/)).toBeEnabled();
 
-  await page.route('**/*', (route) =>
-    route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
-  );
+  await blockApi(page);
   await page.goto(`/app/booking/${booking.id}`);
   await expect(shown(page, 'Loading dock B, on the river side')).toBeVisible();
   await button(page, 'Go to check-in').click();

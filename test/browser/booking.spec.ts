@@ -2,7 +2,8 @@ import type { Route } from '@playwright/test';
 import { appLink } from '@relevo/domain/links';
 import { findBookedUserIds } from '../support/booking-assertions';
 import { chicago } from '../support/seed';
-import { blockApi, dropBookingResponse, getBookButton } from './support/booking';
+import { dropBookingResponse, getBookButton } from './support/booking';
+import { blockApi } from './support/network';
 import { button, expect, shown, test } from './support/fixtures';
 
 const CONFIRMATION = "You're booked!";

@@ -1,5 +1,5 @@
 import { button, expect, field, shown, test } from './support/fixtures';
-import { requestSignInCode } from './support/profile-actions';
+import { enterSignInCode, requestSignInCode } from './support/profile-actions';
 
 test('requesting deletion signs out every device', async ({ page, world, openAs, newDevice }) => {
   const worker = await world.addWorker();
@@ -22,9 +22,7 @@ test('signing in again offers to withdraw the request', async ({ page, world }) 
   await worker.post('/me/deletion');
   await world.addShift();
   await requestSignInCode(page, 'ana@example.com');
-  const codeField = field(page, '6-digit code');
-  await codeField.waitFor();
-  await codeField.fill(world.outbox.codeFor('ana@example.com'));
+  await enterSignInCode(page, world, 'ana@example.com');
   await expect(shown(page, 'Your data will be erased on February 6, 2027.')).toBeVisible();
 
   await button(page, 'Withdraw request').click();

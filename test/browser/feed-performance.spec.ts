@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@relevo/domain/time';
 import { callProbe, PROBE_SOURCE } from '../../bench/app/probe';
-import { blockApi, getShiftRows, recordApiRequests, waitForLiveConnection } from './support/feed';
+import { getShiftRows, recordApiRequests, waitForLiveConnection } from './support/feed';
+import { blockApiAndSockets } from './support/network';
 import { button, expect, shown, test } from './support/fixtures';
 
 test('the feed opens with four parallel requests, and shows saved rows before any completes', async ({
@@ -12,7 +13,7 @@ test('the feed opens with four parallel requests, and shows saved rows before an
   await openAs(await world.addWorker());
   await expect(getShiftRows(page)).toHaveCount(1);
 
-  await blockApi(page, 'hang');
+  await blockApiAndSockets(page, 'hang');
   const requestPaths = recordApiRequests(page);
   await page.reload();
 
@@ -27,7 +28,7 @@ test('Shift detail renders from the row before its request completes', async ({ 
   await openAs(await world.addWorker());
   await expect(getShiftRows(page)).toHaveCount(1);
 
-  await blockApi(page, 'hang');
+  await blockApiAndSockets(page, 'hang');
   await getShiftRows(page).click();
 
   await expect(shown(page, 'Closed-toe shoes, long pants')).toBeVisible();

@@ -1,5 +1,7 @@
+import { enterSignInCode } from './support/profile-actions';
 import { addFeedShifts, getPointFromHome } from '../support/feed-data';
-import { blockApi, getDayTile, getShiftRows } from './support/feed';
+import { getDayTile, getShiftRows } from './support/feed';
+import { blockApiAndSockets } from './support/network';
 import { button, expect, field, shown, test } from './support/fixtures';
 
 test('acceptance 2: an unverified worker sees a prompt that opens the Role picker', async ({
@@ -45,7 +47,7 @@ test('acceptance 11: after an offline restart the saved feed opens and Book is d
   await openAs(await world.addWorker());
   await expect(getShiftRows(page)).toHaveCount(1);
 
-  await blockApi(page, 'abort');
+  await blockApiAndSockets(page, 'abort');
   await page.reload();
 
   await expect(shown(page, 'Offline — showing saved shifts')).toBeVisible();
@@ -117,8 +119,7 @@ test('a shared link opens its shift after sign-in', async ({ page, world, openAs
   await recipientPage.getByRole('radio', { name: 'E-mail' }).click();
   await field(recipientPage, 'E-mail address').fill('luis@example.com');
   await button(recipientPage, 'Continue').click();
-  await expect(field(recipientPage, '6-digit code')).toBeVisible();
-  await field(recipientPage, '6-digit code').fill(world.outbox.codeFor('luis@example.com'));
+  await enterSignInCode(recipientPage, world, 'luis@example.com');
 
   await expect(shown(recipientPage, '8 h − 30 min break = 7 h 30 min × $18.00/h')).toBeVisible();
 });

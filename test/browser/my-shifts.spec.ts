@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { appLink } from '@relevo/domain/links';
 import { readShift } from '@relevo/server/shifts/shift-view';
-import { blockApi } from './support/booking';
+import { blockApi } from './support/network';
 import { button, expect, shown, test } from './support/fixtures';
 import { openTab } from './support/navigation';
 import { swipeFrom } from './support/touch';

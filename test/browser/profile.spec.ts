@@ -1,14 +1,13 @@
 import { MINUTE_MS } from '@relevo/domain/time';
 import { button, expect, field, shown, test } from './support/fixtures';
-import { requestSignInCode } from './support/profile-actions';
+import { enterSignInCode, requestSignInCode } from './support/profile-actions';
 
 test('acceptance 1: Profile setup with an empty name shows an error and stays open', async ({
   page,
   world,
 }) => {
   await requestSignInCode(page, 'new@example.com');
-  await field(page, '6-digit code').waitFor();
-  await field(page, '6-digit code').fill(world.outbox.codeFor('new@example.com'));
+  await enterSignInCode(page, world, 'new@example.com');
   await field(page, 'Date of birth').fill('2000-05-10');
   await field(page, 'Home ZIP code').fill('60601');
   await button(page, 'Continue').click();

@@ -1,7 +1,7 @@
 import { FAILURES_BEFORE_LOCK } from '@relevo/domain/sign-in';
 import { otherCodeThan } from '../support/outbox';
 import { button, expect, field, shown, test } from './support/fixtures';
-import { requestSignInCode } from './support/profile-actions';
+import { enterSignInCode, requestSignInCode } from './support/profile-actions';
 
 const EMAIL = 'ana@example.com';
 
@@ -48,8 +48,7 @@ test('a pasted code with a space submits itself and opens the feed', async ({ pa
 test("a new device adopts the account's language", async ({ page, world }) => {
   await world.addWorker({ authId: EMAIL, locale: 'es' });
   await requestSignInCode(page, EMAIL);
-  await field(page, '6-digit code').waitFor();
-  await field(page, '6-digit code').fill(world.outbox.codeFor(EMAIL));
+  await enterSignInCode(page, world, EMAIL);
   await expect(page.getByRole('tab', { name: 'Mis turnos' })).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import { appLink } from '@relevo/domain/links';
-import { blockApi, dropBookingResponse, getBookButton } from '../browser/support/booking';
+import { dropBookingResponse, getBookButton } from '../browser/support/booking';
+import { blockApi } from '../browser/support/network';
 import { button, expect, shown } from '../browser/support/fixtures';
 import { chicago } from '../support/seed';
 import { scene } from './scene';

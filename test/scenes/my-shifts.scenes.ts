@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 import { appLink } from '@relevo/domain/links';
-import { blockApi } from '../browser/support/booking';
+import { blockApi } from '../browser/support/network';
 import { button, expect, shown } from '../browser/support/fixtures';
 import { scene } from './scene';
 

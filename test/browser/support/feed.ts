@@ -25,11 +25,3 @@ export function waitForLiveConnection(page: Page) {
   });
 }
 
-/** Makes every later API request fail (`abort`) or stay pending (`hang`). The app's own files still load. */
-export async function blockApi(page: Page, mode: 'abort' | 'hang') {
-  await page.routeWebSocket(/socket\.io/, () => undefined);
-  await page.route('**/*', async (route) => {
-    if (route.request().resourceType() !== 'fetch') await route.continue();
-    else if (mode === 'abort') await route.abort();
-  });
-}

@@ -1,3 +1,4 @@
+import type { World } from '../../support/world';
 import type { Page } from '@playwright/test';
 import { createPdf } from '../../support/verification-fixtures';
 import { button, field } from './fixtures';
@@ -16,6 +17,12 @@ export async function requestSignInCode(page: Page, email: string) {
   await page.goto('/');
   await field(page, 'E-mail address').fill(email);
   await button(page, 'Continue').click();
+}
+
+/** Waits for the code field, and enters the code that `world` sent to `contact`. */
+export async function enterSignInCode(page: Page, world: World, contact: string) {
+  await field(page, '6-digit code').waitFor();
+  await field(page, '6-digit code').fill(world.outbox.codeFor(contact));
 }
 
 export async function attachFiles(page: Page, buttonName: string, files: FilePayload[]) {
