@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     exclude: ['test/screens/**'],
-    globalSetup: 'test/support/global-setup.ts',
+    globalSetup: ['test/support/global-setup.ts', 'test/support/template-database.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // Importing the server takes longer than most files' tests, so each worker imports it once.

@@ -1,7 +1,7 @@
-import { blockApi } from './support/network';
 import { createDayBooking, createTimesheet, offsetNorth, toShiftDayInstant } from '../support/attendance';
 import { button, expect, shown, test } from './support/fixtures';
 import { denyLocation, grantLocation, stallNextLocationRequest } from './support/geolocation';
+import { blockApi } from './support/network';
 
 const MY_SHIFTS_PATH = '/app/my-shifts';
 

@@ -3,8 +3,8 @@ import { appLink } from '@relevo/domain/links';
 import { findBookedUserIds } from '../support/booking-assertions';
 import { chicago } from '../support/seed';
 import { dropBookingResponse, getBookButton } from './support/booking';
-import { blockApi } from './support/network';
 import { button, expect, shown, test } from './support/fixtures';
+import { blockApi } from './support/network';
 
 const CONFIRMATION = "You're booked!";
 

@@ -25,6 +25,7 @@ test('signing in again offers to withdraw the request', async ({ page, world }) 
   await enterSignInCode(page, world, 'ana@example.com');
   await expect(shown(page, 'Your data will be erased on February 6, 2027.')).toBeVisible();
 
+  await expect(shown(page, 'Deletion pending')).toBeVisible();
   await button(page, 'Withdraw request').click();
   await expect(shown(page, 'Deletion pending')).toBeHidden();
   await button(page, 'Canal Street Depot').click();

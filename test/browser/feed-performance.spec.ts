@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@relevo/domain/time';
 import { callProbe, PROBE_SOURCE } from '../../bench/app/probe';
 import { getShiftRows, recordApiRequests, waitForLiveConnection } from './support/feed';
-import { blockApiAndSockets } from './support/network';
 import { button, expect, shown, test } from './support/fixtures';
+import { blockApiAndSockets } from './support/network';
 
 test('the feed opens with four parallel requests, and shows saved rows before any completes', async ({
   page,

@@ -1,8 +1,8 @@
-import { enterSignInCode } from './support/profile-actions';
 import { addFeedShifts, getPointFromHome } from '../support/feed-data';
 import { getDayTile, getShiftRows } from './support/feed';
-import { blockApiAndSockets } from './support/network';
 import { button, expect, field, shown, test } from './support/fixtures';
+import { blockApiAndSockets } from './support/network';
+import { enterSignInCode } from './support/profile-actions';
 
 test('acceptance 2: an unverified worker sees a prompt that opens the Role picker', async ({
   page,

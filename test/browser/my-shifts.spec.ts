@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { appLink } from '@relevo/domain/links';
 import { readShift } from '@relevo/server/shifts/shift-view';
-import { blockApi } from './support/network';
 import { button, expect, shown, test } from './support/fixtures';
 import { openTab } from './support/navigation';
+import { blockApi } from './support/network';
 import { swipeFrom } from './support/touch';
 
 test('acceptance 7: cancelling 12 h ahead costs 10 reliability and reopens the shift', async ({

@@ -1,7 +1,7 @@
 import { appLink } from '@relevo/domain/links';
 import { dropBookingResponse, getBookButton } from '../browser/support/booking';
-import { blockApi } from '../browser/support/network';
 import { button, expect, shown } from '../browser/support/fixtures';
+import { blockApi } from '../browser/support/network';
 import { chicago } from '../support/seed';
 import { scene } from './scene';
 

@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 import { appLink } from '@relevo/domain/links';
-import { blockApi } from '../browser/support/network';
 import { button, expect, shown } from '../browser/support/fixtures';
+import { blockApi } from '../browser/support/network';
 import { scene } from './scene';
 
 scene('My shifts with bookings', async ({ page, world, openAs, t, capture }) => {

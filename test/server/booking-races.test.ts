@@ -101,4 +101,3 @@ test('book and cancel churn keeps the count equal to the acknowledged bookings',
   expect(await findBookedUserIds(world.db, shift.id)).toEqual(expectedUserIds.sort());
   expect(await findInvariantViolations(world.db)).toEqual([]);
 });
-

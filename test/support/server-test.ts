@@ -7,7 +7,11 @@ const databaseTest = baseTest.extend<{ databaseUrl: string }>({
   databaseUrl: [({}, provide) => withTestDatabase(provide, inject('templateName')), { scope: 'file' }],
 });
 
-async function provideWorld(databaseUrl: string, options: WorldOptions, provide: (world: World) => Promise<void>) {
+async function provideWorld(
+  databaseUrl: string,
+  options: WorldOptions,
+  provide: (world: World) => Promise<void>,
+) {
   const world = await startWorld(databaseUrl, options);
   await provide(world);
   await world.close();

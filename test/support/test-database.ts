@@ -15,7 +15,10 @@ export async function createTestDatabase(templateName = 'template1') {
 }
 
 /** Creates a database as `createTestDatabase` does, passes its URL to `callback`, and drops it afterwards. */
-export async function withTestDatabase(callback: (databaseUrl: string) => Promise<void>, templateName?: string) {
+export async function withTestDatabase(
+  callback: (databaseUrl: string) => Promise<void>,
+  templateName?: string,
+) {
   const databaseUrl = await createTestDatabase(templateName);
   try {
     await callback(databaseUrl);

@@ -37,7 +37,7 @@ test.each([
 });
 
 test('the production entry exits with only that line', async () => {
-  const server = startProcess(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  const server = startProcess(process.execPath, ['server/dist/main.js'], {
     ...REQUIRED_SETTINGS,
     APP_SECRET: 'too-short',
   });

@@ -1,6 +1,6 @@
-import type { World } from '../../support/world';
 import type { Page } from '@playwright/test';
 import { createPdf } from '../../support/verification-fixtures';
+import type { World } from '../../support/world';
 import { button, field } from './fixtures';
 
 interface FilePayload {
