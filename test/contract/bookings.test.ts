@@ -102,8 +102,8 @@ testContract('a late cancellation costs 10 reliability points', async ({ addWork
   expect((await worker.get('/me')).body.reliability).toBe(70);
 });
 
-testContract("another worker's booking is not found", async ({ addWorker, addBooking }) => {
+testContract("another account's booking is not found", async ({ addWorker, addBooking, signIn }) => {
   const { id } = await addBooking(await addWorker());
-  const otherWorker = await addWorker({ contact: 'luis@example.com' });
-  expect((await otherWorker.post(`/bookings/${id}/cancel`)).status).toBe(404);
+  const otherAccount = await signIn('luis@example.com');
+  expect((await otherAccount.post(`/bookings/${id}/cancel`)).status).toBe(404);
 });

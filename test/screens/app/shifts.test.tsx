@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -86,10 +86,10 @@ test('a late cancellation applies the penalty that it previews', async () => {
 test('a left swipe on a booking opens the cancellation dialog', async () => {
   await scenario.addBooking(worker);
   await launchSignedIn(MY_SHIFTS_URL);
-  await expectText('Cancel');
+  const gesture = await waitFor(() => getByGestureTestId('swipe-to-cancel'));
 
   const swipeEvents = [{ state: State.ACTIVE }, { state: State.END, translationX: -100 }];
-  act(() => fireGestureHandler(getByGestureTestId('swipe-to-cancel'), swipeEvents));
+  act(() => fireGestureHandler(gesture, swipeEvents));
 
   await expectText('Cancel this shift?');
 });
