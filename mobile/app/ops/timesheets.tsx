@@ -86,6 +86,7 @@ export function OpsTimesheetsScreen(): ReactNode {
   const emptyState = (
     <EmptyState
       icon={ClipboardCheck}
+      tone="good"
       title={t(`opsTimesheets.empty.${tab}.title`)}
       body={t(`opsTimesheets.empty.${tab}.body`)}
     >

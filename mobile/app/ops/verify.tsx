@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
@@ -16,6 +17,7 @@ import { useText } from '@/hooks/useText';
 
 export function OpsVerifyScreen(): ReactNode {
   const { t } = useText();
+  const navigation = useNavigation();
   const queue = useVerificationQueue();
   const { selectedId, openItem, clearSelection } = useListSelection('OpsVerification');
   const verifications = itemsOf(queue.data);
@@ -54,7 +56,13 @@ export function OpsVerifyScreen(): ReactNode {
               tone="good"
               title={t('opsVerify.empty.title')}
               body={t('opsVerify.empty.body')}
-            />
+            >
+              <Button
+                variant="tinted"
+                label={t('opsVerify.empty.action')}
+                onPress={() => navigation.navigate('Desk', { screen: 'OpsWorkers' })}
+              />
+            </EmptyState>
           }
         />
       </SplitView>

@@ -61,7 +61,7 @@ export function RecordAttendanceDialog({ booking, workerName, onClose }: Props):
 
   return (
     <Sheet
-      title={t('opsTimesheets.record.action')}
+      title={t(booking.checkInAt ? 'opsTimesheets.record.checkOutAction' : 'opsTimesheets.record.action')}
       subtitle={t('opsTimesheets.record.subtitle', { name })}
       footer={footer}
       hasUnsavedInput={form.changed}

@@ -12,12 +12,24 @@ export function NoPayoutSelected({ status }: { status: PayoutStatus | undefined 
   const { t } = useText();
   const payouts = itemsOf(useOpsPayouts(status).data);
   if (payouts.length === 0) return null;
-  return <EmptyState icon={Wallet} title={t('opsPayouts.noSelection')} />;
+  return (
+    <EmptyState
+      icon={Wallet}
+      title={t('opsPayouts.noSelection.title')}
+      body={t('opsPayouts.noSelection.body')}
+    />
+  );
 }
 
 export function NoBatchSelected(): ReactNode {
   const { t } = useText();
   const batches = itemsOf(usePayoutBatches().data);
   if (batches.length === 0) return null;
-  return <EmptyState icon={FileSpreadsheet} title={t('opsPayouts.batch.noSelection')} />;
+  return (
+    <EmptyState
+      icon={FileSpreadsheet}
+      title={t('opsPayouts.batch.noSelection.title')}
+      body={t('opsPayouts.batch.noSelection.body')}
+    />
+  );
 }

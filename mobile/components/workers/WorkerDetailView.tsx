@@ -1,6 +1,7 @@
 import { formatInstant } from '@relevo/domain/format';
 import { useState, type ReactNode } from 'react';
 import { getDeviceTimeZone } from '@/device/time-zone';
+import { useContactAction } from '@/hooks/useContactAction';
 import { useWorker } from '@/hooks/useOpsWorkers';
 import { useText } from '@/hooks/useText';
 import { refreshTopics } from '@/state/query-client';
@@ -22,6 +23,7 @@ const SECTIONS = ['roles', 'bookings', 'history', 'ledger'] as const;
 export function WorkerDetailView({ workerId }: { workerId: string }): ReactNode {
   const { t, locale } = useText();
   const workerQuery = useWorker(workerId);
+  const contactAction = useContactAction(workerQuery.data);
   const [activeSection, setActiveSection] = useState<(typeof SECTIONS)[number]>('roles');
   const createdAt = workerQuery.data?.createdAt;
   const subtitle =
@@ -30,7 +32,9 @@ export function WorkerDetailView({ workerId }: { workerId: string }): ReactNode 
       month: formatInstant(createdAt, getDeviceTimeZone(), 'monthYear', locale),
     });
   return (
-    <Screen header={<StackHeader title={t('opsWorkers.detailTitle')} subtitle={subtitle} />}>
+    <Screen
+      header={<StackHeader title={t('opsWorkers.detailTitle')} subtitle={subtitle} action={contactAction} />}
+    >
       <Loaded query={workerQuery}>
         {(worker) => (
           <Body onRefresh={() => refreshTopics('ops-workers', 'ops-shifts', 'ops-history')}>

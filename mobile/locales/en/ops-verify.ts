@@ -8,6 +8,7 @@ export const opsVerify = {
   empty: {
     title: 'No requests are waiting',
     body: 'New ones appear here as soon as workers send them.',
+    action: 'See all workers',
   },
   noSelection: {
     title: 'Choose a request',

@@ -20,7 +20,7 @@ export const opsTimesheets: Translation<typeof english> = {
   flag: {
     never_checked_in: 'No marcó entrada',
     late: '%{lateDuration} tarde',
-    past_end: '%{extraDuration} fuera de horario',
+    past_end: '%{extraDuration} después del horario',
     auto_submitted: 'Envío automático',
     overdue: 'Más de 24 h en espera',
   },
@@ -33,7 +33,7 @@ export const opsTimesheets: Translation<typeof english> = {
   approval: {
     hours: 'Horas a pagar',
     hoursHint: 'Hasta 24 horas, como 7:30, 7.5 o 450 min',
-    addExtraTime: 'Sumar %{duration} fuera de horario',
+    addExtraTime: 'Sumar %{duration} después del horario',
     reasonHint: 'Obligatorio para pagar menos del tiempo marcado. La persona lo verá.',
     rating: 'Califica su trabajo',
     action: 'Aprobar',

@@ -11,6 +11,7 @@ export const opsVerify: Translation<typeof english> = {
   empty: {
     title: 'No hay solicitudes en espera',
     body: 'Las nuevas aparecen aquí en cuanto alguien las envía.',
+    action: 'Ver todo el personal',
   },
   noSelection: {
     title: 'Elige una solicitud',

@@ -21,7 +21,7 @@ export const opsWorkers: Translation<typeof english> = {
   payoutEmail: 'Correo para pagos',
   deletionPending: 'Esta persona pidió borrar sus datos, así que no puede reservar turnos.',
   anonymised: 'Sus datos personales se borraron a petición suya.',
-  section: { roles: 'Puestos', bookings: 'Turnos', history: 'Historial', ledger: 'Confiabilidad' },
+  section: { roles: 'Puestos', bookings: 'Turnos', history: 'Historial', ledger: 'Puntos' },
   noRoles: 'Aún no ha solicitado ningún puesto.',
   noLedgerEntries: 'Su confiabilidad aún no ha cambiado.',
   bookings: {
