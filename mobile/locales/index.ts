@@ -8,7 +8,9 @@ import type { KeysOf, Translation } from './translation';
 export type TextKey = KeysOf<typeof en & typeof enOps>;
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
-export const i18n = new I18n({ en, es } satisfies Record<Locale, Translation<typeof en>>);
+export const i18n = new I18n();
+// Assigned directly, because the constructor would deep-copy every string at start-up.
+i18n.translations = { en, es } satisfies Record<Locale, Translation<typeof en>>;
 
 const translator =
   (locale: Locale): Translate =>

@@ -10,10 +10,10 @@ import { Body } from '@/components/layout/Body';
 import { useSwipeModule } from '@/components/my-shifts/LazySwipeToCancel';
 import { Skeleton } from '@/components/states/Skeleton';
 import { colors } from '@/constants/theme';
-import { currentStage, useStage } from '@/hooks/useStage';
+import { currentStage, useStage, type Stage } from '@/hooks/useStage';
 import { usePendingLinks } from '@/state/pending-links';
 import { linkingFor, navigationRef, openLink, workerPathOf } from './links';
-import { StackNavigator } from './StackNavigator';
+import { StackNavigator, type ScreenSet } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 import { WORKER_SCREENS, WORKER_TABS } from './worker-screens';
 
@@ -25,11 +25,17 @@ function WorkerTabs(): ReactNode {
   return <TabNavigator screens={WORKER_TABS} />;
 }
 
-const STACKS = {
-  signedOut: { Welcome: WelcomeScreen, Code: CodeScreen, DataUse: DataUseScreen },
-  setup: { ProfileSetup: ProfileSetupScreen, DataUse: DataUseScreen, Deletion: DeletionScreen },
-  worker: { Tabs: WorkerTabs, ...WORKER_SCREENS, DataUse: DataUseScreen },
-};
+/** A function, so that inline requires evaluate only the screen modules of `stage`. */
+function getScreens(stage: Exclude<Stage, 'desk'>): ScreenSet {
+  switch (stage) {
+    case 'signedOut':
+      return { Welcome: WelcomeScreen, Code: CodeScreen, DataUse: DataUseScreen };
+    case 'setup':
+      return { ProfileSetup: ProfileSetupScreen, DataUse: DataUseScreen, Deletion: DeletionScreen };
+    case 'worker':
+      return { Tabs: WorkerTabs, ...WORKER_SCREENS, DataUse: DataUseScreen };
+  }
+}
 
 const THEME = {
   ...DefaultTheme,
@@ -82,7 +88,7 @@ export function Navigation(): ReactNode {
         documentTitle={{ enabled: false }}
         onReady={openHeldLinks}
       >
-        {stage === 'desk' ? <DeskStack /> : <StackNavigator screens={STACKS[stage]} />}
+        {stage === 'desk' ? <DeskStack /> : <StackNavigator screens={getScreens(stage)} />}
       </NavigationContainer>
     </Suspense>
   );

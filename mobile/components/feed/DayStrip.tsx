@@ -1,7 +1,7 @@
 import type { FeedShift } from '@relevo/domain/api/feed';
 import { sumShiftCounts } from '@relevo/domain/day-counts';
 import { capitalised, formatDate } from '@relevo/domain/format';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { colors, radii, space } from '@/constants/theme';
 import { useDayCounts } from '@/hooks/useDayCounts';
@@ -13,6 +13,8 @@ import { Text } from '../Text';
 
 /** Later days are reached by scrolling the list or with the date filter. */
 const MAX_DAY_TILES = 28;
+/** Fills a phone's width. The other tiles render after the first paint. */
+const INITIAL_DAY_TILE_COUNT = 6;
 const SKELETON_TILE_COUNT = 5;
 const SELECTED_TILE_INSET = 176;
 
@@ -57,7 +59,8 @@ interface Props {
 export function DayStrip({ loadedShifts, now, selectedDate, onSelect }: Props): ReactNode {
   const filters = useFeedFilters();
   const { days, isPending } = useDayCounts(filters, loadedShifts, now);
-  const dates = new Set(days?.slice(0, MAX_DAY_TILES).map((day) => day.date));
+  const tileLimit = useDeferredValue(MAX_DAY_TILES, INITIAL_DAY_TILE_COUNT);
+  const dates = new Set(days?.slice(0, tileLimit).map((day) => day.date));
   if (selectedDate) dates.add(selectedDate);
 
   const stripRef = useRef<ScrollView>(null);

@@ -1,7 +1,7 @@
 import type { Booking } from '@relevo/domain/api/booking';
 import { isCurrentBooking } from '@relevo/domain/attendance';
 import { findTravelWarnings } from '@relevo/domain/travel-gap';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, type ReactNode } from 'react';
 import { useText } from '@/hooks/useText';
 import { useWaitlistEntries } from '@/hooks/useWaitlist';
 import { refreshTopics } from '@/state/query-client';
@@ -13,6 +13,9 @@ import { BookingConfirmation } from './BookingConfirmation';
 import { EmptyBookings } from './EmptyBookings';
 import { UpcomingBookingCard } from './UpcomingBookingCard';
 import { WaitlistCard } from './WaitlistCard';
+
+/** Fills the screen. The other cards render after the first paint. */
+const INITIAL_CARD_COUNT = 6;
 
 interface Props {
   bookings: Booking[];
@@ -29,6 +32,7 @@ export function UpcomingList({ bookings, now, bookedId, onDismissConfirmation }:
   const confirmedBooking = bookings.find((booking) => booking.id === bookedId);
   const firstLaterBooking = bookings.find((booking) => !isCurrentBooking(booking, now));
   const shifts = bookings.map((booking) => booking.shift);
+  const cardLimit = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
   const isEmpty = bookings.length === 0 && waitlistEntries.length === 0;
 
   return (
@@ -36,7 +40,7 @@ export function UpcomingList({ bookings, now, bookedId, onDismissConfirmation }:
       {confirmedBooking && (
         <BookingConfirmation booking={confirmedBooking} now={now} onDismiss={onDismissConfirmation} />
       )}
-      {bookings.map((booking, index) => (
+      {bookings.slice(0, cardLimit).map((booking, index) => (
         <Fragment key={booking.id}>
           {booking === firstLaterBooking && <SectionTitle>{t('bookings.list.next')}</SectionTitle>}
           <UpcomingBookingCard
