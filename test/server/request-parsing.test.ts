@@ -24,3 +24,9 @@ test('an error follows the quality values of Accept-Language', async ({ world })
   const { body } = await world.stranger.get('/me', { 'accept-language': 'en;q=0.5, es-MX' });
   expect(body.message).toBe('Inicia sesión para continuar.');
 });
+
+test('a longitude too small for float8 arithmetic is read as 0', async ({ world }) => {
+  const worker = await world.addWorker();
+  const shift = await world.addShift({ site: await world.addSite({ lat: 89.95, lng: 0 }) });
+  expect((await worker.get('/shifts?lat=89.9&lng=5e-324')).body.items).toMatchObject([{ id: shift.id }]);
+});

@@ -27,6 +27,13 @@ export const calendarDate = ruled(z.string(), (text) =>
     : reject({ en: 'Enter a real date as YYYY-MM-DD.', es: 'Escribe una fecha real como AAAA-MM-DD.' }),
 );
 
+/** About 0.1 mm. A smaller non-zero angle can cause a float8 underflow error in PostgreSQL's trigonometry. */
+const MIN_NONZERO_DEGREES = 1e-9;
+
+export function normalizeDegrees(degrees: number): number {
+  return Math.abs(degrees) < MIN_NONZERO_DEGREES ? 0 : degrees;
+}
+
 export const MAX_PAGE_SIZE = 100;
 
 export const pageQuery = z.object({

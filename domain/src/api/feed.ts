@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_RADIUS_KM } from '../fields/profile';
 import { INDUSTRIES } from '../roles';
 import { bookingStateSchema } from './booking-state';
-import { calendarDate, instant, pageOf, pageQuery } from './common';
+import { calendarDate, instant, normalizeDegrees, pageOf, pageQuery } from './common';
 import { shift } from './shift';
 
 /** Query values are strings. A blank one counts as absent, where coercion alone would make it 0. */
@@ -12,8 +12,8 @@ const allowBlank = <Schema extends z.ZodType>(
   z.preprocess((value) => (String(value).trim() === '' ? undefined : value), schema.optional()).optional();
 
 const searchAreaShape = {
-  lat: allowBlank(z.coerce.number().min(-90).max(90)),
-  lng: allowBlank(z.coerce.number().min(-180).max(180)),
+  lat: allowBlank(z.coerce.number().min(-90).max(90).overwrite(normalizeDegrees)),
+  lng: allowBlank(z.coerce.number().min(-180).max(180).overwrite(normalizeDegrees)),
   radiusKm: allowBlank(z.coerce.number().min(1).max(MAX_RADIUS_KM)),
 };
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { validateInstructions } from '../fields/shift';
 import { validateAreaLabel, validateSiteAddress, validateSiteName, validateTimeZone } from '../fields/site';
 import { textRule } from '../fields/text';
-import { pageQuery, ruled } from './common';
+import { normalizeDegrees, pageQuery, ruled } from './common';
 import { site } from './shift';
 
 export const opsSiteSchema = site.extend({ isArchived: z.boolean() });
@@ -12,8 +12,8 @@ export const newSiteSchema = z.object({
   name: ruled(z.string(), validateSiteName),
   address: ruled(z.string(), validateSiteAddress),
   areaLabel: ruled(z.string(), validateAreaLabel),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: z.number().min(-90).max(90).overwrite(normalizeDegrees),
+  lng: z.number().min(-180).max(180).overwrite(normalizeDegrees),
   instructions: ruled(z.string(), validateInstructions).optional(),
   /** Defaults to the zone at `lat` and `lng`. */
   timeZone: ruled(z.string().max(64), validateTimeZone).optional(),

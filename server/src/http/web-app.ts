@@ -6,6 +6,7 @@ import type { FastifyInstance } from 'fastify';
 export async function serveWebApp(app: FastifyInstance, { root }: { root: string }): Promise<void> {
   await app.register(fastifyStatic, {
     root,
+    dotfiles: 'ignore',
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, path) {
