@@ -24,7 +24,8 @@ scene('operations timesheet list', async ({ page, world, openAs, t, capture }) =
   await capture('ops-timesheets');
 
   await button(page, t('opsTimesheets.bulk.action', { count: 2 })).click();
-  await page.getByRole('radio', { name: t('attendance.stars', { count: 4 }) }).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio', { name: t('attendance.stars', { count: 4 }) }).click();
   await capture('ops-timesheets-bulk');
 });
 
