@@ -17,7 +17,7 @@ export const profile: Translation<typeof english> = {
     loading: 'Contando turnos…',
     error: 'No pudimos contar los turnos de tu zona.',
     empty: 'Aún no hay turnos en este radio. Publicamos nuevos a diario.',
-    rateRange: 'cerca, %{rateRange}/h',
+    rateRange: 'a %{rateRange}/h',
   },
   payoutEmail: 'Correo para pagos',
   payoutEmailHint: 'Enviamos tu pago a este correo.',

@@ -62,7 +62,7 @@ export const reputation: Translation<typeof english> = {
       no_show: 'Ausencia',
       review_upheld: 'Penalización anulada',
     },
-    unchanged: 'Sin cambio',
+    unchanged: 'Igual',
     emptyTitle: 'Aún no hay cambios',
     emptyBody: 'Todos empiezan con %{reliability}. Completa un turno para subir.',
   },
