@@ -5,12 +5,7 @@ import { getEarningsTotal } from './support/earnings';
 import { button, expect, field, shown, test } from './support/fixtures';
 import { grantLocation } from './support/geolocation';
 import { goBack, openTab } from './support/navigation';
-import {
-  fillRequiredShiftFields,
-  openUpholdDialog,
-  submitDialog,
-  WIDE_VIEWPORT,
-} from './support/ops-actions';
+import { fillRequiredShiftFields, openUpholdSheet, submitDialog, WIDE_VIEWPORT } from './support/ops-actions';
 
 const TEST_TIMEOUT_MS = 240_000;
 const THURSDAY_SHIFT = /Canal Street Depot.*Thu, Jan 7/;
@@ -152,7 +147,7 @@ test('a whole day with an operations user and three workers', async ({ page, wor
   await test.step("an upheld review adds 30 minutes to Luis's pay", async () => {
     await openTab(luisPage, 'My shifts');
     await requestReview(luisPage, 'My hours are wrong', 'I worked through my break.');
-    await openUpholdDialog(opsPage, 'Luis Peña');
+    await openUpholdSheet(opsPage, 'Luis Peña');
     await field(opsPage, 'Total hours to pay').fill('8');
     await field(opsPage, 'Your answer to the worker').fill('The floor lead confirmed it.');
     await submitDialog(opsPage, 'Uphold review');
@@ -164,7 +159,7 @@ test('a whole day with an operations user and three workers', async ({ page, wor
   await test.step("an upheld review reverses Mei's penalty", async () => {
     await openTab(meiPage, 'My shifts');
     await requestReview(meiPage, "The penalty isn't fair", 'I was in the emergency room.');
-    await openUpholdDialog(opsPage, 'Mei Chen');
+    await openUpholdSheet(opsPage, 'Mei Chen');
     await field(opsPage, 'Your answer to the worker').fill('We hope you feel better.');
     await submitDialog(opsPage, 'Uphold review');
     await expect(shown(meiPage, 'We hope you feel better.')).toBeVisible();

@@ -14,7 +14,7 @@ import { Footer } from '../layout/Footer';
 import { Row } from '../layout/Row';
 import { ReasonDialog } from '../overlay/ReasonDialog';
 import { Text } from '../Text';
-import { UpholdDialog } from './UpholdDialog';
+import { UpholdSheet } from './UpholdSheet';
 
 /** An open dialog outlives a colleague's answer, so that submitting it reports the conflict. */
 export function AnswerFooter({ review }: { review: OpsReviewDetail }): ReactNode {
@@ -59,7 +59,7 @@ export function AnswerFooter({ review }: { review: OpsReviewDetail }): ReactNode
           )}
         </Footer>
       )}
-      {openDialog === 'uphold' && <UpholdDialog review={review} onClose={closeDialog} />}
+      {openDialog === 'uphold' && <UpholdSheet review={review} onClose={closeDialog} />}
       {openDialog === 'decline' && (
         <ReasonDialog
           destructive

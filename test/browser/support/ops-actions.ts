@@ -24,7 +24,7 @@ export async function submitDialog(page: Page, buttonName: string) {
 }
 
 /** Requires `WIDE_VIEWPORT`, where Reviews is on the side rail. */
-export async function openUpholdDialog(page: Page, workerName: string) {
+export async function openUpholdSheet(page: Page, workerName: string) {
   await openTab(page, 'Reviews');
   await button(page, new RegExp(`${workerName}.*Review of`)).click();
   await button(page, /^Uphold$/).click();

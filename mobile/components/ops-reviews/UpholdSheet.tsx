@@ -1,16 +1,17 @@
 import type { OpsReviewDetail } from '@relevo/domain/api/reviews';
 import Clock from 'lucide-react-native/icons/clock';
-import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useText } from '@/hooks/useText';
 import { useUpholdForm } from '@/hooks/useUpholdForm';
+import { Button } from '../Button';
+import { FormError } from '../form/FormError';
 import { SwitchRow } from '../form/SwitchRow';
 import { TextField } from '../form/TextField';
-import { ConfirmDialog } from '../overlay/ConfirmDialog';
+import { Sheet } from '../overlay/Sheet';
 import { RemedyRows } from '../reviews/RemedyRows';
 import { RatingField } from '../timesheets/RatingField';
 
-export function UpholdDialog({
+export function UpholdSheet({
   review,
   onClose,
 }: {
@@ -27,15 +28,18 @@ export function UpholdDialog({
     return t(review.penalty ? 'opsReviews.uphold.penaltyOnly' : 'opsReviews.uphold.noRemedy');
   }
 
+  const footer = (
+    <>
+      <FormError error={form.error} />
+      <Button label={t('opsReviews.uphold.confirm')} loading={form.submitting} onPress={form.submit} />
+    </>
+  );
+
   return (
-    <ConfirmDialog
-      icon={Scale}
+    <Sheet
       title={t('opsReviews.uphold.title')}
-      consequence={formatConsequence()}
-      confirmLabel={t('opsReviews.uphold.confirm')}
-      busy={form.submitting}
-      error={form.error}
-      onConfirm={form.submit}
+      subtitle={formatConsequence()}
+      footer={footer}
       hasUnsavedInput={form.changed}
       onClose={onClose}
     >
@@ -56,6 +60,6 @@ export function UpholdDialog({
         <RatingField label={t('reputation.rating')} {...form.field('rating')} />
       )}
       <TextField multiline label={t('opsReviews.answerLabel')} {...form.field('reason')} />
-    </ConfirmDialog>
+    </Sheet>
   );
 }
