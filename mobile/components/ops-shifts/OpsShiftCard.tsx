@@ -22,7 +22,12 @@ export function OpsShiftCard({ shift, nowMs, isSelected, onPress }: Props): Reac
   const { bookedCount, headcount } = shift;
   const fillLabel = t('opsShifts.bookedOfTotal', { bookedCount, headcount });
   return (
-    <ShiftCard shift={shift} showTimeZone={shift.site.timeZone !== getDeviceTimeZone()} selected={isSelected} onPress={onPress}>
+    <ShiftCard
+      shift={shift}
+      showTimeZone={shift.site.timeZone !== getDeviceTimeZone()}
+      selected={isSelected}
+      onPress={onPress}
+    >
       <Row wrap>
         <ShiftStatusPill shift={shift} nowMs={nowMs} />
         {shift.status !== 'cancelled' && (
