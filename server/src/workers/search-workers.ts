@@ -8,6 +8,9 @@ import { buildSearchCondition } from '../db/text-search';
 import { readCursor, toPage } from '../http/paging';
 
 const SEARCH_TEXT = sql<string>`search_text`;
+/** Sorts like SEARCH_TEXT, but matches no index. */
+const UNINDEXED_SEARCH_TEXT = sql<string>`search_text || ''`;
+const MIN_SELECTIVE_SEARCH_LENGTH = 3;
 const cursorSchema = z.tuple([z.string(), id]);
 
 /** A formatted phone number becomes one term of digits. Any other input is split into words. */
@@ -29,8 +32,11 @@ export async function searchWorkers(
   }
   const cursorKey = readCursor(cursorSchema, cursor);
   if (cursorKey) idQuery = idQuery.where(sql`(search_text, id)`, '>', sql`(${sql.join(cursorKey)})`);
+  // The matches of a first name are adjacent in name order, so a scan in that order may read the whole index before
+  // it finds one. A selective search is made to use the trigram index and sort its matches.
+  const isSelective = search.length >= MIN_SELECTIVE_SEARCH_LENGTH;
   idQuery = idQuery
-    .orderBy(SEARCH_TEXT)
+    .orderBy(isSelective ? UNINDEXED_SEARCH_TEXT : SEARCH_TEXT)
     .orderBy('id')
     .limit(limit + 1);
 
