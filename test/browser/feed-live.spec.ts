@@ -40,6 +40,16 @@ test('posted shifts move no row until the worker asks for them', async ({ page, 
   await expect(getShiftRows(page).filter({ hasText: 'New' })).toHaveCount(3);
 });
 
+test('an empty feed lists a posted shift without a tap', async ({ page, world, openAs }) => {
+  const site = await world.addSite();
+  await Promise.all([waitForLiveConnection(page), openAs(await world.addWorker())]);
+  await expect(page.getByText('No shifts near you yet')).toBeVisible();
+
+  await postShift(await world.addOps(), site.id, { date: '2027-01-09' });
+
+  await expect(getShiftRows(page)).toHaveCount(1);
+});
+
 test('the new shifts button scrolls to a shift beyond the loaded pages', async ({ page, world, openAs }) => {
   const site = await world.addSite();
   await Promise.all(Array.from({ length: 40 }, () => world.addShift({ site })));

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useEmptyFeedRefetch } from '@/hooks/useEmptyFeedRefetch';
 import type { Feed } from '@/hooks/useFeed';
 import { useNewShifts, type NewShift } from '@/hooks/useNewShifts';
 import { useText } from '@/hooks/useText';
@@ -22,6 +23,7 @@ interface Props {
 export function NewShiftsButton({ feed, deferredShifts, now, onPress }: Props): ReactNode {
   const { t } = useText();
   const newShifts = useNewShifts(feed, deferredShifts, now);
+  useEmptyFeedRefetch(feed, newShifts.length);
   const label = newShifts.length > 0 ? t('feed.newShifts', { count: newShifts.length }) : undefined;
   useAnnouncement(useIsFocused() ? label : undefined);
   return (
