@@ -8,11 +8,13 @@ import {
   RefreshControl,
   ScrollView,
   TextInput,
+  View,
   type MeasureInWindowOnSuccessCallback,
 } from 'react-native';
 import { Body } from '@/components/layout/Body';
 import { Sheet } from '@/components/overlay/Sheet';
 import { ToastHost } from '@/components/overlay/ToastHost';
+import { usePaneFocus } from '@/hooks/usePaneFocus';
 import { dismissToast, showToast } from '@/state/toast';
 
 const handleClose = jest.fn();
@@ -31,6 +33,10 @@ function TestBody({ onRefresh }: { onRefresh?: () => Promise<unknown> }) {
       <TextInput aria-label="Rate" />
     </Body>
   );
+}
+
+function TestPane({ selectedId }: { selectedId?: string }) {
+  return <View ref={usePaneFocus(selectedId)} />;
 }
 
 describe.each([
@@ -82,6 +88,14 @@ test('opening a sheet dismisses the keyboard on Android only', () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   render(<TestSheet />);
   expect(dismissKeyboard).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+test("selecting a row moves the screen reader's focus to the detail pane", () => {
+  render(<TestPane />);
+  screen.rerender(<TestPane selectedId="row-1" />);
+  expect(jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls).toEqual([
+    [expect.any(View), 'focus'],
+  ]);
 });
 
 describe('a toast while a sheet is open', () => {
