@@ -1,5 +1,5 @@
 import type { BookingDetail } from './api/attendance';
-import { paidMinutes, payCents } from './pay';
+import { paidMinutes, payCents, sumCents } from './pay';
 import type { BookingStatus } from './statuses';
 import { epochMs, type Instant } from './time';
 import { getWorkedMinutes } from './timesheet';
@@ -32,7 +32,7 @@ export function getBookingPay(booking: BookingDetail, now: Instant): BookingPay 
     return {
       state: isFullyPaid(booking) ? 'paid' : 'approved',
       minutes: payLines.reduce((total, line) => total + line.minutes, 0),
-      amountCents: payLines.reduce((total, line) => total + line.amountCents, 0),
+      amountCents: sumCents(payLines),
     };
   }
 

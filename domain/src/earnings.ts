@@ -1,6 +1,6 @@
 import type { EarningsSummary } from './api/payouts';
 import { addDays, mondayOf } from './calendar-date';
-import { payCents, type PayTerms } from './pay';
+import { payCents, sumCents, type PayTerms } from './pay';
 import type { Instant } from './time';
 import { workedMinutes } from './worked-time';
 
@@ -27,9 +27,6 @@ export interface EarningsRecords {
   submittedTimesheets: SubmittedTimesheet[];
 }
 
-export function sumCents(amounts: { amountCents: number }[]): number {
-  return amounts.reduce((total, { amountCents }) => total + amountCents, 0);
-}
 
 function groupByWeek(amounts: DatedAmount[], today: string): EarningsSummary['weeks'] {
   const weeks = [];

@@ -15,3 +15,7 @@ export const paidMinutes = ({ startAt, endAt, breakMin }: Omit<PayTerms, 'rateCe
   Math.max(0, minutesBetween(startAt, endAt) - breakMin);
 
 export const estimatedCents = (terms: PayTerms): number => payCents(paidMinutes(terms), terms.rateCents);
+
+export function sumCents(amounts: { amountCents: number }[]): number {
+  return amounts.reduce((total, { amountCents }) => total + amountCents, 0);
+}

@@ -3,6 +3,7 @@ import { formatShortMoney } from './format';
 import { meetsTier, type Tier } from './reputation';
 import type { RoleId } from './roles';
 import type { Locale } from './wording';
+import { sumShiftCounts } from './day-counts';
 
 export interface ShiftDemand {
   shiftCount: number;
@@ -17,7 +18,7 @@ export function summarizeDemand(rows: NearbySummaryRow[], tier: Tier, roleId?: R
     .filter((row) => roleId === undefined || row.roleId === roleId);
   if (matchingRows.length === 0) return null;
   return {
-    shiftCount: matchingRows.reduce((total, row) => total + row.shiftCount, 0),
+    shiftCount: sumShiftCounts(matchingRows),
     minRateCents: Math.min(...matchingRows.map((row) => row.minRateCents)),
     maxRateCents: Math.max(...matchingRows.map((row) => row.maxRateCents)),
   };

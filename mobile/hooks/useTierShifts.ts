@@ -1,6 +1,7 @@
 import type { Tier } from '@relevo/domain/reputation';
 import { useMe } from './useMe';
 import { useNearbyShiftSummary } from './useNearbyShiftSummary';
+import { sumShiftCounts } from '@relevo/domain/day-counts';
 
 interface TierShifts {
   shiftCount: number;
@@ -16,7 +17,7 @@ export function useTierShifts(tier: Tier): TierShifts | undefined {
   if (!rows) return undefined;
   const tierRows = rows.filter((row) => row.minTier === tier && roleIds.includes(row.roleId));
   return {
-    shiftCount: tierRows.reduce((total, row) => total + row.shiftCount, 0),
+    shiftCount: sumShiftCounts(tierRows),
     maxRateCents: Math.max(0, ...tierRows.map((row) => row.maxRateCents)),
   };
 }

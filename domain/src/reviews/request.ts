@@ -1,6 +1,5 @@
 import type { Booking } from '../api/booking';
 import type { ReviewFacts, ReviewOption } from '../api/reviews';
-import { textRule } from '../fields/text';
 import { Refusal } from '../refusal';
 import { DAY_MS, epochMs, shifted, type Instant } from '../time';
 import { getMinutesLate } from '../timesheet';
@@ -8,11 +7,6 @@ import { REVIEW_SUBJECTS, REVIEW_WINDOW_DAYS, type ReviewSubject } from './types
 
 type RequestFacts = Pick<ReviewFacts, 'booking' | 'penalty'>;
 
-export const validateReviewMessage = textRule({
-  max: 1000,
-  multiline: true,
-  required: { en: 'Tell us what happened.', es: 'Cuéntanos qué pasó.' },
-});
 
 /** True when operations cancelled the shift after its start. A worker whose check-in failed may be owed wages. */
 export function isCancelledAfterStart({ cancelCause, cancelledAt, shift }: Booking): boolean {

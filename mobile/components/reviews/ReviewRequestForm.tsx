@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@relevo/domain/api/booking';
 import type { ReviewOption } from '@relevo/domain/api/reviews';
-import { validateReviewMessage } from '@relevo/domain/reviews/request';
+import { validateReviewMessage } from '@relevo/domain/fields/review';
 import type { ReviewSubject } from '@relevo/domain/reviews/types';
 import type { ReactNode } from 'react';
 import { useRequestReview } from '@/hooks/useBookingReviews';

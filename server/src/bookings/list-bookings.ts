@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import { selectPayLines, toBookingDetail } from '../timesheets/booking-detail';
 import { selectBookings } from './booking-view';
+import { readPageRows } from '../db/keyset';
 
 /** Lists upcoming bookings earliest first, or all the others latest first. */
 export async function listBookings(
@@ -18,18 +19,13 @@ export async function listBookings(
     bookings.status = 'checked_in' or (bookings.status = 'booked' and bookings.end_at > ${clock.now()})
   )`;
   const direction = tab === 'upcoming' ? 'asc' : 'desc';
-  let query = selectBookings(db)
+  const query = selectBookings(db)
     .select(selectPayLines())
     .where('bookings.userId', '=', userId)
     .where(isUpcoming, '=', tab === 'upcoming')
-    .orderBy('bookings.startAt', direction)
-    .orderBy('bookings.id', direction)
-    .limit(limit + 1);
+    ;
 
   const cursorKey = readCursor(byInstant, cursor);
-  if (cursorKey) {
-    const operator = direction === 'asc' ? '>' : '<';
-    query = query.where(sql`(bookings.start_at, bookings.id)`, operator, sql`(${sql.join(cursorKey)})`);
-  }
-  return toPage(await query.execute(), limit, (row) => [row.startAt, row.bookingId], toBookingDetail);
+  const rows = await readPageRows(query, { sortColumns: ['bookings.startAt', 'bookings.id'], direction, cursorKey, limit });
+return toPage(rows, limit, (row) => [row.startAt, row.bookingId], toBookingDetail);
 }

@@ -8,6 +8,7 @@ import type { Db, Tables } from '../db/tables';
 import { transact, type Tx } from '../db/transaction';
 import { eraseAccountData, eraseActivityData } from './erase';
 import { releaseSettledPayees, retainPayeeIfOwed } from './retained-payees';
+import { processAllBatches } from '../jobs/batches';
 
 const ACCOUNTS_PER_QUERY = 100;
 
@@ -49,12 +50,12 @@ async function anonymiseAccount(tx: Tx, userId: string, contactKey: Buffer): Pro
 }
 
 export async function anonymiseDueAccounts(ctx: Context): Promise<void> {
-  let accounts;
-  do {
-    accounts = await selectDueAccounts(ctx.db, ctx.clock.now()).limit(ACCOUNTS_PER_QUERY).execute();
+  await processAllBatches(ACCOUNTS_PER_QUERY, async () => {
+const accounts = await selectDueAccounts(ctx.db, ctx.clock.now()).limit(ACCOUNTS_PER_QUERY).execute();
     for (const { id, authId } of accounts) {
       await transact(ctx, (tx) => anonymiseAccount(tx, id, contactKeyOf(ctx.appSecret, authId)));
     }
-  } while (accounts.length === ACCOUNTS_PER_QUERY);
+  return accounts.length;
+});
   await releaseSettledPayees(ctx);
 }

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { transact, type Tx } from '../db/transaction';
 import { eraseActivityData } from './erase';
+import { processAllBatches } from '../jobs/batches';
 
 const PAYEES_PER_QUERY = 100;
 
@@ -35,9 +36,8 @@ async function releasePayee(tx: Tx, userId: string): Promise<void> {
 
 /** Deletes each retained payee to whom nothing more can be owed. */
 export async function releaseSettledPayees(ctx: Context): Promise<void> {
-  let payees;
-  do {
-    payees = await ctx.db
+  await processAllBatches(PAYEES_PER_QUERY, async () => {
+const payees = await ctx.db
       .selectFrom('payoutPayees')
       .innerJoin('users', 'users.id', 'payoutPayees.userId')
       .select('users.id')
@@ -45,5 +45,6 @@ export async function releaseSettledPayees(ctx: Context): Promise<void> {
       .limit(PAYEES_PER_QUERY)
       .execute();
     for (const { id } of payees) await transact(ctx, (tx) => releasePayee(tx, id));
-  } while (payees.length === PAYEES_PER_QUERY);
+  return payees.length;
+});
 }

@@ -11,6 +11,7 @@ import { byInstant, readCursor, toPage } from '../http/paging';
 import { toRosterEntry } from '../shifts/roster';
 import { buildNotEndedCondition } from '../shifts/shift-conditions';
 import { selectWorkerSummary } from '../workers/worker-summary';
+import { readPageRows } from '../db/keyset';
 
 /** The SQL form of `getAttendanceState`. After its shift ends, a missing booking is listed only under Timesheets. */
 export function buildAttendanceCondition(state: AttendanceFilter, now: Date): RawBuilder<boolean> {
@@ -32,13 +33,10 @@ export async function listAttendance(
   now: Date,
 ): Promise<Page<RosterEntry>> {
   const cursorKey = readCursor(byInstant, cursor);
-  let query = selectBookings(db)
+  const query = selectBookings(db)
     .select(selectWorkerSummary('bookings.userId'))
     .where(buildAttendanceCondition(state, now))
-    .orderBy('bookings.startAt')
-    .orderBy('bookings.id')
-    .limit(limit + 1);
-  if (cursorKey)
-    query = query.where(sql<boolean>`(bookings.start_at, bookings.id) > (${sql.join(cursorKey)})`);
-  return toPage(await query.execute(), limit, (row) => [row.startAt, row.bookingId], toRosterEntry);
+    ;
+  const rows = await readPageRows(query, { sortColumns: ['bookings.startAt', 'bookings.id'], direction: 'asc', cursorKey, limit });
+return toPage(rows, limit, (row) => [row.startAt, row.bookingId], toRosterEntry);
 }

@@ -7,7 +7,7 @@ import { siteDate } from '@relevo/domain/site-time';
 import type { TimeRange } from '@relevo/domain/time';
 import { createFeedCriteria, type FeedFilters } from '@relevo/domain/visibility';
 import type { Context } from '../context';
-import { readShift, SHIFT_COLUMNS, toShift } from '../shifts/shift-view';
+import { readShift, selectShifts, toShift } from '../shifts/shift-view';
 import { readFeedPage } from './feed-queries';
 
 const MAX_OTHER_DAYS = 8;
@@ -53,10 +53,7 @@ export async function findOtherDayShifts(
   const target = await readShift(db, shiftId);
   const criteria = createFeedCriteria(user, {});
   if (criteria.roleIds.length === 0) return [];
-  const rows = await db
-    .selectFrom('shifts')
-    .innerJoin('sites', 'sites.id', 'shifts.siteId')
-    .select(SHIFT_COLUMNS)
+  const rows = await selectShifts(db)
     .distinctOn('shifts.localDate')
     .where('shifts.siteId', '=', target.siteId)
     .where('shifts.startAt', '>', clock.now())

@@ -4,6 +4,7 @@ import { invalid } from '@relevo/domain/refusal';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
+import { readPageRows } from '../db/keyset';
 
 const SCOPE_REQUIRED = {
   en: 'Choose a shift, a booking or a worker.',
@@ -32,12 +33,8 @@ export async function listHistory(db: Db, historyQuery: HistoryQuery): Promise<P
   if (shiftId) query = query.where('shiftId', '=', shiftId);
   if (bookingId) query = query.where('bookingId', '=', bookingId);
   if (workerId) query = query.where('workerId', '=', workerId);
-  if (cursorKey) query = query.where('seq', '<', cursorKey[0]);
-  const rows = await query
-    .orderBy('seq', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
+  const rows = await readPageRows(query, { sortColumns: ['seq'], direction: 'desc', cursorKey, limit });
+return toPage(
     rows,
     limit,
     (row) => [row.seq],

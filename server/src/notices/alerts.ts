@@ -12,6 +12,7 @@ import {
   type AlertSubscriber,
 } from './alert-queries';
 import { notifyMany, type AddressedNotice } from './notify';
+import { processAllBatches } from '../jobs/batches';
 
 const BATCH_SIZE = 200;
 const CHECK_INTERVAL_MS = 5 * MINUTE_MS;
@@ -58,8 +59,5 @@ async function createAlertBatch(tx: Tx): Promise<number> {
 
 export async function createShiftAlerts(ctx: Context): Promise<void> {
   await syncAlertCursors(ctx.db, shifted(ctx.clock.now(), -CHECK_INTERVAL_MS));
-  let subscriberCount: number;
-  do {
-    subscriberCount = await transact(ctx, createAlertBatch);
-  } while (subscriberCount === BATCH_SIZE);
+  await processAllBatches(BATCH_SIZE, () => transact(ctx, createAlertBatch));
 }

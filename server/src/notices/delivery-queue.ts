@@ -3,6 +3,7 @@ import type { Locale } from '@relevo/domain/wording';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { DeliveryChannel } from './tables';
+import { processAllBatches } from '../jobs/batches';
 
 const ENQUEUE_BATCH_SIZE = 1000;
 /** The retry delay doubles from 1 minute up to 2^4 = 16 minutes. */
@@ -45,10 +46,7 @@ async function enqueueBatch({ db, clock, push }: Context): Promise<number> {
 
 /** Creates one delivery per new notice for the worker's contact, and one for each of their devices. */
 export async function enqueueDeliveries(ctx: Context): Promise<void> {
-  let noticeCount: number;
-  do {
-    noticeCount = await enqueueBatch(ctx);
-  } while (noticeCount === ENQUEUE_BATCH_SIZE);
+  await processAllBatches(ENQUEUE_BATCH_SIZE, () => enqueueBatch(ctx));
 }
 
 /**

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
+import { readPageRows } from '../db/keyset';
 
 export async function countUnreadNotices(db: Db, userId: string): Promise<number> {
   const { unreadCount } = await db
@@ -27,12 +28,8 @@ export async function listNotices(
   const cursorKey = readCursor(bySeq, cursor);
   let query = db.selectFrom('notices').selectAll().where('userId', '=', userId);
   if (filter === 'unread') query = query.where('readAt', 'is', null);
-  if (cursorKey) query = query.where('seq', '<', cursorKey[0]);
-  const rows = await query
-    .orderBy('seq', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
+  const rows = await readPageRows(query, { sortColumns: ['seq'], direction: 'desc', cursorKey, limit });
+return toPage(
     rows,
     limit,
     (row) => [row.seq],

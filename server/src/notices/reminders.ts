@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
 import { toShift } from '../shifts/shift-view';
 import { notifyMany } from './notify';
+import { processAllBatches } from '../jobs/batches';
 
 const BATCH_SIZE = 500;
 
@@ -61,15 +62,9 @@ async function createReminderBatch(tx: Tx, kind: ReminderKind): Promise<number> 
   return insertedRows.length;
 }
 
-async function createRemindersOfKind(ctx: Context, kind: ReminderKind): Promise<void> {
-  let reminderCount: number;
-  do {
-    reminderCount = await transact(ctx, (tx) => createReminderBatch(tx, kind));
-  } while (reminderCount === BATCH_SIZE);
-}
 
 export async function createReminders(ctx: Context): Promise<void> {
-  await createRemindersOfKind(ctx, 'reminder_soon');
-  await createRemindersOfKind(ctx, 'reminder_day');
+  await processAllBatches(BATCH_SIZE, () => transact(ctx, (tx) => createReminderBatch(tx, 'reminder_soon')));
+  await processAllBatches(BATCH_SIZE, () => transact(ctx, (tx) => createReminderBatch(tx, 'reminder_day')));
   await ctx.db.deleteFrom('bookingReminders').where('startAt', '<', ctx.clock.now()).execute();
 }

@@ -4,8 +4,9 @@ import { getBatchFileName } from '@relevo/domain/payouts';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { listBatchAttempts, listBatches, readBatch } from './batches';
-import { exportBatch, renderBatchCsv } from './export';
+import { exportBatch } from './export';
 import { recordBatchOutcome } from './manual-outcomes';
+import { renderBatchCsv } from './batch-csv';
 
 export const registerPayoutBatchRoutes: Routes = (api, ctx) => {
   api.get(

@@ -6,6 +6,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
 import { toPayoutAttempt } from './attempts';
+import { readPageRows } from '../db/keyset';
 
 type BatchTotals = Pick<PayoutBatch, 'payoutCount' | 'amountCents' | 'statusCounts'>;
 
@@ -47,11 +48,10 @@ export async function readBatch(db: Db, batchId: string): Promise<PayoutBatch> {
 
 export async function listBatches(db: Db, { cursor, limit }: PageQuery): Promise<Page<PayoutBatch>> {
   const cursorKey = readCursor(bySeq, cursor);
-  let query = selectBatches(db)
-    .orderBy('batchNumber', 'desc')
-    .limit(limit + 1);
-  if (cursorKey) query = query.where('batchNumber', '<', cursorKey[0]);
-  return toPage(await query.execute(), limit, (row) => [row.batchNumber], toPayoutBatch);
+  const query = selectBatches(db)
+    ;
+const rows = await readPageRows(query, { sortColumns: ['batchNumber'], direction: 'desc', cursorKey, limit });
+return toPage(rows, limit, (row) => [row.batchNumber], toPayoutBatch);
 }
 
 export async function listBatchAttempts(
@@ -61,14 +61,12 @@ export async function listBatchAttempts(
   locale: Locale,
 ): Promise<Page<PayoutAttempt>> {
   const cursorKey = readCursor(bySeq, cursor);
-  let query = db
+  const query = db
     .selectFrom('payoutAttempts')
     .selectAll()
     .where('batchId', '=', batchId)
-    .orderBy('seq')
-    .limit(limit + 1);
-  if (cursorKey) query = query.where('seq', '>', cursorKey[0]);
-  const rows = await query.execute();
+    ;
+const rows = await readPageRows(query, { sortColumns: ['seq'], direction: 'asc', cursorKey, limit });
   // A batch is never empty, so an empty first page means that batchId is unknown.
   if (rows.length === 0 && !cursorKey) throw notFound();
   return toPage(

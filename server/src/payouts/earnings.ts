@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { bySeq, readCursor, toPage } from '../http/paging';
 import { selectPayouts, toPayout } from './payout-view';
+import { readPageRows } from '../db/keyset';
 
 /** The extra day covers the offset between any two sites' time zones. */
 const CHART_WINDOW_MS = (CHART_WEEK_COUNT * 7 + 1) * DAY_MS;
@@ -57,13 +58,11 @@ export async function readEarnings(
   locale: Locale,
 ): Promise<Earnings> {
   const cursorKey = readCursor(bySeq, cursor);
-  let query = selectPayouts(ctx.db)
+  const query = selectPayouts(ctx.db)
     .where('userId', '=', userId)
-    .orderBy('seq', 'desc')
-    .limit(limit + 1);
-  if (cursorKey) query = query.where('seq', '<', cursorKey[0]);
+    ;
 
-  const [summary, rows] = await Promise.all([readEarningsSummary(ctx, userId), query.execute()]);
+  const [summary, rows] = await Promise.all([readEarningsSummary(ctx, userId), readPageRows(query, { sortColumns: ['seq'], direction: 'desc', cursorKey, limit })]);
   const payouts = toPage(
     rows,
     limit,

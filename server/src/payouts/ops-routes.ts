@@ -12,9 +12,10 @@ import {
 import { transact } from '../db/transaction';
 import type { Routes } from '../http/routes';
 import { recordPayoutOutcome } from './manual-outcomes';
-import { listOpsPayouts, readOpsPayout, readPayoutOverview } from './ops-view';
+import { listOpsPayouts, readOpsPayout } from './ops-view';
 import { queueAllPayouts, queueBookingPayouts } from './queue';
 import { retryPayout } from './retry';
+import { readPayoutOverview } from './overview';
 
 export const registerOpsPayoutRoutes: Routes = (api, ctx) => {
   api.get(

@@ -1,22 +1,15 @@
 import type { Page } from '@relevo/domain/api/common';
-import type {
-  OpsPayout,
-  OpsPayoutDetail,
-  OpsPayoutQuery,
-  PayoutOverview,
-  PayoutTotal,
-} from '@relevo/domain/api/ops-payouts';
+import type { OpsPayout, OpsPayoutDetail, OpsPayoutQuery } from '@relevo/domain/api/ops-payouts';
 import type { WorkerSummary } from '@relevo/domain/api/user';
-import { MAX_BATCH_SIZE } from '@relevo/domain/payouts';
 import { notFound } from '@relevo/domain/refusal';
 import type { Locale } from '@relevo/domain/wording';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Context } from '../context';
 import type { Db, Tables } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
 import { selectWorkerSummary } from '../workers/worker-summary';
 import { toPayoutAttempt } from './attempts';
 import { readPayoutDetail, selectPayouts, toPayout, type PayoutViewRow } from './payout-view';
+import { readPageRows } from '../db/keyset';
 
 type OpsPayoutRow = PayoutViewRow & { worker: WorkerSummary; batchNumber: number | null };
 
@@ -42,13 +35,12 @@ export async function listOpsPayouts(
 ): Promise<Page<OpsPayout>> {
   const cursorKey = readCursor(bySeq, cursor);
   let query = selectOpsPayouts(db)
-    .orderBy('seq', 'desc')
-    .limit(limit + 1);
+    ;
   if (status) query = query.where('status', '=', status);
   if (runId) query = query.where('runId', '=', runId);
-  if (cursorKey) query = query.where('seq', '<', cursorKey[0]);
-  return toPage(
-    await query.execute(),
+  const rows = await readPageRows(query, { sortColumns: ['seq'], direction: 'desc', cursorKey, limit });
+return toPage(
+    rows,
     limit,
     (row) => [row.seq],
     (row) => toOpsPayout(row, locale),
@@ -73,24 +65,3 @@ export async function readOpsPayout(db: Db, payoutId: string, locale: Locale): P
   };
 }
 
-export async function readPayoutOverview(ctx: Context): Promise<PayoutOverview> {
-  const total = sql`json_build_object('payoutCount', count(*), 'amountCents', coalesce(sum(amount_cents), 0))`;
-  const totals = await ctx.db
-    .selectNoFrom([
-      sql<PayoutTotal>`(
-        select ${total} from (
-          select sum(amount_cents) amount_cents from pay_lines where payout_id is null
-          group by user_id having sum(amount_cents) > 0
-        ) balances
-      )`.as('queueable'),
-      sql<PayoutTotal>`(
-        select ${total} from (
-          select amount_cents from payouts where status = 'queued' and attempt_id is null
-          order by seq limit ${MAX_BATCH_SIZE}
-        ) next_batch
-      )`.as('exportable'),
-      sql<number>`(select count(*) from payouts where status = 'failed')`.as('failedCount'),
-    ])
-    .executeTakeFirstOrThrow();
-  return { ...totals, hasProvider: ctx.payouts !== undefined };
-}

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { PayoutTotal } from '@relevo/domain/api/ops-payouts';
-import { sumCents } from '@relevo/domain/earnings';
 import { createNotApprovedError } from '@relevo/domain/payouts';
 import { sql } from 'kysely';
 import { lockWorkers } from '../bookings/locks';
@@ -8,6 +7,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { transact, type Tx } from '../db/transaction';
 import { signalPayoutChanges } from './signals';
+import { sumCents } from '@relevo/domain/pay';
 
 const WORKERS_PER_TRANSACTION = 500;
 

@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@relevo/domain/api/common';
 import type { LedgerEntry } from '@relevo/domain/api/reputation';
 import type { Db } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
+import { readPageRows } from '../db/keyset';
 
 export async function listLedgerEntries(
   db: Db,
@@ -9,7 +10,7 @@ export async function listLedgerEntries(
   { cursor, limit }: PageQuery,
 ): Promise<Page<LedgerEntry>> {
   const cursorKey = readCursor(bySeq, cursor);
-  let query = db
+  const query = db
     .selectFrom('reliabilityLedger as ledger')
     .innerJoin('bookings', 'bookings.id', 'ledger.bookingId')
     .innerJoin('shifts', 'shifts.id', 'bookings.shiftId')
@@ -17,12 +18,8 @@ export async function listLedgerEntries(
     .selectAll('ledger')
     .select(['sites.name as siteName', 'sites.timeZone'])
     .where('ledger.userId', '=', userId);
-  if (cursorKey) query = query.where('ledger.seq', '<', cursorKey[0]);
-  const rows = await query
-    .orderBy('ledger.seq', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
+  const rows = await readPageRows(query, { sortColumns: ['ledger.seq'], direction: 'desc', cursorKey, limit });
+return toPage(
     rows,
     limit,
     (row) => [row.seq],

@@ -8,10 +8,10 @@ import { notify } from '../notices/notify';
 import { insertPayLine } from '../payouts/pay-lines';
 import { changeReliability } from '../reputation/ledger';
 import { lockBookingForDecision } from '../timesheets/decision';
-import { getHistorySubject } from '../timesheets/update-attendance';
 import { approveBooking } from './approve-booking';
 import { readReviewFacts } from './review-view';
 import { signalReviewChange } from './signals';
+import { getHistorySubject } from '../history/subject';
 
 async function applyRemedy(
   tx: Tx,

@@ -1,26 +1,21 @@
 import type { Page } from '@relevo/domain/api/common';
 import type { OpsReview, OpsReviewDetail, ReviewQuery } from '@relevo/domain/api/reviews';
 import { notFound } from '@relevo/domain/refusal';
-import { sql } from 'kysely';
 import { readBooking } from '../bookings/booking-view';
 import type { Db } from '../db/tables';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import { selectWorkerSummary } from '../workers/worker-summary';
 import { readReviewFacts, toReview } from './review-view';
+import { readPageRows } from '../db/keyset';
 
 /** Lists pending reviews oldest first, or answered reviews latest first. */
 export async function listOpsReviews(db: Db, { tab, cursor, limit }: ReviewQuery): Promise<Page<OpsReview>> {
   const cursorKey = readCursor(byInstant, cursor);
-  let query = db.selectFrom('reviews').selectAll().select(selectWorkerSummary('reviews.userId'));
-  if (tab === 'pending') {
-    query = query.where('status', '=', 'pending').orderBy('createdAt').orderBy('id');
-    if (cursorKey) query = query.where(sql`(created_at, id)`, '>', sql`(${sql.join(cursorKey)})`);
-  } else {
-    query = query.where('status', '<>', 'pending').orderBy('answeredAt', 'desc').orderBy('id', 'desc');
-    if (cursorKey) query = query.where(sql`(answered_at, id)`, '<', sql`(${sql.join(cursorKey)})`);
-  }
+const isPending = tab === 'pending';
+const query = db.selectFrom('reviews').selectAll().select(selectWorkerSummary('reviews.userId')).where('status', isPending ? '=' : '<>', 'pending');
+const rows = await readPageRows(query, { sortColumns: [isPending ? 'createdAt' : 'answeredAt', 'id'], direction: isPending ? 'asc' : 'desc', cursorKey, limit });
   return toPage(
-    await query.limit(limit + 1).execute(),
+    rows,
     limit,
     (row) => [row.answeredAt ?? row.createdAt, row.id],
     (row) => ({ ...toReview(row), worker: row.worker }),

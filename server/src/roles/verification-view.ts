@@ -11,6 +11,7 @@ import type { Db, Tables } from '../db/tables';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import { readUser } from '../profile/user-view';
 import { selectWorkerSummary } from '../workers/worker-summary';
+import { readPageRows } from '../db/keyset';
 
 type VerificationRow = Omit<Verification, 'documentUrls' | 'updatedAt'> & { updatedAt: Date };
 
@@ -58,17 +59,14 @@ export async function listPendingVerifications(
   db: Db,
   { cursor, limit }: PageQuery,
 ): Promise<Page<QueuedVerification>> {
-  let query = selectVerifications(db)
+  const query = selectVerifications(db)
     .select(selectWorkerSummary('verifications.userId'))
     .where('status', '=', 'pending')
-    .orderBy('updatedAt')
-    .orderBy('id')
-    .limit(limit + 1);
+    ;
   const cursorKey = readCursor(byInstant, cursor);
-  if (cursorKey) query = query.where(sql<boolean>`(updated_at, id) > (${sql.join(cursorKey)})`);
-
-  return toPage(
-    await query.execute(),
+  const rows = await readPageRows(query, { sortColumns: ['updatedAt', 'id'], direction: 'asc', cursorKey, limit });
+return toPage(
+    rows,
     limit,
     (row) => [row.updatedAt, row.id],
     (row) => ({ ...toVerification(row), worker: row.worker }),

@@ -10,7 +10,8 @@ import {
   buildUnfilledCondition,
   buildUpcomingCondition,
 } from './shift-conditions';
-import { SHIFT_COLUMNS, toShift } from './shift-view';
+import { selectShifts, toShift } from './shift-view';
+import { readPageRows } from '../db/keyset';
 
 /** Without a `date`, open and full shifts are listed only until they end. */
 function buildStatusCondition({ status, date }: ShiftFilter, now: Date): RawBuilder<boolean> {
@@ -37,19 +38,11 @@ export async function listShifts(db: Db, listQuery: ShiftListQuery, now: Date): 
   const direction = status === 'cancelled' || status === 'completed' ? 'desc' : 'asc';
   const cursorKey = readCursor(byInstant, cursor);
 
-  let query = db
-    .selectFrom('shifts')
-    .innerJoin('sites', 'sites.id', 'shifts.siteId')
-    .select(SHIFT_COLUMNS)
+  let query = selectShifts(db)
     .where(buildStatusCondition(listQuery, now))
-    .orderBy('shifts.startAt', direction)
-    .orderBy('shifts.id', direction)
-    .limit(limit + 1);
+    ;
   if (date) query = query.where('shifts.localDate', '=', date);
   if (siteId) query = query.where('shifts.siteId', '=', siteId);
-  if (cursorKey) {
-    const operator = direction === 'asc' ? '>' : '<';
-    query = query.where(sql`(shifts.start_at, shifts.id)`, operator, sql`(${sql.join(cursorKey)})`);
-  }
-  return toPage(await query.execute(), limit, (row) => [row.startAt, row.id], toShift);
+  const rows = await readPageRows(query, { sortColumns: ['shifts.startAt', 'shifts.id'], direction, cursorKey, limit });
+return toPage(rows, limit, (row) => [row.startAt, row.id], toShift);
 }

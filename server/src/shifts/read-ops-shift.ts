@@ -3,7 +3,7 @@ import { notFound } from '@relevo/domain/refusal';
 import type { Db } from '../db/tables';
 import { selectWorkerSummary } from '../workers/worker-summary';
 import { listRoster } from './roster';
-import { SHIFT_COLUMNS, toShift } from './shift-view';
+import { selectShifts, toShift } from './shift-view';
 
 const MAX_WAITLIST_ROWS = 50;
 
@@ -34,10 +34,7 @@ async function readWaitlist(db: Db, shiftId: string): Promise<Pick<OpsShift, 'wa
 }
 
 export async function readOpsShift(db: Db, shiftId: string): Promise<OpsShift> {
-  const row = await db
-    .selectFrom('shifts')
-    .innerJoin('sites', 'sites.id', 'shifts.siteId')
-    .select([...SHIFT_COLUMNS, 'shifts.revision'])
+  const row = await selectShifts(db).select('shifts.revision')
     .where('shifts.id', '=', shiftId)
     .executeTakeFirstOrThrow(notFound);
   const cancellation = row.status === 'cancelled' ? await findShiftCancellation(db, shiftId) : undefined;

@@ -1,7 +1,7 @@
 import type { Shift } from '@relevo/domain/api/shift';
 import { CURRENCY, estimatedCents } from '@relevo/domain/pay';
 import { notFound } from '@relevo/domain/refusal';
-import type { Selection } from 'kysely';
+import type { Selection, SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/tables';
 
 /** Select these from `shifts` joined to `sites`, and pass each row to `toShift`. */
@@ -92,11 +92,12 @@ export function toShift(row: ShiftViewRow | ShiftSqlRow): Shift {
   };
 }
 
+export function selectShifts(db: Db): SelectQueryBuilder<Tables, 'shifts' | 'sites', ShiftViewRow> {
+return db.selectFrom('shifts').innerJoin('sites', 'sites.id', 'shifts.siteId').select(SHIFT_COLUMNS);
+}
+
 export async function readShift(db: Db, shiftId: string): Promise<Shift> {
-  const row = await db
-    .selectFrom('shifts')
-    .innerJoin('sites', 'sites.id', 'shifts.siteId')
-    .select(SHIFT_COLUMNS)
+  const row = await selectShifts(db)
     .where('shifts.id', '=', shiftId)
     .executeTakeFirstOrThrow(notFound);
   return toShift(row);

@@ -9,15 +9,12 @@ import type { Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
 import { lockRosters, transactWithRosterRetry } from '../shifts/roster-locks';
 import { saveShiftEdit } from '../shifts/save-shift-edit';
-import { SHIFT_COLUMNS, toShift } from '../shifts/shift-view';
+import { selectShifts, toShift } from '../shifts/shift-view';
 import { toSiteResponse } from './site-view';
 import { findTimeZone } from './time-zone';
 
 async function listFutureShifts(tx: Tx, siteId: string): Promise<Shift[]> {
-  const rows = await tx.db
-    .selectFrom('shifts')
-    .innerJoin('sites', 'sites.id', 'shifts.siteId')
-    .select(SHIFT_COLUMNS)
+  const rows = await selectShifts(tx.db)
     .where('shifts.siteId', '=', siteId)
     .where('shifts.status', 'in', ['open', 'full'])
     .where('shifts.startAt', '>', tx.now)

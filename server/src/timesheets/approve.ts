@@ -13,7 +13,8 @@ import { notify } from '../notices/notify';
 import { insertPayLine } from '../payouts/pay-lines';
 import { changeReliability } from '../reputation/ledger';
 import { isSettledBy, lockBookingForDecision } from './decision';
-import { getHistorySubject, updateAttendance } from './update-attendance';
+import { updateAttendance } from './update-attendance';
+import { getHistorySubject } from '../history/subject';
 
 async function creditCompletedShift(tx: Tx, booking: Booking, rating: number): Promise<void> {
   await tx.db

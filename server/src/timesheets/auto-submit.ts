@@ -5,7 +5,9 @@ import { lockBooking } from '../bookings/locks';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
-import { getHistorySubject, updateAttendance } from './update-attendance';
+import { updateAttendance } from './update-attendance';
+import { processAllBatches } from '../jobs/batches';
+import { getHistorySubject } from '../history/subject';
 
 const BATCH_SIZE = 200;
 
@@ -45,9 +47,9 @@ async function autoSubmitIfDue(tx: Tx, bookingId: string): Promise<void> {
 }
 
 export async function autoSubmitDueBookings(ctx: Context): Promise<void> {
-  let bookingIds: string[];
-  do {
-    bookingIds = await findDueBookingIds(ctx);
+  await processAllBatches(BATCH_SIZE, async () => {
+const bookingIds = await findDueBookingIds(ctx);
     for (const bookingId of bookingIds) await transact(ctx, (tx) => autoSubmitIfDue(tx, bookingId));
-  } while (bookingIds.length === BATCH_SIZE);
+  return bookingIds.length;
+});
 }

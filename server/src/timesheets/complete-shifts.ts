@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { processAllBatches } from '../jobs/batches';
 
 const BATCH_SIZE = 500;
 
@@ -25,9 +26,9 @@ async function completeShiftBatch({ db, clock }: Context): Promise<number> {
 
 /** Completes every shift that has ended and has no unsettled booking. */
 export async function completeShifts(ctx: Context): Promise<void> {
-  let rowCount: number;
-  do {
-    rowCount = await completeShiftBatch(ctx);
+  await processAllBatches(BATCH_SIZE, async () => {
+const rowCount = await completeShiftBatch(ctx);
     if (rowCount > 0) ctx.signals.ops('ops-shifts', 'ops-today');
-  } while (rowCount === BATCH_SIZE);
+  return rowCount;
+});
 }

@@ -7,7 +7,8 @@ import { recordHistory } from '../history/record';
 import { notify } from '../notices/notify';
 import { changeReliability } from '../reputation/ledger';
 import { isSettledBy, lockBookingForDecision } from './decision';
-import { getHistorySubject, updateAttendance } from './update-attendance';
+import { updateAttendance } from './update-attendance';
+import { getHistorySubject } from '../history/subject';
 
 export async function markNoShow(tx: Tx, actorId: string, bookingId: string): Promise<Booking> {
   const booking = await lockBookingForDecision(tx, actorId, bookingId);

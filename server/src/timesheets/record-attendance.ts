@@ -13,7 +13,8 @@ import type { Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
 import { notify } from '../notices/notify';
 import { lockBookingForDecision } from './decision';
-import { getHistorySubject, updateAttendance } from './update-attendance';
+import { updateAttendance } from './update-attendance';
+import { getHistorySubject } from '../history/subject';
 
 function resolveTimes(
   booking: Booking,

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
 import { notifyMany } from '../notices/notify';
 import { readShift } from '../shifts/shift-view';
+import { processAllBatches } from '../jobs/batches';
 
 const ENTRY_BATCH_SIZE = 500;
 
@@ -79,16 +80,9 @@ async function deleteEntryBatch(tx: Tx, shiftId: string): Promise<number> {
   return entries.length;
 }
 
-/** Runs `processBatch`, one transaction at a time, until it returns a row count below the batch size. */
-async function processAllBatches(ctx: Context, processBatch: (tx: Tx) => Promise<number>): Promise<void> {
-  let rowCount: number;
-  do {
-    rowCount = await transact(ctx, processBatch);
-  } while (rowCount === ENTRY_BATCH_SIZE);
-}
 
 export const alertWaitlist = (ctx: Context, shiftId: string): Promise<void> =>
-  processAllBatches(ctx, (tx) => alertEntryBatch(tx, shiftId));
+  processAllBatches(ENTRY_BATCH_SIZE, () => transact(ctx, (tx) => alertEntryBatch(tx, shiftId)));
 
 export const clearWaitlist = (ctx: Context, shiftId: string): Promise<void> =>
-  processAllBatches(ctx, (tx) => deleteEntryBatch(tx, shiftId));
+  processAllBatches(ENTRY_BATCH_SIZE, () => transact(ctx, (tx) => deleteEntryBatch(tx, shiftId)));

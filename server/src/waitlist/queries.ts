@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import { SHIFT_COLUMNS, toShift } from '../shifts/shift-view';
+import { readPageRows } from '../db/keyset';
 
 const positionColumn = sql<number>`(
   select count(*) from waitlist_entries earlier_entries
@@ -31,7 +32,7 @@ export async function listWaitlistEntries(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<WaitlistEntry>> {
-  let query = db
+  const query = db
     .selectFrom('waitlistEntries')
     .innerJoin('shifts', 'shifts.id', 'waitlistEntries.shiftId')
     .innerJoin('sites', 'sites.id', 'shifts.siteId')
@@ -40,14 +41,12 @@ export async function listWaitlistEntries(
     .where('waitlistEntries.userId', '=', userId)
     .where('shifts.startAt', '>', clock.now())
     .where('shifts.status', '!=', 'cancelled')
-    .orderBy('shifts.startAt')
-    .orderBy('shifts.id')
-    .limit(limit + 1);
+    ;
 
   const cursorKey = readCursor(byInstant, cursor);
-  if (cursorKey) query = query.where(sql`(shifts.start_at, shifts.id)`, '>', sql`(${sql.join(cursorKey)})`);
-  return toPage(
-    await query.execute(),
+  const rows = await readPageRows(query, { sortColumns: ['shifts.startAt', 'shifts.id'], direction: 'asc', cursorKey, limit });
+return toPage(
+    rows,
     limit,
     (row) => [row.startAt, row.id],
     (row) => ({ id: row.entryId, position: row.position, shift: toShift(row) }),
