@@ -3,7 +3,7 @@ import { readSettings } from '@relevo/server/settings';
 import pg from 'pg';
 import { databaseSettings } from './settings';
 
-export const localDatabaseUrl = (): string => readSettings(databaseSettings).DATABASE_URL;
+export const getLocalDatabaseUrl = (): string => readSettings(databaseSettings).DATABASE_URL;
 
 /** The address of another database on the same server. */
 export const siblingUrl = (url: string, database: string): string =>

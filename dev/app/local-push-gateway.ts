@@ -2,7 +2,7 @@ import type { PushGateway, PushMessage } from '../../mobile/device/push-gateway'
 
 export const LOCAL_PUSH_TOKEN_PREFIX = 'local-push-';
 
-export interface LocalPushGateway extends PushGateway {
+interface LocalPushGateway extends PushGateway {
   /** Delivers `message` to the app as if a push service had sent it. */
   fireMessage: (message: PushMessage) => void;
 }

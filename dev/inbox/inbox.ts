@@ -1,7 +1,7 @@
 const MAX_MESSAGE_COUNT = 300;
 const SIGN_IN_CODE_PATTERN = /^(?:Your Relevo code is|Tu código de Relevo es) (\d{6})\./;
 
-export interface InboxMessage {
+interface InboxMessage {
   channel: 'email' | 'sms' | 'push';
   recipient: string;
   title: string;

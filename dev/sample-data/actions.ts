@@ -24,7 +24,7 @@ import { deriveInteger } from './deterministic';
 
 const DEGREES_PER_METER = 1 / 111_000;
 
-export interface ActionInput {
+interface ActionInput {
   userId: string;
   shiftId: string;
   dispatcherId: string;
@@ -57,7 +57,7 @@ async function findReviewId({ db }: Context, bookingId: string): Promise<string>
 export const ACTIONS = {
   async bookShift(ctx, { userId, shiftId }) {
     const booking = await bookShift(ctx, { userId, shiftId, source: 'worker' });
-    // Marks both reminders as sent. Dozens would otherwise bury the sign-in codes in the inbox.
+    // Marks both reminders as sent. Otherwise dozens of them would precede the sign-in codes in the inbox.
     const reminder = { bookingId: booking.id, startAt: new Date(booking.shift.startAt) };
     await ctx.db
       .insertInto('bookingReminders')

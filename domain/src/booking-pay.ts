@@ -7,7 +7,7 @@ import { getWorkedMinutes } from './timesheet';
 /** A booking's status refined by the clock and its payouts. `missed` is an ended shift with no check-in. */
 export type BookingDisplayStatus = BookingStatus | 'missed' | 'paid' | 'payout_failed';
 
-export interface BookingPay {
+interface BookingPay {
   state: 'estimated' | 'pending' | 'approved' | 'paid';
   minutes: number;
   amountCents: number;

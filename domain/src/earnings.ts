@@ -27,7 +27,6 @@ export interface EarningsRecords {
   submittedTimesheets: SubmittedTimesheet[];
 }
 
-
 function groupByWeek(amounts: DatedAmount[], today: string): EarningsSummary['weeks'] {
   const weeks = [];
   for (let weeksAgo = CHART_WEEK_COUNT - 1; weeksAgo >= 0; weeksAgo--) {

@@ -14,7 +14,7 @@ export interface BookingFacts {
   clash: ShiftLabel | null;
 }
 
-export const deletionPending = (): Refusal =>
+const createDeletionPendingError = (): Refusal =>
   new Refusal(409, 'deletion_pending', {
     en: 'You asked us to delete your data. Withdraw that request to book shifts.',
     es: 'Pediste eliminar tus datos. Retira esa solicitud para reservar turnos.',
@@ -52,7 +52,7 @@ const overlap = (other: ShiftLabel): Refusal =>
  * "Full" comes last, so it also means that the worker could book if a spot opened.
  */
 export function bookingBlock({ now, worker, shift, clash }: BookingFacts): Refusal | null {
-  if (worker.deletionRequestedAt !== null) return deletionPending();
+  if (worker.deletionRequestedAt !== null) return createDeletionPendingError();
   if (shift.status === 'cancelled') return shiftCancelled();
   if (shift.status === 'completed' || epochMs(shift.startAt) <= epochMs(now)) return shiftStarted();
   if (!worker.roleIds.includes(shift.roleId)) return notVerified(shift.roleId);

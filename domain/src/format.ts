@@ -31,7 +31,7 @@ const NUMBER_STYLES = {
   count: {},
 } as const satisfies Record<string, Intl.NumberFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 // Building a formatter costs far more than using one, and a list formats every row.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();

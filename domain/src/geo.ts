@@ -27,7 +27,7 @@ export function getCircleExtent(centre: Point, radiusKm: number): Point {
 }
 
 /** Returns every cell that intersects the bounding box of a circle. */
-export function cellsAround(centre: Point, radiusKm: number): number[] {
+export function listCellsAround(centre: Point, radiusKm: number): number[] {
   const extent = getCircleExtent(centre, radiusKm);
   const cells = new Set<number>();
   for (let lat = Math.floor(centre.lat - extent.lat); lat <= centre.lat + extent.lat; lat++) {

@@ -1,11 +1,11 @@
 import type { NearbySummaryRow } from './api/feed';
+import { sumShiftCounts } from './day-counts';
 import { formatShortMoney } from './format';
 import { meetsTier, type Tier } from './reputation';
 import type { RoleId } from './roles';
 import type { Locale } from './wording';
-import { sumShiftCounts } from './day-counts';
 
-export interface ShiftDemand {
+interface ShiftDemand {
   shiftCount: number;
   minRateCents: number;
   maxRateCents: number;

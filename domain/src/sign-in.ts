@@ -8,7 +8,7 @@ export const RESEND_WAIT_SECONDS = 30;
 export const FAILURES_BEFORE_LOCK = 5;
 
 /** 15 minutes, then 30, then an hour each time. */
-const lockMs = (earlierLocks: number): number => Math.min(60, 15 * 2 ** earlierLocks) * MINUTE_MS;
+const getLockDurationMs = (earlierLocks: number): number => Math.min(60, 15 * 2 ** earlierLocks) * MINUTE_MS;
 
 export function checkCode(input: string): Checked<string> {
   const digits = input.replace(/[\s-]/g, '');
@@ -21,7 +21,7 @@ export function checkCode(input: string): Checked<string> {
 export const codeNotValid = (retryAfterSeconds?: number): Refusal =>
   new Refusal(400, 'code_invalid', { en: 'Code not valid', es: 'Código no válido' }, { retryAfterSeconds });
 
-function contactLocked(retryAfterSeconds: number): Refusal {
+function createContactLockedError(retryAfterSeconds: number): Refusal {
   const minutes = Math.ceil(retryAfterSeconds / 60);
   const wording = {
     en: `Too many wrong codes. Try again in ${minutes} min.`,
@@ -30,7 +30,7 @@ function contactLocked(retryAfterSeconds: number): Refusal {
   return new Refusal(429, 'locked', wording, { retryAfterSeconds });
 }
 
-function resendTooSoon(retryAfterSeconds: number): Refusal {
+function createResendTooSoonError(retryAfterSeconds: number): Refusal {
   const wording = {
     en: `We just sent a code. You can ask for another in ${retryAfterSeconds} s.`,
     es: `Acabamos de enviar un código. Puedes pedir otro en ${retryAfterSeconds} s.`,
@@ -47,7 +47,7 @@ export function getCodeExpiryCutoff(now: Instant): Date {
 export function assertCanResend(lastSentAt: Instant | undefined, now: Instant): void {
   if (lastSentAt === undefined) return;
   const waitSeconds = secondsUntil(shifted(lastSentAt, RESEND_WAIT_SECONDS * SECOND_MS), now);
-  if (waitSeconds > 0) throw resendTooSoon(waitSeconds);
+  if (waitSeconds > 0) throw createResendTooSoonError(waitSeconds);
 }
 
 /** One contact's count of wrong codes and of earlier locks. */
@@ -58,7 +58,7 @@ export interface SignInGuard {
 }
 
 export function assertNotLocked({ lockedUntil }: SignInGuard, now: Date): void {
-  if (lockedUntil && lockedUntil > now) throw contactLocked(secondsUntil(lockedUntil, now));
+  if (lockedUntil && lockedUntil > now) throw createContactLockedError(secondsUntil(lockedUntil, now));
 }
 
 /** Returns the guard after a wrong code. `lockSeconds` is set when this failure starts a lock. */
@@ -68,8 +68,8 @@ export function recordFailure(
 ): { guard: SignInGuard; lockSeconds?: number } {
   if (failures + 1 < FAILURES_BEFORE_LOCK) return { guard: { failures: failures + 1, locks, lockedUntil } };
   return {
-    guard: { failures: 0, locks: locks + 1, lockedUntil: shifted(now, lockMs(locks)) },
-    lockSeconds: lockMs(locks) / SECOND_MS,
+    guard: { failures: 0, locks: locks + 1, lockedUntil: shifted(now, getLockDurationMs(locks)) },
+    lockSeconds: getLockDurationMs(locks) / SECOND_MS,
   };
 }
 

@@ -6,8 +6,8 @@ import { minutesBetween, type TimeRange } from './time';
 export const DAY_PARTS = ['morning', 'afternoon', 'evening', 'night'] as const;
 export type DayPart = (typeof DAY_PARTS)[number];
 
-export const FIRST_PART_HOUR = 5;
-export const PART_HOURS = 6;
+const FIRST_PART_HOUR = 5;
+const PART_HOURS = 6;
 
 const PART_MIN = PART_HOURS * 60;
 const SLOTS = 7 * DAY_PARTS.length;

@@ -11,12 +11,12 @@ interface Props {
   icon?: LucideIcon;
   /** Given, the chip is a toggle. Left out, it is a button. */
   selected?: boolean;
-  /** Gives a button the selected appearance, for a filter that is applied. */
+  /** Applies the selected style to a button, for an active filter. */
   isHighlighted?: boolean;
 }
 
 export function Chip({ label, onPress, icon: Icon, selected, isHighlighted = selected }: Props): ReactNode {
-  const ink = isHighlighted ? colors.card : colors.text;
+  const textColor = isHighlighted ? colors.card : colors.text;
   return (
     <Tappable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -24,8 +24,8 @@ export function Chip({ label, onPress, icon: Icon, selected, isHighlighted = sel
       onPress={() => onPress()}
       style={[styles.chip, isHighlighted && styles.selected]}
     >
-      {Icon && <Icon size={16} color={ink} />}
-      <Text variant="label" color={ink} style={styles.label}>
+      {Icon && <Icon size={16} color={textColor} />}
+      <Text variant="label" color={textColor} style={styles.label}>
         {label}
       </Text>
     </Tappable>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import type { Download } from '@/services/client';
+import type { Download } from '@/services/download';
 
 const getCacheDirectory = (): Directory => new Directory(Paths.cache, 'documents');
 

@@ -1,4 +1,4 @@
-import type { Download } from '@/services/client';
+import type { Download } from '@/services/download';
 
 const objectUrls = new Set<string>();
 

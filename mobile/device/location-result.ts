@@ -2,7 +2,7 @@ import type { Point } from '@relevo/domain/geo';
 
 const LOCATION_TIMEOUT_MS = 15_000;
 
-export interface Position extends Point {
+interface Position extends Point {
   /** Null when the device reports no accuracy radius. */
   accuracyM: number | null;
 }

@@ -13,7 +13,7 @@ export function readToken(): string | null {
 }
 
 /** `THIS_DEVICE_ONLY` prevents an iOS backup from restoring the token on another device. */
-export function keepToken(token: string): Promise<void> {
+export function saveToken(token: string): Promise<void> {
   return SecureStore.setItemAsync(KEY, token, {
     keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
   });

@@ -2,6 +2,6 @@ const KEY = 'relevo.token';
 
 export const readToken = (): string | null => localStorage.getItem(KEY);
 
-export const keepToken = async (token: string): Promise<void> => localStorage.setItem(KEY, token);
+export const saveToken = async (token: string): Promise<void> => localStorage.setItem(KEY, token);
 
 export const forgetToken = async (): Promise<void> => localStorage.removeItem(KEY);

@@ -14,14 +14,14 @@ import { useRuledForm, type RuledForm } from './useRuledForm';
 import { useText } from './useText';
 import { useApproveTimesheet } from './useTimesheets';
 
-export interface ApprovalValues {
+interface ApprovalValues {
   hours: string;
   reason: string;
   rating: number;
 }
 
 export function useApprovalForm(timesheet: Timesheet, onApproved: () => void): RuledForm<ApprovalValues> {
-  const { t } = useText();
+  const { t, formatUserName } = useText();
   const { mutateAsync } = useApproveTimesheet(timesheet.id);
   const defaults: ApprovalValues = {
     hours: formatHoursInput(timesheet.workedMinutes),
@@ -41,7 +41,7 @@ export function useApprovalForm(timesheet: Timesheet, onApproved: () => void): R
     rules: { hours: validateHoursInput, reason: validateReason, rating: validateRating },
     async onSubmit({ hours: minutes, reason, rating }) {
       await mutateAsync({ minutes, rating, reason });
-      const name = timesheet.worker.name ?? t('common.deletedWorker');
+      const name = formatUserName(timesheet.worker.name);
       showToast(t('opsTimesheets.approval.success', { name, duration: formatDuration(minutes) }));
       onApproved();
     },

@@ -5,7 +5,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 import type { Translate } from '@/locales';
 import { navigationRef } from '@/navigation/links';
-import { ApiError, hasCode } from '@/services/api-error';
+import { hasCode, isRejection } from '@/services/api-error';
 import { bookShift, fetchUpcomingBookings } from '@/services/bookings.service';
 import { useBookingAttempt, useBookingRequest } from '@/state/booking-attempt';
 import { refreshTopics } from '@/state/query-client';
@@ -20,10 +20,6 @@ interface BookingResult {
 }
 
 const clearAttempt = (): void => useBookingAttempt.setState({ attempt: null });
-
-/** Only a 4xx response proves that nothing was booked. */
-export const isRejection = (error: unknown): boolean =>
-  error instanceof ApiError && error.status >= 400 && error.status < 500;
 
 async function bookWithRetry(shift: Shift): Promise<BookingResult> {
   try {

@@ -8,7 +8,7 @@ import { hasCode } from '@/services/api-error';
 import { postCheckIn } from '@/services/attendance.service';
 import { cacheAttendanceResponse } from './useBookingDetail';
 
-export type CheckInOutcome =
+type CheckInOutcome =
   | { status: 'checked_in' | LocationFailure }
   | { status: 'too_far' | 'too_early'; message: string; distanceM: number; accuracyM: number | null };
 

@@ -12,7 +12,7 @@ export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 export function usePages<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | null) => Promise<Page<Item>>,
-  { saved = false, enabled = true } = {},
+  { saved = false } = {},
 ): Pages<Item> {
   return useInfiniteQuery({
     queryKey,
@@ -20,7 +20,6 @@ export function usePages<Item>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     meta: { saved },
-    enabled,
   });
 }
 

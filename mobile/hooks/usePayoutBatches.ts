@@ -1,7 +1,7 @@
 import type { OutcomeInput, PayoutAttempt, PayoutBatch } from '@relevo/domain/api/ops-payouts';
 import { getBatchFileName } from '@relevo/domain/payouts';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { handOverFile } from '@/device/hand-over-file';
+import { shareFile } from '@/device/share-file';
 import {
   createBatch,
   downloadBatchCsv,
@@ -16,7 +16,7 @@ import { usePages, type Pages } from './usePages';
 import { useText } from './useText';
 
 async function saveBatchCsv(batch: PayoutBatch): Promise<void> {
-  await handOverFile(getBatchFileName(batch.batchNumber), await downloadBatchCsv(batch.id));
+  await shareFile(getBatchFileName(batch.batchNumber), await downloadBatchCsv(batch.id));
 }
 
 export function usePayoutBatches(): Pages<PayoutBatch> {

@@ -3,6 +3,7 @@ import { accept, type Checked } from '@relevo/domain/fields/checked';
 import { validatePostcode } from '@relevo/domain/fields/profile';
 import { validateInstructions } from '@relevo/domain/fields/shift';
 import {
+  formatCoordinates,
   parseCoordinates,
   validateAreaLabel,
   validateSiteAddress,
@@ -23,11 +24,6 @@ interface SiteFormValues {
   /** A ZIP code or a "lat, lng" pair. */
   location: string;
   instructions: string;
-}
-
-/** Five decimals are accurate to about one metre. */
-export function formatCoordinates({ lat, lng }: Point): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 export function useSiteForm(

@@ -3,23 +3,31 @@ import { translators, type Translate } from '@/locales';
 import { ApiError } from '@/services/api-error';
 import { useLanguage } from '@/state/language';
 
-interface Wordsmith {
+interface TextHelpers {
   locale: Locale;
   t: Translate;
   /** The server's own words for a refusal, or ours when it gave none. */
   explain: (error: unknown) => string;
+  /** `name` is null after anonymisation. */
+  formatUserName: (name: string | null) => string;
 }
 
-function wordsmith(locale: Locale): Wordsmith {
+function createTextHelpers(locale: Locale): TextHelpers {
   const t = translators[locale];
   function explain(error: unknown): string {
     if (!(error instanceof ApiError)) return t('common.error.unexpected');
     if (error.status !== 0) return error.message;
     return t(error.code === 'timeout' ? 'common.error.timeout' : 'common.error.unreachable');
   }
-  return { locale, t, explain };
+  function formatUserName(name: string | null): string {
+    return name ?? t('common.deletedWorker');
+  }
+  return { locale, t, explain, formatUserName };
 }
 
-const WORDSMITHS: Record<Locale, Wordsmith> = { en: wordsmith('en'), es: wordsmith('es') };
+const HELPERS_BY_LOCALE: Record<Locale, TextHelpers> = {
+  en: createTextHelpers('en'),
+  es: createTextHelpers('es'),
+};
 
-export const useText = (): Wordsmith => WORDSMITHS[useLanguage(({ locale }) => locale)];
+export const useText = (): TextHelpers => HELPERS_BY_LOCALE[useLanguage(({ locale }) => locale)];

@@ -1,7 +1,7 @@
+import { sumShiftCounts } from '@relevo/domain/day-counts';
 import type { Tier } from '@relevo/domain/reputation';
 import { useMe } from './useMe';
 import { useNearbyShiftSummary } from './useNearbyShiftSummary';
-import { sumShiftCounts } from '@relevo/domain/day-counts';
 
 interface TierShifts {
   shiftCount: number;

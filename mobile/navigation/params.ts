@@ -9,7 +9,7 @@ type ParamsOf<Screens extends Record<string, (...args: never[]) => unknown>> = {
     : undefined;
 };
 
-export type RootParams = ParamsOf<typeof WORKER_SCREENS & typeof DESK_SCREENS> & {
+type RootParams = ParamsOf<typeof WORKER_SCREENS & typeof DESK_SCREENS> & {
   Welcome: undefined;
   Code: undefined;
   DataUse: undefined;

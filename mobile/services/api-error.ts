@@ -22,3 +22,7 @@ export const isUnanswered = (error: unknown): boolean => error instanceof ApiErr
 
 export const hasCode = (error: unknown, code: string): error is ApiError =>
   error instanceof ApiError && error.code === code;
+
+/** Only a 4xx response proves that the server did not apply the request. */
+export const isRejection = (error: unknown): boolean =>
+  error instanceof ApiError && error.status >= 400 && error.status < 500;

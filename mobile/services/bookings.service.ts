@@ -2,7 +2,8 @@ import type { BookingDetail } from '@relevo/domain/api/attendance';
 import type { Booking } from '@relevo/domain/api/booking';
 import type { Page } from '@relevo/domain/api/common';
 import { fetchAllPages } from './all-pages';
-import { call, download, type Download } from './client';
+import { call, download } from './client';
+import type { Download } from './download';
 
 export const bookShift = (shiftId: string): Promise<Booking> => call('POST', `/shifts/${shiftId}/book`);
 

@@ -4,6 +4,7 @@ import { useLanguage } from '@/state/language';
 import { noteServerTime } from '@/state/server-clock';
 import { endSession, useSession } from '@/state/session';
 import { ApiError } from './api-error';
+import type { Download } from './download';
 
 const TIMEOUT_MS = 15_000;
 /** Three photos on a weak signal need far longer than any other call. */
@@ -17,11 +18,6 @@ interface CallOptions {
   headers?: Record<string, string>;
   /** The bearer token. Defaults to the current session's. */
   token?: string | null;
-}
-
-export interface Download {
-  bytes: Uint8Array<ArrayBuffer>;
-  contentType: string;
 }
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -49,7 +45,7 @@ async function send<Result>(
   read: (response: Response) => Promise<Result>,
 ): Promise<Result> {
   const isUpload = body instanceof FormData;
-  // iOS can label a POST without a Content-Type as a URL-encoded form, which the API rejects.
+  // A POST always has a JSON body, because iOS can label one without a Content-Type as a URL-encoded form.
   const jsonBody = method === 'POST' ? (body ?? {}) : body;
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);

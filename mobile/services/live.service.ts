@@ -62,7 +62,7 @@ export function connectLive(
     send(hasMissedSignals ? { token } : { token, replayMs });
   }
 
-  const opened: NonNullable<typeof socket> = createSocket(apiUrl(), {
+  const sessionSocket: NonNullable<typeof socket> = createSocket(apiUrl(), {
     auth: sendAuth,
     transports: ['websocket'],
     forceNew: true,
@@ -71,25 +71,25 @@ export function connectLive(
 
   function onInterrupted(): void {
     hasMissedSignals = true;
-    if (opened.active) return handlers.onTrouble();
+    if (sessionSocket.active) return handlers.onTrouble();
     // socket.io retries a lost connection by itself, but not one that the server refused.
     handlers.onDismissed();
-    retry = setTimeout(() => opened.connect(), RETRY_MS);
+    retry = setTimeout(() => sessionSocket.connect(), RETRY_MS);
   }
 
-  opened.on('connect', () => {
+  sessionSocket.on('connect', () => {
     if (followedShifts.length > 0) refollow();
     if (hasMissedSignals) handlers.onReconnect();
   });
-  opened.on('connect_error', onInterrupted);
-  opened.on('disconnect', onInterrupted);
-  opened.on('stale', handlers.onStale);
-  opened.on('shifts', (pulses) => pulseListeners.forEach((listener) => listener(pulses)));
-  socket = opened;
+  sessionSocket.on('connect_error', onInterrupted);
+  sessionSocket.on('disconnect', onInterrupted);
+  sessionSocket.on('stale', handlers.onStale);
+  sessionSocket.on('shifts', (pulses) => pulseListeners.forEach((listener) => listener(pulses)));
+  socket = sessionSocket;
 
   return () => {
     clearTimeout(retry);
-    opened.off().disconnect();
+    sessionSocket.off().disconnect();
     socket = undefined;
   };
 }

@@ -11,7 +11,8 @@ import type {
   PayoutTotal,
 } from '@relevo/domain/api/ops-payouts';
 import type { PayoutStatus } from '@relevo/domain/statuses';
-import { call, download, type Download } from './client';
+import { call, download } from './client';
+import type { Download } from './download';
 
 /** Keeps each queueing request well within the client's timeout. */
 const PAYOUTS_PER_REQUEST = 5000;

@@ -2,7 +2,8 @@ import type { Page } from '@relevo/domain/api/common';
 import type { Role, Verification } from '@relevo/domain/api/verification';
 import type { RoleId } from '@relevo/domain/roles';
 import type { Answers } from '@relevo/domain/verification';
-import { call, download, type Download } from './client';
+import { call, download } from './client';
+import type { Download } from './download';
 
 export interface VerificationUpload {
   roleId: RoleId;

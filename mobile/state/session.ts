@@ -1,8 +1,7 @@
 import type { User } from '@relevo/domain/api/user';
 import { create } from 'zustand';
 import { clearDocumentCache } from '@/device/document-cache';
-import { forgetHandedOverFiles } from '@/device/hand-over-file';
-import { forgetToken, keepToken, readToken } from '@/device/token-store';
+import { forgetToken, saveToken, readToken } from '@/device/token-store';
 import { queryClient } from './query-client';
 import { clearPersonalStores, personalStore } from './stores';
 
@@ -22,12 +21,11 @@ export const useSession = create<{ token: string | null }>(() => ({
 function clearAccountData(): void {
   queryClient.clear();
   clearPersonalStores();
-  forgetHandedOverFiles();
   clearDocumentCache();
 }
 
 export async function startSession(token: string, user: User): Promise<void> {
-  await keepToken(token);
+  await saveToken(token);
   // Another account's files remain when its token was lost without a sign-out, as after restoring a backup.
   const previousUser = useAccount.getState().user;
   if (previousUser && previousUser.id !== user.id) clearAccountData();

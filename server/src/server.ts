@@ -13,7 +13,7 @@ import { createWaker } from './jobs/waker';
 import { createSignalRecovery } from './live/signal-recovery';
 import { createSignals } from './live/signals';
 import { createSocketServer } from './live/socket-server';
-import { admitSockets } from './live/sockets';
+import { registerSocketHandlers } from './live/sockets';
 import { createMetrics } from './metrics/metrics';
 import { startMetricsServer } from './metrics/metrics-server';
 import type { Providers } from './providers';
@@ -34,7 +34,7 @@ export interface ServerOptions {
   log: Logger;
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   ctx: Context;
   /** Joins the job queue, and runs the sweeps that became due while no server was running. */
@@ -89,7 +89,7 @@ export async function startServer(options: ServerOptions, providers: Providers):
     stopTimedWork = startQueue(ctx, pools.jobQueuePool, SWEEPS.map(metrics.instrumentSweep));
   }
 
-  admitSockets(io, ctx);
+  registerSocketHandlers(io, ctx);
   try {
     await mountRoutes(app, ctx, [metrics.registerRequestHook, ...extraRoutes, ...ROUTES], options.webRoot);
     if (metricsAddress) stopMetricsServer = await startMetricsServer(metrics.registry, metricsAddress, log);

@@ -11,7 +11,7 @@ export const appSecret = z
   .string({ error: 'must be 32 characters or more; make one with: openssl rand -hex 32' })
   .min(32);
 
-export const port = z.coerce
+const portSchema = z.coerce
   .number({ error: 'must be a port number from 0 to 65535' })
   .min(0)
   .max(65535)
@@ -36,9 +36,9 @@ export const productionSettings = z.object({
     .string({ error: 'must be a sender such as "Relevo <hello@example.com>"' })
     .refine((sender) => checkEmail(/<(.*)>$/.exec(sender)?.[1] ?? sender).ok),
   APP_SECRET: appSecret,
-  PORT: port.default(3000),
+  PORT: portSchema.default(3000),
   HOST: host.default('0.0.0.0'),
-  METRICS_PORT: port.optional(),
+  METRICS_PORT: portSchema.optional(),
   METRICS_HOST: host.default('127.0.0.1'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must be an address such as https://relevo.example.com' })

@@ -1,7 +1,7 @@
 import { describe, test as baseTest } from 'vitest';
 import { createStandInBackend } from '../stand-in/backend';
 import { StandInServer } from '../stand-in/server';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { createScenario, type Backend, type Scenario } from '../support/scenario';
 import { test as serverTest } from '../support/server-test';
 import type { World } from '../support/world';
@@ -9,7 +9,7 @@ import type { World } from '../support/world';
 function createServerBackend(world: World): Backend {
   return {
     clock: world.clock,
-    createClient: (token) => apiClient(world.url, token),
+    createClient: (token) => createApiClient(world.url, token),
     getSignInCode: (contact) => world.outbox.codeFor(contact),
     async grantOps(contact) {
       await world.db.updateTable('users').set({ isOps: true }).where('authId', '=', contact).execute();

@@ -1,4 +1,4 @@
-import { cellOf, cellsAround, haversineKm } from '@relevo/domain/geo';
+import { cellOf, listCellsAround, haversineKm } from '@relevo/domain/geo';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -29,18 +29,18 @@ test.each([
   expect(haversineKm(from, to)).toBeCloseTo(expectedKm, 1);
 });
 
-test('cellsAround includes the cell of every point within the radius', () => {
+test('listCellsAround includes the cell of every point within the radius', () => {
   const centreArbitrary = fc.record({ lat: createDegreeArbitrary(72), lng: createDegreeArbitrary(180) });
   const offsetArbitrary = fc.record({ lat: createDegreeArbitrary(0.5), lng: createDegreeArbitrary(1.5) });
   const property = fc.property(centreArbitrary, offsetArbitrary, (centre, offset) => {
     const point = { lat: centre.lat + offset.lat, lng: centre.lng + offset.lng };
     const radiusKm = haversineKm(centre, point) + 0.001;
-    expect(cellsAround(centre, radiusKm)).toContain(cellOf(point));
+    expect(listCellsAround(centre, radiusKm)).toContain(cellOf(point));
   });
   fc.assert(property, { seed: 1, numRuns: 2000 });
 });
 
 test('a small circle in the middle of a cell needs only that cell', () => {
   const centre = { lat: 41.5, lng: -87.5 };
-  expect(cellsAround(centre, 20)).toEqual([cellOf(centre)]);
+  expect(listCellsAround(centre, 20)).toEqual([cellOf(centre)]);
 });

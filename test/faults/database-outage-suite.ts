@@ -1,5 +1,5 @@
 import { describe, expect, vi } from 'vitest';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { countOutcomes } from '../support/booking-assertions';
 import { VERIFIED_EVENT } from '../support/notices';
 import { test as serverTest } from '../support/server-test';
@@ -16,7 +16,7 @@ const REQUEST_COUNT = 50;
 /** Disconnects `deployment` from the database during a sweep. `world` stays connected. */
 async function runOutage(world: World, deployment: Deployment, mode: OutageMode) {
   const worker = await world.addWorker();
-  const client = apiClient(deployment.url, worker.token);
+  const client = createApiClient(deployment.url, worker.token);
   const shift = await world.addShift();
   const shiftWatcher = await watchShift(deployment.url, worker, shift.id);
   const lock = await holdLock(world.databaseUrl, 'lock table notice_deliveries');

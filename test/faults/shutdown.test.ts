@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { connect, type Socket } from 'node:net';
 import { expect, onTestFinished } from 'vitest';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { startServerProcess } from '../support/server-process';
 import { connectSocket } from '../support/sockets';
 import { startWorld } from '../support/world';
@@ -35,7 +35,7 @@ test.for([
     const shift = await world.addShift();
     const { socket } = await connectSocket(server.url, worker);
     const lock = await holdLock(world.databaseUrl, 'select from users for update');
-    const response = apiClient(server.url, worker.token).post(`/shifts/${shift.id}/book`);
+    const response = createApiClient(server.url, worker.token).post(`/shifts/${shift.id}/book`);
     await lock.waitForBlockedQueries(1);
 
     const exitCode = server.stop(signal);

@@ -1,12 +1,12 @@
 import { expect } from 'vitest';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { test } from './support/deployment-test';
 
 test('sign-in reports that SMTP is down, and an immediate retry works once it is up', async ({
   deployment,
 }) => {
   const requestCode = () =>
-    apiClient(deployment.url).post('/auth/otp/request', { contact: 'ana@example.com' });
+    createApiClient(deployment.url).post('/auth/otp/request', { contact: 'ana@example.com' });
 
   deployment.smtpProxy.startOutage('refusing');
   expect(await requestCode()).toMatchObject({ status: 502, body: { code: 'delivery_failed' } });
@@ -20,7 +20,7 @@ test('a booking made while SMTP is down is confirmed by mail later', async ({ wo
   const worker = await world.addWorker();
   const shift = await world.addShift();
   deployment.smtpProxy.startOutage('refusing');
-  await apiClient(deployment.url, worker.token).post(`/shifts/${shift.id}/book`);
+  await createApiClient(deployment.url, worker.token).post(`/shifts/${shift.id}/book`);
   await expect.poll(() => deployment.logLines.join()).toContain('notice delivery will be retried');
 
   deployment.smtpProxy.endOutage();

@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { version } from '../../package.json';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { withTestDatabase } from '../support/test-database';
 import { startWorld, type World } from '../support/world';
 import { readTables } from './database-snapshot';
@@ -19,7 +19,7 @@ async function assertNoEmptyTable(databaseUrl: string) {
 }
 
 async function recordRead(world: World, token: string, path: string): Promise<RecordedRead> {
-  const { status, body } = await apiClient(world.url, token).get(path);
+  const { status, body } = await createApiClient(world.url, token).get(path);
   if (status !== 200) throw new Error(`GET ${path} returned ${status}`);
   return { token, path, response: body };
 }

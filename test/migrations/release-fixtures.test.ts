@@ -1,6 +1,6 @@
 import { migrate } from '@relevo/server/db/migrate';
 import { test as baseTest, describe, expect } from 'vitest';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { withTestDatabase } from '../support/test-database';
 import { startWorld, type World } from '../support/world';
 import { readSchema, readTables } from './database-snapshot';
@@ -49,7 +49,7 @@ describe.each(listFixtureVersions())('migrating the database of release %s', (ve
 
   test('keeps its tokens and API responses', async ({ world }) => {
     for (const { token, path, response } of reads) {
-      const { body } = await apiClient(world.url, token).get(path);
+      const { body } = await createApiClient(world.url, token).get(path);
       expect(Buffer.isBuffer(body) ? body.toJSON() : body, path).toMatchObject(response);
     }
   });

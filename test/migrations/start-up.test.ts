@@ -2,10 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { migrate } from '@relevo/server/db/migrate';
 import { withDatabase } from '@relevo/server/db/one-off';
 import { expect, onTestFinished, test } from 'vitest';
-import { dropDatabase, localDatabaseUrl, siblingUrl } from '../../dev/database';
+import { dropDatabase, getLocalDatabaseUrl, siblingUrl } from '../../dev/database';
 import { MIGRATIONS } from '../../server/migrations';
 import { holdLock } from '../faults/support/locks';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { occupyPort } from '../support/ports';
 import { startProcess } from '../support/run-script';
 import { startServerProcess } from '../support/server-process';
@@ -23,7 +23,7 @@ test('two servers can migrate an empty database at the same time', () =>
     await lock.release();
     const servers = await startingServers;
 
-    const responses = await Promise.all(servers.map(({ url }) => apiClient(url).get('/health')));
+    const responses = await Promise.all(servers.map(({ url }) => createApiClient(url).get('/health')));
     await Promise.all(servers.map((server) => server.stop()));
 
     const { rows } = await runStatement(databaseUrl, 'select name from kysely_migration order by name');
@@ -58,7 +58,7 @@ test('a database that is newer than the code is refused in one line', () =>
 
 test('a database that is not UTF-8 is refused', async () => {
   const name = `relevo_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = siblingUrl(localDatabaseUrl(), name);
+  const databaseUrl = siblingUrl(getLocalDatabaseUrl(), name);
   const statement = `create database ${name} template template0 encoding 'SQL_ASCII' locale 'C'`;
   await runStatement(siblingUrl(databaseUrl, 'postgres'), statement);
   onTestFinished(() => dropDatabase(databaseUrl));

@@ -1,7 +1,7 @@
 import { revokeOps } from '@relevo/server/admin/commands';
 import { openSession } from '@relevo/server/auth/sessions';
 import { expect, onTestFinished, vi } from 'vitest';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { startServerProcess } from '../support/server-process';
 import { test as serverTest } from '../support/server-test';
 import { connectSocket } from '../support/sockets';
@@ -29,7 +29,7 @@ async function runRevokeOps(world: World, contact: string) {
 
 test('signing out rejects the next call', async ({ cluster: { world, remoteUrl } }) => {
   const worker = await world.addWorker();
-  const remoteClient = apiClient(remoteUrl, worker.token);
+  const remoteClient = createApiClient(remoteUrl, worker.token);
   expect((await remoteClient.get('/me')).status).toBe(200);
 
   await worker.post('/auth/sign-out');
@@ -62,7 +62,7 @@ test("a deletion request disconnects another session's socket", async ({ cluster
 
 test('revoking operations rejects the next operations call', async ({ cluster: { world, remoteUrl } }) => {
   const ops = await world.addOps();
-  const remoteClient = apiClient(remoteUrl, ops.token);
+  const remoteClient = createApiClient(remoteUrl, ops.token);
   expect((await remoteClient.get('/ops/workers')).status).toBe(200);
 
   await runRevokeOps(world, ops.user.authId);

@@ -1,6 +1,6 @@
 import { readShift } from '@relevo/server/shifts/shift-view';
 import { expect } from 'vitest';
-import { apiClient, type Answer } from '../support/api-client';
+import { createApiClient, type Answer } from '../support/api-client';
 import { countOutcomes, findBookedUserIds, findInvariantViolations } from '../support/booking-assertions';
 import type { Person } from '../support/seed';
 import { startServerProcess } from '../support/server-process';
@@ -17,7 +17,7 @@ const test = createSharedServerTest({ realTime: true }).extend<{ sendPost: SendP
       let requestCount = 0;
       await provide((worker, path) => {
         requestCount += 1;
-        return apiClient(servers[requestCount % servers.length].url, worker.token).post(path);
+        return createApiClient(servers[requestCount % servers.length].url, worker.token).post(path);
       });
       await Promise.all(servers.map((server) => server.stop()));
     },

@@ -1,5 +1,5 @@
 import { transact } from '@relevo/server/db/transaction';
-import { notify } from '@relevo/server/notices/notify';
+import { notifyUser } from '@relevo/server/notices/notify';
 import { describe, expect } from 'vitest';
 import { IN_SPANISH } from '../support/api-client';
 import { createNotices, fetchNotices, VERIFIED_EVENT } from '../support/notices';
@@ -33,7 +33,7 @@ describe('the inbox', () => {
   test('has no notice from a transaction that rolled back', async ({ world }) => {
     const worker = await world.addWorker();
     const transaction = transact(world.ctx, async (tx) => {
-      await notify(tx, worker.id, VERIFIED_EVENT);
+      await notifyUser(tx, worker.id, VERIFIED_EVENT);
       throw new Error('rollback');
     });
     await expect(transaction).rejects.toThrow('rollback');

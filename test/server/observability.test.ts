@@ -1,7 +1,7 @@
 import type { Routes } from '@relevo/server/http/routes';
 import { describe, expect } from 'vitest';
 import { startDeployment, type Deployment } from '../faults/support/deployment';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { createServerTest } from '../support/server-test';
 import { connectSocket } from '../support/sockets';
 
@@ -64,7 +64,7 @@ describe('the request id', () => {
 
 describe('metrics', () => {
   test('are not served on the public port', async ({ deployment }) => {
-    expect((await apiClient(deployment.url).get('/metrics')).status).toBe(404);
+    expect((await createApiClient(deployment.url).get('/metrics')).status).toBe(404);
   });
 
   test('are served on loopback by default', ({ deployment }) => {
@@ -72,7 +72,7 @@ describe('metrics', () => {
   });
 
   test('count requests by route pattern and status', async ({ world, deployment }) => {
-    const client = apiClient(deployment.url, (await world.addWorker()).token);
+    const client = createApiClient(deployment.url, (await world.addWorker()).token);
     await client.get(`/shifts/${(await world.addShift()).id}`);
     await client.get(`/shifts/${(await world.addShift()).id}`);
 

@@ -1,3 +1,4 @@
+import { sumCents } from '@relevo/domain/pay';
 import { OUTCOME_STATUSES } from '@relevo/domain/payouts';
 import { array, assert, asyncProperty, constantFrom, integer, nat, record } from 'fast-check';
 import { expect } from 'vitest';
@@ -11,7 +12,6 @@ import {
 } from '../support/payouts';
 import type { Person } from '../support/seed';
 import type { World } from '../support/world';
-import { sumCents } from '@relevo/domain/pay';
 
 const CENTS_PER_MINUTE = 30;
 const ACTIONS = ['approve', 'correct', 'queue', 'send', 'export', 'outcome', 'retry'] as const;

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@relevo/domain/time';
 import { describe, expect } from 'vitest';
-import { apiClient, IN_SPANISH } from '../support/api-client';
+import { createApiClient, IN_SPANISH } from '../support/api-client';
 import { TEST_START } from '../support/clock';
 import { test } from '../support/server-test';
 import type { World } from '../support/world';
@@ -105,7 +105,7 @@ describe('payout e-mail', () => {
       contact,
       code: world.outbox.codeFor(contact),
     });
-    const { body } = await apiClient(world.url, signIn.body.token).patch('/me', {
+    const { body } = await createApiClient(world.url, signIn.body.token).patch('/me', {
       payoutEmail: 'new@example.com',
     });
     expect(body.payoutEmail).toBe('new@example.com');

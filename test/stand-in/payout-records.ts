@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { BookingDetail } from '@relevo/domain/api/attendance';
 import type { PayoutDetail } from '@relevo/domain/api/payouts';
 import type { User } from '@relevo/domain/api/user';
+import { sumCents } from '@relevo/domain/pay';
 import type { Locale } from '@relevo/domain/wording';
 import { filterByUser, getById, type PayoutRecord, type Store } from './store';
-import { sumCents } from '@relevo/domain/pay';
 
 /** Applies `changes` to `payout` and copies its state to its pay lines. */
 export function updatePayout(store: Store, payout: PayoutRecord, changes: Partial<PayoutRecord> = {}): void {

@@ -32,8 +32,8 @@ export function getBookingState({ store, user, now }: RouteRequest, shift: Shift
   if (booking) return { booking, block: null };
 
   const overlappingBooking = heldBookings.find((heldBooking) => overlaps(heldBooking.shift, shift));
-  const clash = overlappingBooking ? labelOf(overlappingBooking.shift) : null;
-  return { booking: null, block: bookingBlock({ now, worker: user, shift, clash }) };
+  const overlappingShift = overlappingBooking ? labelOf(overlappingBooking.shift) : null;
+  return { booking: null, block: bookingBlock({ now, worker: user, shift, clash: overlappingShift }) };
 }
 
 export function changeBookedCount(shift: Shift, change: 1 | -1): void {

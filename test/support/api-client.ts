@@ -7,7 +7,7 @@ export interface Answer {
 
 type FetchFunction = (url: string, init: RequestInit) => Promise<Response>;
 
-export function apiClient(url: string, token?: string, fetchResponse: FetchFunction = fetch) {
+export function createApiClient(url: string, token?: string, fetchResponse: FetchFunction = fetch) {
   async function send(
     method: string,
     path: string,
@@ -42,7 +42,7 @@ export function apiClient(url: string, token?: string, fetchResponse: FetchFunct
   };
 }
 
-export type ApiClient = ReturnType<typeof apiClient>;
+export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** Returns the body of a setup request. Throws unless its status is 200. */
 export async function readSuccessBody(request: Promise<Answer>) {

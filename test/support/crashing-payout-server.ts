@@ -1,4 +1,4 @@
-// A child process that prints the first payout order it sends, then dies before it can record the outcome.
+// A child process that prints the first payout order it sends, then crashes before it can record the outcome.
 // Usage: crashing-payout-server.ts DATABASE_URL
 import { writeSync } from 'node:fs';
 import type { PayoutProvider } from '@relevo/server/providers';

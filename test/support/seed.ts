@@ -11,7 +11,7 @@ import type { Clock } from '@relevo/server/providers';
 import { feedColumns } from '@relevo/server/shifts/feed-columns';
 import { readShift } from '@relevo/server/shifts/shift-view';
 import { sql, type Insertable } from 'kysely';
-import { apiClient } from './api-client';
+import { createApiClient } from './api-client';
 
 type Columns<Table extends keyof Tables> = Partial<Insertable<Tables[Table]>>;
 
@@ -33,7 +33,7 @@ export function seeder(db: Db, clock: Clock, url: string) {
   /** Opens another session for an account, and returns its token and API client. */
   async function addSession({ id }: { id: string }) {
     const token = await openSession(db, id, clock.now());
-    return { token, ...apiClient(url, token) };
+    return { token, ...createApiClient(url, token) };
   }
 
   /** A signed-in account with no profile, and its API client. */

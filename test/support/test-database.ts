@@ -1,17 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import { withDatabase } from '@relevo/server/db/one-off';
 import type { Pool } from 'pg';
-import { dropDatabase, localDatabaseUrl, siblingUrl } from '../../dev/database';
+import { dropDatabase, getLocalDatabaseUrl, siblingUrl } from '../../dev/database';
 
 export const createUniqueName = () => `relevo_test_${randomBytes(6).toString('hex')}`;
 
 /** Returns the URL of a new copy of the database `templateName`. The default template is empty. */
 export async function createTestDatabase(templateName = 'template1') {
   const name = createUniqueName();
-  await withDatabase(siblingUrl(localDatabaseUrl(), 'postgres'), (pool) =>
+  await withDatabase(siblingUrl(getLocalDatabaseUrl(), 'postgres'), (pool) =>
     pool.query(`create database ${name} template ${templateName}`),
   );
-  return siblingUrl(localDatabaseUrl(), name);
+  return siblingUrl(getLocalDatabaseUrl(), name);
 }
 
 /** Creates a database as `createTestDatabase` does, passes its URL to `callback`, and drops it afterwards. */

@@ -4,7 +4,7 @@ import { createLogger } from '@relevo/server/http/logging';
 import type { SweepName } from '@relevo/server/jobs/names';
 import type { Providers } from '@relevo/server/providers';
 import { startServer, type ServerOptions } from '@relevo/server/server';
-import { apiClient } from './api-client';
+import { createApiClient } from './api-client';
 import { TEST_START, TestClock } from './clock';
 import { Outbox } from './outbox';
 import { seeder } from './seed';
@@ -64,7 +64,7 @@ export async function startWorld(
     clock,
     outbox,
     logLines,
-    stranger: apiClient(url),
+    stranger: createApiClient(url),
     ...seeder(ctx.db, clock, url),
     sweep: runSweep,
     runSweepsOnWake,

@@ -2,14 +2,14 @@ import { migrate } from '@relevo/server/db/migrate';
 import { withDatabase } from '@relevo/server/db/one-off';
 import { expect, onTestFinished, test } from 'vitest';
 import { claimDatabase } from '../../dev/claim-database';
-import { createDatabaseIfMissing, dropDatabase, localDatabaseUrl, siblingUrl } from '../../dev/database';
+import { createDatabaseIfMissing, dropDatabase, getLocalDatabaseUrl, siblingUrl } from '../../dev/database';
 import { findFreePort, occupyPort } from '../support/ports';
 import { runScript } from '../support/run-script';
 import { createUniqueName } from '../support/test-database';
 
 /** Returns the URL of a database that does not exist yet, and drops it when the test ends. */
 function reserveDatabaseUrl() {
-  const databaseUrl = siblingUrl(localDatabaseUrl(), createUniqueName());
+  const databaseUrl = siblingUrl(getLocalDatabaseUrl(), createUniqueName());
   onTestFinished(() => dropDatabase(databaseUrl));
   return databaseUrl;
 }
@@ -56,7 +56,7 @@ test("npm run dev leaves another application's database unchanged", async () => 
 });
 
 test('a DATABASE_URL without a database name is refused', async () => {
-  await expect(claimDatabase(siblingUrl(localDatabaseUrl(), ''))).rejects.toThrow('names no database');
+  await expect(claimDatabase(siblingUrl(getLocalDatabaseUrl(), ''))).rejects.toThrow('names no database');
 });
 
 test('a stopped PostgreSQL server is reported in two lines, with the fix', async () => {
@@ -79,7 +79,7 @@ test('a missing role is named in the fix', async () => {
 
 test('a role that cannot create a database gets the statement that allows it', async () => {
   const username = createUniqueName();
-  const maintenanceUrl = siblingUrl(localDatabaseUrl(), 'postgres');
+  const maintenanceUrl = siblingUrl(getLocalDatabaseUrl(), 'postgres');
   await queryRows(maintenanceUrl, `create role ${username} login password '${username}'`);
   onTestFinished(async () => void (await queryRows(maintenanceUrl, `drop role ${username}`)));
 

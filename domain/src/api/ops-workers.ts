@@ -16,7 +16,6 @@ const workerRoleSchema = z.object({
   status: z.enum(VERIFICATION_STATUSES),
   reason: z.string().nullable(),
 });
-export type WorkerRole = z.infer<typeof workerRoleSchema>;
 
 /** Omits the coordinates, birth date and preferences, which this screen does not need. */
 export const workerDetailSchema = user

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { validateReviewMessage } from '../fields/review';
 import { checkReason } from '../fields/text';
 import { validateApprovedMinutes, validateRating } from '../fields/timesheet';
-import { validateReviewMessage } from '../fields/review';
 import { REVIEW_STATUSES, REVIEW_SUBJECTS } from '../reviews/types';
 import { booking } from './booking';
 import { id, instant, pageQuery, ruled } from './common';

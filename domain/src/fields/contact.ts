@@ -3,7 +3,7 @@ import { accept, reject, type Checked } from './checked';
 import { checkEmail } from './email';
 
 /** Gives E.164. A number with no country code is a United States one. */
-export function checkPhone(input: string): Checked<string> {
+function checkPhone(input: string): Checked<string> {
   // Address books wrap a copied number in invisible direction marks.
   const typed = input.replace(/\p{Cf}/gu, '').trim();
   const phone = parsePhoneNumberFromString(typed, { defaultCountry: 'US', extract: false });

@@ -67,3 +67,8 @@ export function parseCoordinates(input: string): Checked<Point> {
     es: 'Eso queda fuera de Estados Unidos. Pon primero la latitud y revisa el signo menos de la longitud.',
   });
 }
+
+/** Five decimals are accurate to about one metre. */
+export function formatCoordinates({ lat, lng }: Point): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

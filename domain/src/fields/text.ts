@@ -28,7 +28,7 @@ export function textRule({ max, required, multiline = false }: TextLimits): Fiel
   };
 }
 
-export const MAX_REASON_LENGTH = 500;
+const MAX_REASON_LENGTH = 500;
 
 export const checkReason = textRule({
   max: MAX_REASON_LENGTH,

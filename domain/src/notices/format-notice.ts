@@ -11,7 +11,7 @@ export const NOTICE_TEMPLATES: NoticeTemplates = {
   ...ATTENDANCE_TEMPLATES,
 };
 
-export interface FormattedNotice {
+interface FormattedNotice {
   title: string;
   body: string;
   link: string;

@@ -4,7 +4,7 @@ import { ROLES } from '../roles';
 import type { ShiftLabel } from '../shift-label';
 import type { Wording } from '../wording';
 
-export interface NoticeContent {
+interface NoticeContent {
   title: Wording;
   /** The body, one entry per line. Null entries are omitted. */
   lines: (Wording | null)[];

@@ -7,7 +7,6 @@ import { REVIEW_SUBJECTS, REVIEW_WINDOW_DAYS, type ReviewSubject } from './types
 
 type RequestFacts = Pick<ReviewFacts, 'booking' | 'penalty'>;
 
-
 /** True when operations cancelled the shift after its start. A worker whose check-in failed may be owed wages. */
 export function isCancelledAfterStart({ cancelCause, cancelledAt, shift }: Booking): boolean {
   if (cancelCause !== 'shift_cancelled' || cancelledAt === null) return false;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatContact } from '@relevo/domain/contact';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Body } from '@/components/layout/Body';
@@ -10,6 +9,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { MenuRow } from '@/components/MenuRow';
 import { formatCappedCount } from '@/components/ops-today/capped-count';
 import { Pill } from '@/components/Pill';
+import { DataUseMenuRow } from '@/components/profile/DataUseMenuRow';
 import { LanguageSwitch } from '@/components/profile/LanguageSwitch';
 import { SignOutButton } from '@/components/profile/SignOutButton';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -73,13 +73,7 @@ export function OpsMoreScreen(): ReactNode {
             onPress={() => useAccount.setState({ asWorker: true })}
           />
         )}
-        <MenuRow
-          icon={ShieldCheck}
-          tone="facilities"
-          title={t('reputation.menu.dataUse')}
-          status={t('reputation.menu.dataUseHint')}
-          onPress={() => navigation.navigate('DataUse')}
-        />
+        <DataUseMenuRow />
         <SignOutButton />
       </Body>
     </Screen>

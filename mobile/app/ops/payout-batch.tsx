@@ -19,13 +19,13 @@ import { useText } from '@/hooks/useText';
 import { refreshTopics } from '@/state/query-client';
 
 function BatchSummary({ batch }: { batch: PayoutBatch }): ReactNode {
-  const { t } = useText();
+  const { t, formatUserName } = useText();
   return (
     <>
       <MoneyCard
         label={t('opsPayouts.payoutCount', { count: batch.payoutCount })}
         cents={batch.amountCents}
-        caption={t('opsPayouts.batch.exportedBy', { name: batch.exporterName ?? t('common.deletedWorker') })}
+        caption={t('opsPayouts.batch.exportedBy', { name: formatUserName(batch.exporterName) })}
       >
         <BatchStatusPills statusCounts={batch.statusCounts} />
       </MoneyCard>

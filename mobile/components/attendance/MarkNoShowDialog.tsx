@@ -16,9 +16,9 @@ interface Props {
 }
 
 export function MarkNoShowDialog({ booking, workerName, onClose }: Props): ReactNode {
-  const { t, explain } = useText();
+  const { t, explain, formatUserName } = useText();
   const { mutate, isPending, error } = useMarkNoShow(booking.id);
-  const name = workerName ?? t('common.deletedWorker');
+  const name = formatUserName(workerName);
 
   function handleSuccess(): void {
     showToast(t('opsTimesheets.noShow.success', { name }));

@@ -38,10 +38,10 @@ function getDefaultValues({ shift, checkInAt }: Booking, now: number): Attendanc
 }
 
 export function RecordAttendanceDialog({ booking, workerName, onClose }: Props): ReactNode {
-  const { t, locale } = useText();
+  const { t, locale, formatUserName } = useText();
   const { mutateAsync } = useRecordAttendance(booking.id);
   const [defaults] = useState(() => getDefaultValues(booking, serverNow()));
-  const name = workerName ?? t('common.deletedWorker');
+  const name = formatUserName(workerName);
   const form = useRuledForm({
     defaults,
     rules: { reason: checkReason },

@@ -1,12 +1,11 @@
 import { formatShortMoney } from '@relevo/domain/format';
 import type { FeedFilters } from '@relevo/domain/visibility';
-import { lightFormat } from 'date-fns/lightFormat';
 import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useNow } from '@/hooks/useNow';
+import { useDeviceDate } from '@/hooks/useDeviceDate';
 import { useShiftCount } from '@/hooks/useShiftCount';
 import { useText } from '@/hooks/useText';
 import { useFeedFilters } from '@/state/feed-filters';
@@ -30,7 +29,7 @@ interface Props {
 
 export function FilterSheet({ onApply, onClose }: Props): ReactNode {
   const { t, locale } = useText();
-  const today = lightFormat(useNow(), 'yyyy-MM-dd');
+  const today = useDeviceDate();
   const [draft, setDraft] = useState(() => toFilterDraft(useFeedFilters.getState()));
   const { filters, rateError, hasReversedDates } = useMemo(() => parseFilterDraft(draft), [draft]);
   const isValid = !rateError && !hasReversedDates;

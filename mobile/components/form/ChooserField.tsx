@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
 import { Tappable } from '../Tappable';
@@ -18,7 +18,6 @@ interface Props {
   hint?: string;
   error?: string;
   onOpen: () => void;
-  ref?: Ref<View>;
 }
 
 /** A field that opens a picker or a sheet of choices. */
@@ -30,13 +29,11 @@ export function ChooserField({
   hint,
   error,
   onOpen,
-  ref,
 }: Props): ReactNode {
   const { t } = useText();
   return (
     <Field label={label} hint={hint} error={error}>
       <Tappable
-        ref={ref}
         aria-label={text ? `${label}, ${text}` : label}
         onPress={() => onOpen()}
         style={fieldBox({ error })}

@@ -51,15 +51,15 @@ interface Props {
 }
 
 export function HistoryRow({ entry, showWorker, showShift }: Props): ReactNode {
-  const { t, locale } = useText();
+  const { t, locale, formatUserName } = useText();
   const { actor, worker, shift, note, createdAt } = entry;
   const timeZone = shift?.timeZone ?? getDeviceTimeZone();
   const date = formatInstant(createdAt, timeZone, 'monthDay', locale);
   const time = formatInstant(createdAt, timeZone, 'zonedTime', locale);
-  const actorName = actor ? (actor.name ?? t('common.deletedWorker')) : t('opsHistory.systemActor');
+  const actorName = actor ? formatUserName(actor.name) : t('opsHistory.systemActor');
 
   const detailLines = entry.action === 'shift_edited' ? formatShiftChanges(entry.details, locale) : [];
-  if (showWorker && worker) detailLines.push(worker.name ?? t('common.deletedWorker'));
+  if (showWorker && worker) detailLines.push(formatUserName(worker.name));
   if (showShift && shift) detailLines.push(`${shift.siteName} · ${formatDate(shift.date, 'day', locale)}`);
   if (note) detailLines.push(`“${note}”`);
 

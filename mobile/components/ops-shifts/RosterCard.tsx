@@ -36,7 +36,7 @@ interface Props {
 }
 
 export function RosterCard({ entry, nowMs, onAction, children }: Props): ReactNode {
-  const { t, locale } = useText();
+  const { t, locale, formatUserName } = useText();
   const navigation = useNavigation();
   const { checkInAt, checkOutAt, cancelledAt, shift } = entry;
   const { timeZone } = shift.site;
@@ -53,7 +53,7 @@ export function RosterCard({ entry, nowMs, onAction, children }: Props): ReactNo
   }
 
   return (
-    <View role="group" aria-label={entry.worker.name ?? t('common.deletedWorker')}>
+    <View role="group" aria-label={formatUserName(entry.worker.name)}>
       <Card>
         <WorkerContactRow worker={entry.worker} />
         <Row wrap>

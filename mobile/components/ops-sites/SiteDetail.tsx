@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { formatCoordinates } from '@relevo/domain/fields/site';
 import { formatInstant } from '@relevo/domain/format';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -9,7 +10,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useNow } from '@/hooks/useNow';
 import { useSite } from '@/hooks/useOpsSites';
-import { formatCoordinates } from '@/hooks/useSiteForm';
 import { useText } from '@/hooks/useText';
 import { Callout } from '../Callout';
 import { FactList } from '../FactList';

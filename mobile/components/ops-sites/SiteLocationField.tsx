@@ -1,3 +1,4 @@
+import { formatCoordinates } from '@relevo/domain/fields/site';
 import { formatMetres } from '@relevo/domain/format';
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -5,7 +6,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { getCurrentLocation } from '@/device/location';
 import { usePostcodeLookup } from '@/hooks/usePostcodeLookup';
-import { formatCoordinates } from '@/hooks/useSiteForm';
 import { useText } from '@/hooks/useText';
 import { Button } from '../Button';
 import { Callout } from '../Callout';

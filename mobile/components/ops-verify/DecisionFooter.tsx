@@ -22,13 +22,13 @@ interface Props {
 
 /** An open dialog outlives a colleague's decision, so that submitting it reports the conflict. */
 export function DecisionFooter({ verification, onDecided }: Props): ReactNode {
-  const { t, locale, explain } = useText();
+  const { t, locale, explain, formatUserName } = useText();
   const reviewer = useMe();
   const decideVerification = useDecideVerification(verification.id);
   const [isRejectDialogOpen, setIsRejectDialogOpen] = useState(false);
   const isUndecided = verification.status === 'pending';
   const textValues = {
-    name: verification.worker.name ?? t('common.deletedWorker'),
+    name: formatUserName(verification.worker.name),
     role: ROLES[verification.roleId].name[locale],
   };
 

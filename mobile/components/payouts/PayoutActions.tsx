@@ -17,12 +17,12 @@ function PayoutActionDialog({
   payout: OpsPayoutDetail;
   onClose: () => void;
 }): ReactNode {
-  const { t, locale } = useText();
+  const { locale, formatUserName } = useText();
   const mutation = useRecordPayoutOutcome(payout.id);
   if (payout.status === 'failed') return <RetryPayoutDialog payout={payout} onClose={onClose} />;
   return (
     <OutcomeSheet
-      subtitle={`${payout.worker.name ?? t('common.deletedWorker')} · ${formatMoney(payout.amountCents, locale)}`}
+      subtitle={`${formatUserName(payout.worker.name)} · ${formatMoney(payout.amountCents, locale)}`}
       statuses={OUTCOME_STATUSES.filter((status) => status !== payout.status)}
       onSubmit={(outcome) => mutation.mutateAsync({ ...outcome, expectedAttemptId: payout.attemptId })}
       onClose={onClose}

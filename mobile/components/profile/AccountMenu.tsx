@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useMe } from '@/hooks/useMe';
@@ -8,6 +7,7 @@ import { useText } from '@/hooks/useText';
 import { Card } from '../Card';
 import { MenuRow } from '../MenuRow';
 import { SectionTitle } from '../SectionTitle';
+import { DataUseMenuRow } from './DataUseMenuRow';
 import { LanguageSwitch } from './LanguageSwitch';
 import { SignOutButton } from './SignOutButton';
 
@@ -27,13 +27,7 @@ export function AccountMenu(): ReactNode {
         status={t('reputation.menu.settingsHint')}
         onPress={() => navigation.navigate('Settings')}
       />
-      <MenuRow
-        icon={ShieldCheck}
-        tone="facilities"
-        title={t('reputation.menu.dataUse')}
-        status={t('reputation.menu.dataUseHint')}
-        onPress={() => navigation.navigate('DataUse')}
-      />
+      <DataUseMenuRow />
       <MenuRow
         icon={Trash}
         tone="bad"

@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function StandingCard({ worker }: Props): ReactNode {
-  const { t, locale } = useText();
+  const { t, locale, formatUserName } = useText();
   const ratingMetric =
     worker.ratingCount === 0
       ? { value: '–', label: t('reputation.noRating') }
@@ -25,7 +25,7 @@ export function StandingCard({ worker }: Props): ReactNode {
     <Card navy>
       <Row spread wrap>
         <Text variant="heading" color={colors.card} style={styles.name}>
-          {worker.name ?? t('common.deletedWorker')}
+          {formatUserName(worker.name)}
         </Text>
         <TierPill tier={worker.tier} />
       </Row>

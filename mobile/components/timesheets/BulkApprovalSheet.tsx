@@ -16,7 +16,7 @@ import { Sheet } from '../overlay/Sheet';
 import { Tappable } from '../Tappable';
 import { TitleRow } from '../TitleRow';
 import { RatingField } from './RatingField';
-import { TimesheetPay } from './TimesheetCard';
+import { TimesheetPay } from './TimesheetPay';
 
 interface OptionProps {
   timesheet: Timesheet;
@@ -25,14 +25,14 @@ interface OptionProps {
 }
 
 function TimesheetOption({ timesheet, isChecked, onToggle }: OptionProps): ReactNode {
-  const { t, locale } = useText();
+  const { locale, formatUserName } = useText();
   const { site, startAt } = timesheet.shift;
   const CheckboxIcon = isChecked ? SquareCheck : Square;
   return (
     <Tappable role="checkbox" aria-checked={isChecked} onPress={onToggle}>
       <TitleRow
         lead={<CheckboxIcon size={26} color={isChecked ? colors.navy : colors.fieldBorder} />}
-        title={timesheet.worker.name ?? t('common.deletedWorker')}
+        title={formatUserName(timesheet.worker.name)}
         subtitle={`${site.name} · ${formatInstant(startAt, site.timeZone, 'monthDay', locale)}`}
         trailing={<TimesheetPay timesheet={timesheet} />}
       />

@@ -1,44 +1,19 @@
 import type { Timesheet } from '@relevo/domain/api/timesheet';
-import { getBookingPay } from '@relevo/domain/booking-pay';
-import {
-  capitalised,
-  formatDuration,
-  formatMetres,
-  formatMoney,
-  formatInstant,
-  formatTimeRange,
-} from '@relevo/domain/format';
+import { capitalised, formatMetres, formatInstant, formatTimeRange } from '@relevo/domain/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '@/constants/theme';
-import { useNow } from '@/hooks/useNow';
+import { space } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
 import { Card } from '../Card';
 import { LabelValueRow } from '../LabelValueRow';
-import { Text } from '../Text';
 import { WorkerTitleRow } from '../workers/WorkerTitleRow';
+import { TimesheetPay } from './TimesheetPay';
 import { TimesheetPills } from './TimesheetPills';
 
 interface Props {
   timesheet: Timesheet;
   isSelected: boolean;
   onPress: () => void;
-}
-
-export function TimesheetPay({ timesheet }: { timesheet: Timesheet }): ReactNode {
-  const { locale } = useText();
-  const pay = getBookingPay(timesheet, useNow());
-  if (!pay || pay.state === 'estimated') return null;
-  return (
-    <View style={styles.pay}>
-      <Text variant="barTitle" color={colors.navy}>
-        {formatMoney(pay.amountCents, locale)}
-      </Text>
-      <Text variant="caption" muted>
-        {formatDuration(pay.minutes)}
-      </Text>
-    </View>
-  );
 }
 
 export function TimesheetCard({ timesheet, isSelected, onPress }: Props): ReactNode {
@@ -81,4 +56,4 @@ export function TimesheetCard({ timesheet, isSelected, onPress }: Props): ReactN
   );
 }
 
-const styles = StyleSheet.create({ pay: { alignItems: 'flex-end' }, times: { gap: space.xs } });
+const styles = StyleSheet.create({ times: { gap: space.xs } });

@@ -13,12 +13,8 @@ interface Props {
 
 /** The avatar and name of a worker in an operations list. `worker.name` is null after anonymisation. */
 export function WorkerTitleRow({ worker, ...rowProps }: Props): ReactNode {
-  const { t } = useText();
+  const { formatUserName } = useText();
   return (
-    <TitleRow
-      lead={<Avatar tinted name={worker.name} />}
-      title={worker.name ?? t('common.deletedWorker')}
-      {...rowProps}
-    />
+    <TitleRow lead={<Avatar tinted name={worker.name} />} title={formatUserName(worker.name)} {...rowProps} />
   );
 }

@@ -3,10 +3,10 @@ import type { BookingListQuery } from '@relevo/domain/api/booking-list';
 import type { Page } from '@relevo/domain/api/common';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { readPageRows } from '../db/keyset';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import { selectPayLines, toBookingDetail } from '../timesheets/booking-detail';
 import { selectBookings } from './booking-view';
-import { readPageRows } from '../db/keyset';
 
 /** Lists upcoming bookings earliest first, or all the others latest first. */
 export async function listBookings(
@@ -22,10 +22,14 @@ export async function listBookings(
   const query = selectBookings(db)
     .select(selectPayLines())
     .where('bookings.userId', '=', userId)
-    .where(isUpcoming, '=', tab === 'upcoming')
-    ;
+    .where(isUpcoming, '=', tab === 'upcoming');
 
   const cursorKey = readCursor(byInstant, cursor);
-  const rows = await readPageRows(query, { sortColumns: ['bookings.startAt', 'bookings.id'], direction, cursorKey, limit });
-return toPage(rows, limit, (row) => [row.startAt, row.bookingId], toBookingDetail);
+  const rows = await readPageRows(query, {
+    sortColumns: ['bookings.startAt', 'bookings.id'],
+    direction,
+    cursorKey,
+    limit,
+  });
+  return toPage(rows, limit, (row) => [row.startAt, row.bookingId], toBookingDetail);
 }

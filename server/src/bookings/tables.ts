@@ -1,5 +1,5 @@
 import type { BookingStatus, CancelCause } from '@relevo/domain/statuses';
-import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface BookingTables {
   bookings: {
@@ -34,5 +34,3 @@ export interface BookingTables {
     alertedAt: Date | null;
   };
 }
-
-export type BookingRow = Selectable<BookingTables['bookings']>;

@@ -7,7 +7,7 @@ const PROBE_INTERVAL_MS = 500;
 const PROBE_TIMEOUT_INTERVALS = 5;
 const PROBE_TIMEOUT_MS = PROBE_INTERVAL_MS * PROBE_TIMEOUT_INTERVALS;
 
-export interface CircuitBreaker {
+interface CircuitBreaker {
   /** Creates the socket of a database connection. While the circuit is open, it fails to connect. */
   createSocket: () => Socket;
   /** Whether the last probe succeeded. */

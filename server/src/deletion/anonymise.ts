@@ -6,9 +6,9 @@ import { contactKeyOf } from '../auth/keyed-hash';
 import type { Context } from '../context';
 import type { Db, Tables } from '../db/tables';
 import { transact, type Tx } from '../db/transaction';
+import { processAllBatches } from '../jobs/batches';
 import { eraseAccountData, eraseActivityData } from './erase';
 import { releaseSettledPayees, retainPayeeIfOwed } from './retained-payees';
-import { processAllBatches } from '../jobs/batches';
 
 const ACCOUNTS_PER_QUERY = 100;
 
@@ -51,11 +51,11 @@ async function anonymiseAccount(tx: Tx, userId: string, contactKey: Buffer): Pro
 
 export async function anonymiseDueAccounts(ctx: Context): Promise<void> {
   await processAllBatches(ACCOUNTS_PER_QUERY, async () => {
-const accounts = await selectDueAccounts(ctx.db, ctx.clock.now()).limit(ACCOUNTS_PER_QUERY).execute();
+    const accounts = await selectDueAccounts(ctx.db, ctx.clock.now()).limit(ACCOUNTS_PER_QUERY).execute();
     for (const { id, authId } of accounts) {
       await transact(ctx, (tx) => anonymiseAccount(tx, id, contactKeyOf(ctx.appSecret, authId)));
     }
-  return accounts.length;
-});
+    return accounts.length;
+  });
   await releaseSettledPayees(ctx);
 }

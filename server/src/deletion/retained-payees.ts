@@ -3,8 +3,8 @@ import { lockWorkers } from '../bookings/locks';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { transact, type Tx } from '../db/transaction';
-import { eraseActivityData } from './erase';
 import { processAllBatches } from '../jobs/batches';
+import { eraseActivityData } from './erase';
 
 const PAYEES_PER_QUERY = 100;
 
@@ -37,7 +37,7 @@ async function releasePayee(tx: Tx, userId: string): Promise<void> {
 /** Deletes each retained payee to whom nothing more can be owed. */
 export async function releaseSettledPayees(ctx: Context): Promise<void> {
   await processAllBatches(PAYEES_PER_QUERY, async () => {
-const payees = await ctx.db
+    const payees = await ctx.db
       .selectFrom('payoutPayees')
       .innerJoin('users', 'users.id', 'payoutPayees.userId')
       .select('users.id')
@@ -45,6 +45,6 @@ const payees = await ctx.db
       .limit(PAYEES_PER_QUERY)
       .execute();
     for (const { id } of payees) await transact(ctx, (tx) => releasePayee(tx, id));
-  return payees.length;
-});
+    return payees.length;
+  });
 }

@@ -6,12 +6,12 @@ import type { AttendanceFilter } from '@relevo/domain/ops-today';
 import { shifted } from '@relevo/domain/time';
 import { sql, type RawBuilder } from 'kysely';
 import { selectBookings } from '../bookings/booking-view';
+import { readPageRows } from '../db/keyset';
 import type { Db } from '../db/tables';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import { toRosterEntry } from '../shifts/roster';
 import { buildNotEndedCondition } from '../shifts/shift-conditions';
 import { selectWorkerSummary } from '../workers/worker-summary';
-import { readPageRows } from '../db/keyset';
 
 /** The SQL form of `getAttendanceState`. After its shift ends, a missing booking is listed only under Timesheets. */
 export function buildAttendanceCondition(state: AttendanceFilter, now: Date): RawBuilder<boolean> {
@@ -35,8 +35,12 @@ export async function listAttendance(
   const cursorKey = readCursor(byInstant, cursor);
   const query = selectBookings(db)
     .select(selectWorkerSummary('bookings.userId'))
-    .where(buildAttendanceCondition(state, now))
-    ;
-  const rows = await readPageRows(query, { sortColumns: ['bookings.startAt', 'bookings.id'], direction: 'asc', cursorKey, limit });
-return toPage(rows, limit, (row) => [row.startAt, row.bookingId], toRosterEntry);
+    .where(buildAttendanceCondition(state, now));
+  const rows = await readPageRows(query, {
+    sortColumns: ['bookings.startAt', 'bookings.id'],
+    direction: 'asc',
+    cursorKey,
+    limit,
+  });
+  return toPage(rows, limit, (row) => [row.startAt, row.bookingId], toRosterEntry);
 }

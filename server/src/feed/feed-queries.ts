@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@relevo/domain/api/common';
 import type { DayCount, DayCounts, FeedShift, NearbySummaryRow } from '@relevo/domain/api/feed';
 import { utcMidnight } from '@relevo/domain/calendar-date';
 import { toFeedShift } from '@relevo/domain/feed-shift';
-import { cellsAround, getCircleExtent } from '@relevo/domain/geo';
+import { listCellsAround, getCircleExtent } from '@relevo/domain/geo';
 import { ROLE_IDS } from '@relevo/domain/roles';
 import { DAY_MS, HOUR_MS } from '@relevo/domain/time';
 import type { FeedCriteria, SearchArea } from '@relevo/domain/visibility';
@@ -25,7 +25,7 @@ function toAreaParameters(area: SearchArea): unknown[] {
   const extent = getCircleExtent(area, area.radiusKm);
   const crossesAntimeridian = Math.abs(area.lng) + extent.lng >= 180;
   return [
-    cellsAround(area, area.radiusKm),
+    listCellsAround(area, area.radiusKm),
     area.lat,
     area.lng,
     area.radiusKm,

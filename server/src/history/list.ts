@@ -2,9 +2,9 @@ import type { Page } from '@relevo/domain/api/common';
 import type { HistoryEntryResponse, HistoryQuery } from '@relevo/domain/api/history';
 import { invalid } from '@relevo/domain/refusal';
 import { sql } from 'kysely';
+import { readPageRows } from '../db/keyset';
 import type { Db } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
-import { readPageRows } from '../db/keyset';
 
 const SCOPE_REQUIRED = {
   en: 'Choose a shift, a booking or a worker.',
@@ -34,7 +34,7 @@ export async function listHistory(db: Db, historyQuery: HistoryQuery): Promise<P
   if (bookingId) query = query.where('bookingId', '=', bookingId);
   if (workerId) query = query.where('workerId', '=', workerId);
   const rows = await readPageRows(query, { sortColumns: ['seq'], direction: 'desc', cursorKey, limit });
-return toPage(
+  return toPage(
     rows,
     limit,
     (row) => [row.seq],

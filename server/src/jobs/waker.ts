@@ -5,7 +5,7 @@ import type { SweepName } from './names';
 /** Wake-ups wait this long, so that a burst of bookings queues one job. */
 const MERGE_MS = 100;
 
-export interface Waker {
+interface Waker {
   wake: (sweep: SweepName) => void;
   flush: () => Promise<void>;
 }

@@ -10,7 +10,7 @@ interface Peer {
   missedHeartbeatCount: number;
 }
 
-export interface SignalRecovery {
+interface SignalRecovery {
   /** Records a database fault, during which this process may have failed to send or receive a signal. */
   recordFault: () => void;
   /** Returns the function that stops the heartbeat. */

@@ -1,5 +1,5 @@
 import type { User } from '@relevo/domain/api/user';
-import { cellsAround } from '@relevo/domain/geo';
+import { listCellsAround } from '@relevo/domain/geo';
 import { meetsTier, TIERS } from '@relevo/domain/reputation';
 import type { Viewer } from '../auth/sessions';
 import { rooms } from './signals';
@@ -7,7 +7,7 @@ import { rooms } from './signals';
 /** Anyone can sign up, so an account with no verified role receives no area's pulses. */
 function listFeedCells({ lat, lng, radiusKm, roleIds }: User): number[] {
   if (lat === null || lng === null || roleIds.length === 0) return [];
-  return cellsAround({ lat, lng }, radiusKm);
+  return listCellsAround({ lat, lng }, radiusKm);
 }
 
 export function listAllowedRooms({ user, sessionId }: Viewer, followedShiftIds: string[]): string[] {

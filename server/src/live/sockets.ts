@@ -76,7 +76,7 @@ function handleConnection(ctx: Context, socket: LiveSocket): void {
 }
 
 /** Accepts sockets that have a valid token, and keeps each in the rooms that its account is allowed. */
-export function admitSockets(io: LiveServer, ctx: Context): void {
+export function registerSocketHandlers(io: LiveServer, ctx: Context): void {
   io.engine.on('connection', (connection: LiveSocket['conn']) => limitPacketRate(ctx, connection));
   io.use((socket, next) => {
     authorizeSocket(ctx, socket).then(next, (error: unknown) => {

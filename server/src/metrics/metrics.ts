@@ -5,7 +5,7 @@ import type { Routes } from '../http/routes';
 import type { Sweep } from '../jobs/sweep';
 import type { LiveServer } from '../live/live-server';
 
-export interface Metrics {
+interface Metrics {
   registry: Registry;
   /** Times every API request. */
   registerRequestHook: Routes;

@@ -1,4 +1,4 @@
-import { cellsAround, type Point } from '@relevo/domain/geo';
+import { listCellsAround, type Point } from '@relevo/domain/geo';
 import type { ShiftLabel } from '@relevo/domain/shift-label';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
@@ -60,7 +60,7 @@ export async function findAlertMatches(
 ): Promise<AlertMatch[]> {
   const areas = subscribers.map((subscriber) => ({
     id: subscriber.userId,
-    cells: cellsAround(subscriber, subscriber.radiusKm),
+    cells: listCellsAround(subscriber, subscriber.radiusKm),
   }));
   const { rows } = await sql<AlertMatch>`
     with worker as materialized (

@@ -2,6 +2,7 @@ import { isQuietHours } from '@relevo/domain/notices/delivery';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, shifted } from '@relevo/domain/time';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
+import { processAllBatches } from '../jobs/batches';
 import { findTimeZone } from '../sites/time-zone';
 import {
   findAlertMatches,
@@ -12,7 +13,6 @@ import {
   type AlertSubscriber,
 } from './alert-queries';
 import { notifyMany, type AddressedNotice } from './notify';
-import { processAllBatches } from '../jobs/batches';
 
 const BATCH_SIZE = 200;
 const CHECK_INTERVAL_MS = 5 * MINUTE_MS;

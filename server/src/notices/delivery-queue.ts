@@ -2,8 +2,8 @@ import type { UnsentNotice } from '@relevo/domain/notices/delivery';
 import type { Locale } from '@relevo/domain/wording';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import type { DeliveryChannel } from './tables';
 import { processAllBatches } from '../jobs/batches';
+import type { DeliveryChannel } from './tables';
 
 const ENQUEUE_BATCH_SIZE = 1000;
 /** The retry delay doubles from 1 minute up to 2^4 = 16 minutes. */

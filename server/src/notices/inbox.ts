@@ -5,9 +5,9 @@ import { notFound } from '@relevo/domain/refusal';
 import type { Locale } from '@relevo/domain/wording';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { readPageRows } from '../db/keyset';
 import type { Db } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
-import { readPageRows } from '../db/keyset';
 
 export async function countUnreadNotices(db: Db, userId: string): Promise<number> {
   const { unreadCount } = await db
@@ -29,7 +29,7 @@ export async function listNotices(
   let query = db.selectFrom('notices').selectAll().where('userId', '=', userId);
   if (filter === 'unread') query = query.where('readAt', 'is', null);
   const rows = await readPageRows(query, { sortColumns: ['seq'], direction: 'desc', cursorKey, limit });
-return toPage(
+  return toPage(
     rows,
     limit,
     (row) => [row.seq],

@@ -20,5 +20,5 @@ export async function notifyMany(tx: Tx, notices: readonly AddressedNotice[]): P
   for (const { userId } of notices) signalNotice(tx, userId);
 }
 
-export const notify = (tx: Tx, userId: string, event: NoticeEvent): Promise<void> =>
+export const notifyUser = (tx: Tx, userId: string, event: NoticeEvent): Promise<void> =>
   notifyMany(tx, [{ userId, ...event }]);

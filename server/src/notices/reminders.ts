@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { selectBookings, type BookingViewRow } from '../bookings/booking-view';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
+import { processAllBatches } from '../jobs/batches';
 import { toShift } from '../shifts/shift-view';
 import { notifyMany } from './notify';
-import { processAllBatches } from '../jobs/batches';
 
 const BATCH_SIZE = 500;
 
@@ -61,7 +61,6 @@ async function createReminderBatch(tx: Tx, kind: ReminderKind): Promise<number> 
   );
   return insertedRows.length;
 }
-
 
 export async function createReminders(ctx: Context): Promise<void> {
   await processAllBatches(BATCH_SIZE, () => transact(ctx, (tx) => createReminderBatch(tx, 'reminder_soon')));

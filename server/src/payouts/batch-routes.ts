@@ -3,10 +3,10 @@ import { outcomeSchema, payoutAttemptSchema, payoutBatchSchema } from '@relevo/d
 import { getBatchFileName } from '@relevo/domain/payouts';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
+import { renderBatchCsv } from './batch-csv';
 import { listBatchAttempts, listBatches, readBatch } from './batches';
 import { exportBatch } from './export';
 import { recordBatchOutcome } from './manual-outcomes';
-import { renderBatchCsv } from './batch-csv';
 
 export const registerPayoutBatchRoutes: Routes = (api, ctx) => {
   api.get(

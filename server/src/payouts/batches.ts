@@ -3,10 +3,10 @@ import type { PayoutAttempt, PayoutBatch } from '@relevo/domain/api/ops-payouts'
 import { notFound } from '@relevo/domain/refusal';
 import type { Locale } from '@relevo/domain/wording';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { readPageRows } from '../db/keyset';
 import type { Db, Tables } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
 import { toPayoutAttempt } from './attempts';
-import { readPageRows } from '../db/keyset';
 
 type BatchTotals = Pick<PayoutBatch, 'payoutCount' | 'amountCents' | 'statusCounts'>;
 
@@ -48,10 +48,14 @@ export async function readBatch(db: Db, batchId: string): Promise<PayoutBatch> {
 
 export async function listBatches(db: Db, { cursor, limit }: PageQuery): Promise<Page<PayoutBatch>> {
   const cursorKey = readCursor(bySeq, cursor);
-  const query = selectBatches(db)
-    ;
-const rows = await readPageRows(query, { sortColumns: ['batchNumber'], direction: 'desc', cursorKey, limit });
-return toPage(rows, limit, (row) => [row.batchNumber], toPayoutBatch);
+  const query = selectBatches(db);
+  const rows = await readPageRows(query, {
+    sortColumns: ['batchNumber'],
+    direction: 'desc',
+    cursorKey,
+    limit,
+  });
+  return toPage(rows, limit, (row) => [row.batchNumber], toPayoutBatch);
 }
 
 export async function listBatchAttempts(
@@ -61,12 +65,8 @@ export async function listBatchAttempts(
   locale: Locale,
 ): Promise<Page<PayoutAttempt>> {
   const cursorKey = readCursor(bySeq, cursor);
-  const query = db
-    .selectFrom('payoutAttempts')
-    .selectAll()
-    .where('batchId', '=', batchId)
-    ;
-const rows = await readPageRows(query, { sortColumns: ['seq'], direction: 'asc', cursorKey, limit });
+  const query = db.selectFrom('payoutAttempts').selectAll().where('batchId', '=', batchId);
+  const rows = await readPageRows(query, { sortColumns: ['seq'], direction: 'asc', cursorKey, limit });
   // A batch is never empty, so an empty first page means that batchId is unknown.
   if (rows.length === 0 && !cursorKey) throw notFound();
   return toPage(

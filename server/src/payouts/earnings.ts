@@ -5,10 +5,10 @@ import { siteDate } from '@relevo/domain/site-time';
 import { DAY_MS, shifted } from '@relevo/domain/time';
 import type { Locale } from '@relevo/domain/wording';
 import type { Context } from '../context';
+import { readPageRows } from '../db/keyset';
 import { prepared } from '../db/prepared';
 import { bySeq, readCursor, toPage } from '../http/paging';
 import { selectPayouts, toPayout } from './payout-view';
-import { readPageRows } from '../db/keyset';
 
 /** The extra day covers the offset between any two sites' time zones. */
 const CHART_WINDOW_MS = (CHART_WEEK_COUNT * 7 + 1) * DAY_MS;
@@ -58,11 +58,12 @@ export async function readEarnings(
   locale: Locale,
 ): Promise<Earnings> {
   const cursorKey = readCursor(bySeq, cursor);
-  const query = selectPayouts(ctx.db)
-    .where('userId', '=', userId)
-    ;
+  const query = selectPayouts(ctx.db).where('userId', '=', userId);
 
-  const [summary, rows] = await Promise.all([readEarningsSummary(ctx, userId), readPageRows(query, { sortColumns: ['seq'], direction: 'desc', cursorKey, limit })]);
+  const [summary, rows] = await Promise.all([
+    readEarningsSummary(ctx, userId),
+    readPageRows(query, { sortColumns: ['seq'], direction: 'desc', cursorKey, limit }),
+  ]);
   const payouts = toPage(
     rows,
     limit,

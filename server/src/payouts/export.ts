@@ -20,4 +20,3 @@ export function exportBatch(ctx: Context, actorId: string): Promise<string> {
     return batch.id;
   });
 }
-

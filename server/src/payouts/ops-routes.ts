@@ -13,9 +13,9 @@ import { transact } from '../db/transaction';
 import type { Routes } from '../http/routes';
 import { recordPayoutOutcome } from './manual-outcomes';
 import { listOpsPayouts, readOpsPayout } from './ops-view';
+import { readPayoutOverview } from './overview';
 import { queueAllPayouts, queueBookingPayouts } from './queue';
 import { retryPayout } from './retry';
-import { readPayoutOverview } from './overview';
 
 export const registerOpsPayoutRoutes: Routes = (api, ctx) => {
   api.get(

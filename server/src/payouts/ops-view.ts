@@ -4,12 +4,12 @@ import type { WorkerSummary } from '@relevo/domain/api/user';
 import { notFound } from '@relevo/domain/refusal';
 import type { Locale } from '@relevo/domain/wording';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { readPageRows } from '../db/keyset';
 import type { Db, Tables } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
 import { selectWorkerSummary } from '../workers/worker-summary';
 import { toPayoutAttempt } from './attempts';
 import { readPayoutDetail, selectPayouts, toPayout, type PayoutViewRow } from './payout-view';
-import { readPageRows } from '../db/keyset';
 
 type OpsPayoutRow = PayoutViewRow & { worker: WorkerSummary; batchNumber: number | null };
 
@@ -34,12 +34,11 @@ export async function listOpsPayouts(
   locale: Locale,
 ): Promise<Page<OpsPayout>> {
   const cursorKey = readCursor(bySeq, cursor);
-  let query = selectOpsPayouts(db)
-    ;
+  let query = selectOpsPayouts(db);
   if (status) query = query.where('status', '=', status);
   if (runId) query = query.where('runId', '=', runId);
   const rows = await readPageRows(query, { sortColumns: ['seq'], direction: 'desc', cursorKey, limit });
-return toPage(
+  return toPage(
     rows,
     limit,
     (row) => [row.seq],
@@ -64,4 +63,3 @@ export async function readOpsPayout(db: Db, payoutId: string, locale: Locale): P
     attempts: attempts.map((attempt) => toPayoutAttempt(attempt, locale)),
   };
 }
-

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { PayoutTotal } from '@relevo/domain/api/ops-payouts';
+import { sumCents } from '@relevo/domain/pay';
 import { createNotApprovedError } from '@relevo/domain/payouts';
 import { sql } from 'kysely';
 import { lockWorkers } from '../bookings/locks';
@@ -7,7 +8,6 @@ import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { transact, type Tx } from '../db/transaction';
 import { signalPayoutChanges } from './signals';
-import { sumCents } from '@relevo/domain/pay';
 
 const WORKERS_PER_TRANSACTION = 500;
 

@@ -6,7 +6,7 @@ import type { Viewer } from '../auth/sessions';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
 import { lockActiveAccount } from '../deletion/account-lock';
-import { notify } from '../notices/notify';
+import { notifyUser } from '../notices/notify';
 import { retryFailedPayouts } from '../payouts/retry';
 import { findPostcode } from './postcodes';
 import { readUser } from './user-view';
@@ -35,7 +35,7 @@ export async function updateProfile(ctx: Context, viewer: Viewer, update: Profil
       update.payoutEmail !== undefined && update.payoutEmail !== previous.payoutEmail;
     if (isPayoutEmailChanged && previous.payoutEmail !== null) {
       assertRecentSignIn(viewer.signedInAt, tx.now);
-      await notify(tx, userId, { kind: 'payout_email_changed', values: {} });
+      await notifyUser(tx, userId, { kind: 'payout_email_changed', values: {} });
     }
 
     await tx.db.updateTable('users').set(columns).where('id', '=', userId).execute();

@@ -1,6 +1,6 @@
 import { applyReliabilityChange, averageRating, type LedgerReason } from '@relevo/domain/reputation';
 import type { Tx } from '../db/transaction';
-import { notify } from '../notices/notify';
+import { notifyUser } from '../notices/notify';
 
 interface LedgerEntry {
   userId: string;
@@ -40,6 +40,6 @@ export async function changeReliability(
   tx.signals.worker(userId, 'me', 'reputation');
   tx.signals.ops('ops-workers');
   if (tier === worker.tier) return;
-  await notify(tx, userId, { kind: 'tier_changed', values: { from: worker.tier, to: tier } });
+  await notifyUser(tx, userId, { kind: 'tier_changed', values: { from: worker.tier, to: tier } });
   tx.signals.worker(userId, 'shifts');
 }

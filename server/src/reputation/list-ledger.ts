@@ -1,8 +1,8 @@
 import type { Page, PageQuery } from '@relevo/domain/api/common';
 import type { LedgerEntry } from '@relevo/domain/api/reputation';
+import { readPageRows } from '../db/keyset';
 import type { Db } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
-import { readPageRows } from '../db/keyset';
 
 export async function listLedgerEntries(
   db: Db,
@@ -18,8 +18,13 @@ export async function listLedgerEntries(
     .selectAll('ledger')
     .select(['sites.name as siteName', 'sites.timeZone'])
     .where('ledger.userId', '=', userId);
-  const rows = await readPageRows(query, { sortColumns: ['ledger.seq'], direction: 'desc', cursorKey, limit });
-return toPage(
+  const rows = await readPageRows(query, {
+    sortColumns: ['ledger.seq'],
+    direction: 'desc',
+    cursorKey,
+    limit,
+  });
+  return toPage(
     rows,
     limit,
     (row) => [row.seq],

@@ -4,14 +4,14 @@ import { calculateRemedy, findReviewAnswerError, type ReviewRemedy } from '@rele
 import { labelOf } from '@relevo/domain/shift-label';
 import type { Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
-import { notify } from '../notices/notify';
+import { getHistorySubject } from '../history/subject';
+import { notifyUser } from '../notices/notify';
 import { insertPayLine } from '../payouts/pay-lines';
 import { changeReliability } from '../reputation/ledger';
 import { lockBookingForDecision } from '../timesheets/decision';
 import { approveBooking } from './approve-booking';
 import { readReviewFacts } from './review-view';
 import { signalReviewChange } from './signals';
-import { getHistorySubject } from '../history/subject';
 
 async function applyRemedy(
   tx: Tx,
@@ -80,7 +80,7 @@ export async function answerReview(
     details: { upheld: isUpheld },
     note: reason,
   });
-  await notify(tx, booking.userId, {
+  await notifyUser(tx, booking.userId, {
     kind: 'review_answered',
     values: { bookingId, shift: labelOf(booking.shift), upheld: isUpheld, answer: reason },
   });

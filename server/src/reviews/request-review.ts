@@ -7,9 +7,9 @@ import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
+import { getHistorySubject } from '../history/subject';
 import { readReviewFacts, toReview } from './review-view';
 import { signalReviewChange } from './signals';
-import { getHistorySubject } from '../history/subject';
 
 async function listBookingReviews(db: Db, bookingId: string): Promise<Review[]> {
   const rows = await db

@@ -5,7 +5,7 @@ import { lockWorkers } from '../bookings/locks';
 import type { Context } from '../context';
 import { transact } from '../db/transaction';
 import { recordHistory } from '../history/record';
-import { notify } from '../notices/notify';
+import { notifyUser } from '../notices/notify';
 import { readVerification } from './verification-view';
 
 export function decideVerification(
@@ -39,11 +39,14 @@ export function decideVerification(
     const historyEntry = { actorId: reviewerId, workerId: userId, details: { roleId }, note: reason };
     if (input.decision === 'approved') {
       await recordHistory(tx, { ...historyEntry, action: 'verification_approved' });
-      await notify(tx, userId, { kind: 'verification_approved', values: { roleId } });
+      await notifyUser(tx, userId, { kind: 'verification_approved', values: { roleId } });
       tx.signals.worker(userId, 'me', 'shifts');
     } else {
       await recordHistory(tx, { ...historyEntry, action: 'verification_rejected' });
-      await notify(tx, userId, { kind: 'verification_rejected', values: { roleId, reason: input.reason } });
+      await notifyUser(tx, userId, {
+        kind: 'verification_rejected',
+        values: { roleId, reason: input.reason },
+      });
     }
     tx.signals.worker(userId, 'roles');
     tx.signals.ops('ops-verifications', 'ops-today', 'ops-workers');

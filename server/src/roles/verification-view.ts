@@ -7,11 +7,11 @@ import type {
 } from '@relevo/domain/api/verification';
 import { notFound } from '@relevo/domain/refusal';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { readPageRows } from '../db/keyset';
 import type { Db, Tables } from '../db/tables';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import { readUser } from '../profile/user-view';
 import { selectWorkerSummary } from '../workers/worker-summary';
-import { readPageRows } from '../db/keyset';
 
 type VerificationRow = Omit<Verification, 'documentUrls' | 'updatedAt'> & { updatedAt: Date };
 
@@ -61,11 +61,15 @@ export async function listPendingVerifications(
 ): Promise<Page<QueuedVerification>> {
   const query = selectVerifications(db)
     .select(selectWorkerSummary('verifications.userId'))
-    .where('status', '=', 'pending')
-    ;
+    .where('status', '=', 'pending');
   const cursorKey = readCursor(byInstant, cursor);
-  const rows = await readPageRows(query, { sortColumns: ['updatedAt', 'id'], direction: 'asc', cursorKey, limit });
-return toPage(
+  const rows = await readPageRows(query, {
+    sortColumns: ['updatedAt', 'id'],
+    direction: 'asc',
+    cursorKey,
+    limit,
+  });
+  return toPage(
     rows,
     limit,
     (row) => [row.updatedAt, row.id],

@@ -2,6 +2,7 @@ import type { Page } from '@relevo/domain/api/common';
 import type { ShiftFilter, ShiftListQuery } from '@relevo/domain/api/ops-shifts';
 import type { Shift } from '@relevo/domain/api/shift';
 import { sql, type RawBuilder } from 'kysely';
+import { readPageRows } from '../db/keyset';
 import type { Db } from '../db/tables';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import {
@@ -11,7 +12,6 @@ import {
   buildUpcomingCondition,
 } from './shift-conditions';
 import { selectShifts, toShift } from './shift-view';
-import { readPageRows } from '../db/keyset';
 
 /** Without a `date`, open and full shifts are listed only until they end. */
 function buildStatusCondition({ status, date }: ShiftFilter, now: Date): RawBuilder<boolean> {
@@ -38,11 +38,14 @@ export async function listShifts(db: Db, listQuery: ShiftListQuery, now: Date): 
   const direction = status === 'cancelled' || status === 'completed' ? 'desc' : 'asc';
   const cursorKey = readCursor(byInstant, cursor);
 
-  let query = selectShifts(db)
-    .where(buildStatusCondition(listQuery, now))
-    ;
+  let query = selectShifts(db).where(buildStatusCondition(listQuery, now));
   if (date) query = query.where('shifts.localDate', '=', date);
   if (siteId) query = query.where('shifts.siteId', '=', siteId);
-  const rows = await readPageRows(query, { sortColumns: ['shifts.startAt', 'shifts.id'], direction, cursorKey, limit });
-return toPage(rows, limit, (row) => [row.startAt, row.id], toShift);
+  const rows = await readPageRows(query, {
+    sortColumns: ['shifts.startAt', 'shifts.id'],
+    direction,
+    cursorKey,
+    limit,
+  });
+  return toPage(rows, limit, (row) => [row.startAt, row.id], toShift);
 }

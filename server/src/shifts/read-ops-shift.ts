@@ -34,7 +34,8 @@ async function readWaitlist(db: Db, shiftId: string): Promise<Pick<OpsShift, 'wa
 }
 
 export async function readOpsShift(db: Db, shiftId: string): Promise<OpsShift> {
-  const row = await selectShifts(db).select('shifts.revision')
+  const row = await selectShifts(db)
+    .select('shifts.revision')
     .where('shifts.id', '=', shiftId)
     .executeTakeFirstOrThrow(notFound);
   const cancellation = row.status === 'cancelled' ? await findShiftCancellation(db, shiftId) : undefined;

@@ -48,7 +48,7 @@ export const SHIFT_COLUMNS_SQL = `
   sites.name "siteName", sites.address, sites.area_label "areaLabel", sites.lat, sites.lng,
   sites.time_zone "timeZone", sites.instructions "siteInstructions"`;
 
-export type ShiftViewRow = Selection<Tables, 'shifts' | 'sites', (typeof SHIFT_COLUMNS)[number]>;
+type ShiftViewRow = Selection<Tables, 'shifts' | 'sites', (typeof SHIFT_COLUMNS)[number]>;
 
 type InstantField = 'startAt' | 'endAt' | 'createdAt';
 
@@ -93,12 +93,10 @@ export function toShift(row: ShiftViewRow | ShiftSqlRow): Shift {
 }
 
 export function selectShifts(db: Db): SelectQueryBuilder<Tables, 'shifts' | 'sites', ShiftViewRow> {
-return db.selectFrom('shifts').innerJoin('sites', 'sites.id', 'shifts.siteId').select(SHIFT_COLUMNS);
+  return db.selectFrom('shifts').innerJoin('sites', 'sites.id', 'shifts.siteId').select(SHIFT_COLUMNS);
 }
 
 export async function readShift(db: Db, shiftId: string): Promise<Shift> {
-  const row = await selectShifts(db)
-    .where('shifts.id', '=', shiftId)
-    .executeTakeFirstOrThrow(notFound);
+  const row = await selectShifts(db).where('shifts.id', '=', shiftId).executeTakeFirstOrThrow(notFound);
   return toShift(row);
 }

@@ -9,12 +9,12 @@ import type { Locale } from '@relevo/domain/wording';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
-import { notify } from '../notices/notify';
+import { getHistorySubject } from '../history/subject';
+import { notifyUser } from '../notices/notify';
 import { insertPayLine } from '../payouts/pay-lines';
 import { changeReliability } from '../reputation/ledger';
 import { isSettledBy, lockBookingForDecision } from './decision';
 import { updateAttendance } from './update-attendance';
-import { getHistorySubject } from '../history/subject';
 
 async function creditCompletedShift(tx: Tx, booking: Booking, rating: number): Promise<void> {
   await tx.db
@@ -47,7 +47,7 @@ export async function applyApproval(
   const amountCents = payCents(minutes, shift.rateCents);
 
   await insertPayLine(tx, { userId, bookingId, kind: 'shift', minutes, amountCents });
-  await notify(tx, userId, {
+  await notifyUser(tx, userId, {
     kind: 'hours_approved',
     values: { bookingId, shift: labelOf(shift), minutes, payCents: amountCents, reason },
   });

@@ -5,9 +5,9 @@ import { lockBooking } from '../bookings/locks';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
-import { updateAttendance } from './update-attendance';
-import { processAllBatches } from '../jobs/batches';
 import { getHistorySubject } from '../history/subject';
+import { processAllBatches } from '../jobs/batches';
+import { updateAttendance } from './update-attendance';
 
 const BATCH_SIZE = 200;
 
@@ -48,8 +48,8 @@ async function autoSubmitIfDue(tx: Tx, bookingId: string): Promise<void> {
 
 export async function autoSubmitDueBookings(ctx: Context): Promise<void> {
   await processAllBatches(BATCH_SIZE, async () => {
-const bookingIds = await findDueBookingIds(ctx);
+    const bookingIds = await findDueBookingIds(ctx);
     for (const bookingId of bookingIds) await transact(ctx, (tx) => autoSubmitIfDue(tx, bookingId));
-  return bookingIds.length;
-});
+    return bookingIds.length;
+  });
 }

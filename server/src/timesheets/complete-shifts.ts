@@ -27,8 +27,8 @@ async function completeShiftBatch({ db, clock }: Context): Promise<number> {
 /** Completes every shift that has ended and has no unsettled booking. */
 export async function completeShifts(ctx: Context): Promise<void> {
   await processAllBatches(BATCH_SIZE, async () => {
-const rowCount = await completeShiftBatch(ctx);
+    const rowCount = await completeShiftBatch(ctx);
     if (rowCount > 0) ctx.signals.ops('ops-shifts', 'ops-today');
-  return rowCount;
-});
+    return rowCount;
+  });
 }

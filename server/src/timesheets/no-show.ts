@@ -4,11 +4,11 @@ import { labelOf } from '@relevo/domain/shift-label';
 import { findNoShowError } from '@relevo/domain/timesheet';
 import type { Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
-import { notify } from '../notices/notify';
+import { getHistorySubject } from '../history/subject';
+import { notifyUser } from '../notices/notify';
 import { changeReliability } from '../reputation/ledger';
 import { isSettledBy, lockBookingForDecision } from './decision';
 import { updateAttendance } from './update-attendance';
-import { getHistorySubject } from '../history/subject';
 
 export async function markNoShow(tx: Tx, actorId: string, bookingId: string): Promise<Booking> {
   const booking = await lockBookingForDecision(tx, actorId, bookingId);
@@ -18,7 +18,7 @@ export async function markNoShow(tx: Tx, actorId: string, bookingId: string): Pr
   if (error) throw error;
 
   const { userId, shift } = booking;
-  await notify(tx, userId, { kind: 'no_show', values: { bookingId, shift: labelOf(shift) } });
+  await notifyUser(tx, userId, { kind: 'no_show', values: { bookingId, shift: labelOf(shift) } });
   await changeReliability(tx, { userId, bookingId, reason: 'no_show', change: RELIABILITY_CHANGE.no_show });
   await recordHistory(tx, { ...getHistorySubject(booking), actorId, action: 'no_show_marked', details: {} });
   tx.wake('complete-shifts');

@@ -11,10 +11,10 @@ import { invalid } from '@relevo/domain/refusal';
 import { labelOf } from '@relevo/domain/shift-label';
 import type { Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
-import { notify } from '../notices/notify';
+import { getHistorySubject } from '../history/subject';
+import { notifyUser } from '../notices/notify';
 import { lockBookingForDecision } from './decision';
 import { updateAttendance } from './update-attendance';
-import { getHistorySubject } from '../history/subject';
 
 function resolveTimes(
   booking: Booking,
@@ -44,7 +44,7 @@ export async function recordAttendance(
     throw createStatusConflictError('checked_in');
 
   const { checkInAt, checkOutAt } = resolveTimes(booking, request, tx.now);
-  await notify(tx, booking.userId, {
+  await notifyUser(tx, booking.userId, {
     kind: 'attendance_recorded',
     values: { bookingId, shift: labelOf(booking.shift), reason: request.reason },
   });

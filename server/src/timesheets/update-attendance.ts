@@ -15,4 +15,3 @@ export async function updateAttendance(
   tx.signals.ops('ops-timesheets', 'ops-today', 'ops-shifts', 'ops-workers');
   return readBooking(tx.db, booking.id);
 }
-

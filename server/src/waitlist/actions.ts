@@ -5,9 +5,9 @@ import { bookShift } from '../bookings/book-shift';
 import { lockShifts } from '../bookings/locks';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db/transaction';
+import { processAllBatches } from '../jobs/batches';
 import { notifyMany } from '../notices/notify';
 import { readShift } from '../shifts/shift-view';
-import { processAllBatches } from '../jobs/batches';
 
 const ENTRY_BATCH_SIZE = 500;
 
@@ -79,7 +79,6 @@ async function deleteEntryBatch(tx: Tx, shiftId: string): Promise<number> {
   tx.signals.ops('ops-shifts');
   return entries.length;
 }
-
 
 export const alertWaitlist = (ctx: Context, shiftId: string): Promise<void> =>
   processAllBatches(ENTRY_BATCH_SIZE, () => transact(ctx, (tx) => alertEntryBatch(tx, shiftId)));

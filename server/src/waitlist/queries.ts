@@ -3,10 +3,10 @@ import type { WaitlistEntry } from '@relevo/domain/api/waitlist';
 import { sql } from 'kysely';
 import type { WorkerShiftIds } from '../bookings/booking-snapshot';
 import type { Context } from '../context';
+import { readPageRows } from '../db/keyset';
 import type { Db } from '../db/tables';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import { SHIFT_COLUMNS, toShift } from '../shifts/shift-view';
-import { readPageRows } from '../db/keyset';
 
 const positionColumn = sql<number>`(
   select count(*) from waitlist_entries earlier_entries
@@ -40,12 +40,16 @@ export async function listWaitlistEntries(
     .select(['waitlistEntries.id as entryId', positionColumn])
     .where('waitlistEntries.userId', '=', userId)
     .where('shifts.startAt', '>', clock.now())
-    .where('shifts.status', '!=', 'cancelled')
-    ;
+    .where('shifts.status', '!=', 'cancelled');
 
   const cursorKey = readCursor(byInstant, cursor);
-  const rows = await readPageRows(query, { sortColumns: ['shifts.startAt', 'shifts.id'], direction: 'asc', cursorKey, limit });
-return toPage(
+  const rows = await readPageRows(query, {
+    sortColumns: ['shifts.startAt', 'shifts.id'],
+    direction: 'asc',
+    cursorKey,
+    limit,
+  });
+  return toPage(
     rows,
     limit,
     (row) => [row.startAt, row.id],

@@ -4,7 +4,7 @@ import { cancelFutureBookings } from '../bookings/cancel-future-bookings';
 import { lockWorkers } from '../bookings/locks';
 import type { Tx } from '../db/transaction';
 import { recordHistory } from '../history/record';
-import { notify } from '../notices/notify';
+import { notifyUser } from '../notices/notify';
 
 interface RoleRevocation {
   actorId: string;
@@ -50,7 +50,7 @@ export async function revokeRole(
     roleId,
   });
   await recordHistory(tx, { action: 'role_revoked', details: { roleId }, actorId, workerId, note: reason });
-  await notify(tx, workerId, { kind: 'role_revoked', values: { roleId, reason, cancelledBookings } });
+  await notifyUser(tx, workerId, { kind: 'role_revoked', values: { roleId, reason, cancelledBookings } });
   tx.signals.worker(workerId, 'me', 'roles', 'shifts');
   tx.signals.ops('ops-workers', 'ops-verifications');
 }

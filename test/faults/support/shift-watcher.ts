@@ -1,7 +1,7 @@
 import type { ShiftPulse, Topic } from '@relevo/domain/live';
 import { io } from 'socket.io-client';
 import { vi } from 'vitest';
-import { apiClient } from '../../support/api-client';
+import { createApiClient } from '../../support/api-client';
 
 const RETRY_DELAY_MS = 100;
 
@@ -25,7 +25,7 @@ export async function watchShift(url: string, { token }: { token: string }, shif
   }
 
   async function refetchShift() {
-    const response = await apiClient(url, token)
+    const response = await createApiClient(url, token)
       .get(`/shifts/${shiftId}`)
       .catch(() => undefined);
     if (response?.status === 200) watcher.bookedCount = response.body.bookedCount;

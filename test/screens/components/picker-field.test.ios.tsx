@@ -5,7 +5,7 @@ import { PickerField } from '@/components/form/PickerField';
 
 const handleChange = jest.fn();
 
-function spinPickerTo(mode: PickerProps['mode'], localTime: string) {
+function setPickerValue(mode: PickerProps['mode'], localTime: string) {
   render(<PickerField mode={mode} label="Start" value="" onChange={handleChange} />);
   fireEvent.press(screen.getByRole('button', { name: 'Start' }));
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(localTime));
@@ -15,13 +15,13 @@ test.each([
   { mode: 'date', expected: '2027-03-14' },
   { mode: 'time', expected: '23:45' },
 ] as const)('Done reports the $mode on the wheels', ({ mode, expected }) => {
-  spinPickerTo(mode, '2027-03-14T23:45:00');
+  setPickerValue(mode, '2027-03-14T23:45:00');
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   expect(handleChange).toHaveBeenCalledWith(expected);
 });
 
 test('closing the sheet discards the value on the wheels', () => {
-  spinPickerTo('date', '2027-03-14T12:00:00');
+  setPickerValue('date', '2027-03-14T12:00:00');
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   expect(handleChange).not.toHaveBeenCalled();
 });

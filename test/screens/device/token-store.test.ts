@@ -1,7 +1,7 @@
 import { getItem } from 'expo-secure-store';
-import { forgetToken, keepToken, readToken } from '@/device/token-store';
+import { forgetToken, saveToken, readToken } from '@/device/token-store';
 
-beforeEach(() => keepToken('session-token'));
+beforeEach(() => saveToken('session-token'));
 
 test('the token is written to the secure store', () => {
   expect(getItem('relevo.token')).toBe('session-token');

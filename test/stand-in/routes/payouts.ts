@@ -2,6 +2,7 @@ import { pageQuery } from '@relevo/domain/api/common';
 import { outcomeSchema, queuePayoutsSchema } from '@relevo/domain/api/ops-payouts';
 import type { Earnings } from '@relevo/domain/api/payouts';
 import { summariseEarnings, type EarningsRecords } from '@relevo/domain/earnings';
+import { sumCents } from '@relevo/domain/pay';
 import {
   createNotApprovedError,
   findOutcomeError,
@@ -13,7 +14,6 @@ import { parseInput } from '@relevo/server/http/validation';
 import { createPayout, toPayoutDetail, updatePayout } from '../payout-records';
 import { paginateItems, type Route, type RouteRequest } from '../route';
 import { filterByUser, getById } from '../store';
-import { sumCents } from '@relevo/domain/pay';
 
 function getEarnings({ store, user, query, now, locale }: RouteRequest): Earnings {
   const bookings = filterByUser(store.bookings, user);

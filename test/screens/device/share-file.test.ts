@@ -1,9 +1,10 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { forgetHandedOverFiles, handOverFile } from '@/device/hand-over-file';
+import { clearDocumentCache } from '@/device/document-cache';
+import { shareFile } from '@/device/share-file';
 
 async function shareCalendarFile() {
-  await handOverFile('shift.ics', {
+  await shareFile('shift.ics', {
     bytes: new TextEncoder().encode('BEGIN:VCALENDAR'),
     contentType: 'text/calendar',
   });
@@ -25,11 +26,11 @@ test('the shared file holds the downloaded bytes', async () => {
 
 test('cleanup deletes shared files', async () => {
   const file = await shareCalendarFile();
-  forgetHandedOverFiles();
+  clearDocumentCache();
   expect(file.exists).toBe(false);
 });
 
 test('cleanup succeeds when no shared file exists', () => {
-  forgetHandedOverFiles();
-  expect(forgetHandedOverFiles).not.toThrow();
+  clearDocumentCache();
+  expect(clearDocumentCache).not.toThrow();
 });

@@ -1,5 +1,5 @@
 import { expect, onTestFinished } from 'vitest';
-import { apiClient } from '../support/api-client';
+import { createApiClient } from '../support/api-client';
 import { findInvariantViolations } from '../support/booking-assertions';
 import { startServerProcess } from '../support/server-process';
 import type { World } from '../support/world';
@@ -11,18 +11,18 @@ const HEADCOUNT = 40;
 const BOOKING_COUNT_AT_FAULT = 60;
 
 /** Returns a function that makes all workers book all shifts, concurrently. */
-async function prepareStorm(world: World) {
+async function prepareBurst(world: World) {
   const workers = await Promise.all(Array.from({ length: WORKER_COUNT }, () => world.addWorker()));
   const shiftIds: string[] = [];
   for (let day = 1; day <= SHIFT_COUNT; day++)
     shiftIds.push((await world.addShift({ inHours: 48 + 24 * day, headcount: HEADCOUNT })).id);
 
-  return async function runStorm(serverUrls: string[], injectFault?: () => void) {
+  return async function runBurst(serverUrls: string[], injectFault?: () => void) {
     const bookingIds: string[] = [];
     const errorCodes = new Set<string>();
 
     async function bookAllShifts({ token }: { token: string }, workerIndex: number) {
-      const client = apiClient(serverUrls[workerIndex % serverUrls.length], token);
+      const client = createApiClient(serverUrls[workerIndex % serverUrls.length], token);
       for (const shiftId of shiftIds) {
         const response = await client.post(`/shifts/${shiftId}/book`).catch(() => undefined);
         if (!response) return void errorCodes.add('no_response');
@@ -51,35 +51,35 @@ async function expectConsistentBookings(world: World, acknowledgedIds: string[],
   expect(await findInvariantViolations(world.db)).toEqual([]);
 }
 
-test('SIGKILL of one of two servers during a booking storm loses no booking', async ({
+test('SIGKILL of one of two servers during a booking burst loses no booking', async ({
   world,
   deployment,
 }) => {
   const killedServer = await startServerProcess(world.databaseUrl);
   onTestFinished(async () => void (await killedServer.stop('SIGKILL')));
-  const runStorm = await prepareStorm(world);
+  const runBurst = await prepareBurst(world);
 
-  const storm = await runStorm([killedServer.url, deployment.url], () => void killedServer.stop('SIGKILL'));
-  const retry = await runStorm([deployment.url]);
+  const burst = await runBurst([killedServer.url, deployment.url], () => void killedServer.stop('SIGKILL'));
+  const retry = await runBurst([deployment.url]);
 
-  expect(storm.errorCodes).toEqual(['no_response']);
-  await expectConsistentBookings(world, storm.bookingIds, retry.bookingIds);
+  expect(burst.errorCodes).toEqual(['no_response']);
+  await expectConsistentBookings(world, burst.bookingIds, retry.bookingIds);
 });
 
-test('cutting the database connections during a booking storm loses no booking', async ({
+test('cutting the database connections during a booking burst loses no booking', async ({
   world,
   deployment,
 }) => {
   const { url, databaseProxy } = deployment;
-  const runStorm = await prepareStorm(world);
+  const runBurst = await prepareBurst(world);
 
-  const storm = await runStorm([url], () => databaseProxy.startOutage('refusing'));
+  const burst = await runBurst([url], () => databaseProxy.startOutage('refusing'));
   databaseProxy.endOutage();
   await expect
-    .poll(() => apiClient(url).get('/health'), RECOVERY_POLL_OPTIONS)
+    .poll(() => createApiClient(url).get('/health'), RECOVERY_POLL_OPTIONS)
     .toMatchObject({ status: 200 });
-  const retry = await runStorm([url]);
+  const retry = await runBurst([url]);
 
-  expect(storm.errorCodes).toEqual(['unavailable']);
-  await expectConsistentBookings(world, storm.bookingIds, retry.bookingIds);
+  expect(burst.errorCodes).toEqual(['unavailable']);
+  await expectConsistentBookings(world, burst.bookingIds, retry.bookingIds);
 });

@@ -1,0 +1,4 @@
+export interface Download {
+  bytes: Uint8Array<ArrayBuffer>;
+  contentType: string;
+}
