@@ -5,7 +5,7 @@ import type { enOps } from './en/ops';
 import { es } from './es';
 import type { KeysOf, Translation } from './translation';
 
-export type TextKey = KeysOf<typeof en & typeof enOps>;
+type TextKey = KeysOf<typeof en & typeof enOps>;
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
 export const i18n = new I18n();

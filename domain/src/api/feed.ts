@@ -40,7 +40,7 @@ export const feedFiltersQuerySchema = searchAreaQuerySchema.safeExtend({
 
 export const feedPageQuerySchema = feedFiltersQuerySchema.safeExtend(pageQuery.shape);
 
-export const feedShiftSchema = shift.extend({ distanceKm: z.number() });
+const feedShiftSchema = shift.extend({ distanceKm: z.number() });
 export type FeedShift = z.infer<typeof feedShiftSchema>;
 
 export const feedPageSchema = pageOf(feedShiftSchema);

@@ -34,7 +34,7 @@ export function openPool(
 }
 
 /** `pool.end()` discards queries that are waiting for a connection, such as the last signals of a shutdown. */
-export async function closePool(pool: Pool): Promise<void> {
+export async function closePool(pool: pg.Pool): Promise<void> {
   while (pool.waitingCount > 0) await setTimeout(CLOSE_POLL_INTERVAL_MS);
   await pool.end();
 }
