@@ -42,8 +42,11 @@ export async function syncAlertCursors(db: Db, initialPosition: Date): Promise<v
 export async function lockDueSubscribers({ db, now }: Tx, limit: number): Promise<AlertSubscriber[]> {
   const { rows } = await sql<AlertSubscriber>`
     select user_id, postcode, lat, lng, radius_km
-    from shift_alert_cursors join users on users.id = user_id
-    where next_check_at <= ${now} and ${IS_SUBSCRIBED}
+    from shift_alert_cursors, lateral (
+      -- "offset 0" prevents a join that, with stale statistics, reads every subscriber for each batch.
+      select postcode, lat, lng, radius_km from users where id = user_id and ${IS_SUBSCRIBED} offset 0
+    ) subscriber
+    where next_check_at <= ${now}
     order by next_check_at limit ${limit}
     for update of shift_alert_cursors skip locked`.execute(db);
   return rows;
