@@ -84,8 +84,11 @@ export function formatTimeRange(
   const daysLater = daysBetween(from.date, to.date);
   const sameHalfOfDay = daysLater === 0 && from.time < '12:00' === to.time < '12:00';
   const start = formatInstant(startAt, timeZone, 'time', locale);
-  const end = formatInstant(endAt, timeZone, endStyle, locale);
-  return `${sameHalfOfDay ? start.replace(/\D+$/, '') : start} – ${end}${daysLater ? ` +${daysLater}` : ''}`;
+  const end = formatInstant(endAt, timeZone, 'time', locale);
+  const daySuffix = daysLater > 0 ? ` +${daysLater}` : '';
+  // The zone name comes last, because "CST +1" reads as a UTC offset.
+  const zoneSuffix = formatInstant(endAt, timeZone, endStyle, locale).slice(end.length);
+  return `${sameHalfOfDay ? start.replace(/\D+$/, '') : start} – ${end}${daySuffix}${zoneSuffix}`;
 }
 
 /** "Fri, Jan 8 · 9:00 AM – 5:00 PM" */

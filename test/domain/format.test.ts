@@ -88,3 +88,9 @@ test.each([
 ])('the contact $contact is formatted as $expected', ({ contact, expected }) => {
   expect(formatContact(contact)).toBe(expected);
 });
+
+test('an overnight range puts the zone name after the day offset', () => {
+  const range = { startAt: '2027-01-09T00:00:00Z', endAt: '2027-01-09T07:00:00Z' };
+  const text = formatTimeRange(range, 'America/Chicago', 'en', 'zonedTime');
+  expect(normalizeSpaces(text)).toBe('6:00 PM – 1:00 AM +1 CST');
+});
