@@ -101,6 +101,11 @@ export function toVisibilityFields(shift: Shift): VisibilityFields {
   };
 }
 
+/** Site instructions can hold a current door code, which a past or cancelled booking must not reveal. */
+export function omitSiteInstructions<Row extends Shift>(shift: Row): Row {
+  return { ...shift, site: { ...shift.site, instructions: '' } };
+}
+
 /**
  * Anyone can sign up and open a shared link, and instructions can hold door codes or contact names.
  * They are removed unless the worker qualifies for the shift or holds it.
@@ -110,5 +115,5 @@ export function redactInstructions<Detail extends Shift & { bookingId: string | 
   worker: Pick<User, 'roleIds' | 'tier'>,
 ): Detail {
   if (isQualifiedForShift(worker, shift) || shift.bookingId !== null) return shift;
-  return { ...shift, instructions: '', site: { ...shift.site, instructions: '' } };
+  return omitSiteInstructions({ ...shift, instructions: '' });
 }

@@ -29,6 +29,17 @@ describe('GET /shifts/:id', () => {
     },
   );
 
+  test.for(['cancelled', 'approved'] as const)(
+    'omits the site instructions from a booking that is %s',
+    async (status, { world }) => {
+      const worker = await world.addWorker();
+      const site = await world.addSite({ instructions: 'Door code 4821' });
+      const booking = await world.addBooking(worker, await world.addShift({ site }), { status });
+      const { body } = await worker.get(`/bookings/${booking.id}`);
+      expect(body.shift.site.instructions).toBe('');
+    },
+  );
+
   test('returns the instructions to a booked worker who has since lost the tier', async ({ world }) => {
     const shift = await world.addShift({ minTier: 'trusted', instructions: 'Door code 4821' });
     const worker = await world.addWorker({ tier: 'new' });

@@ -1,5 +1,7 @@
 import type { Booking } from '@relevo/domain/api/booking';
 import { notFound } from '@relevo/domain/refusal';
+import { isBookingActive } from '@relevo/domain/shift-edit';
+import { omitSiteInstructions } from '@relevo/domain/visibility';
 import type { Selection, SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/tables';
 import { SHIFT_COLUMNS, toShift } from '../shifts/shift-view';
@@ -37,6 +39,7 @@ export const selectBookings = (db: Db): SelectQueryBuilder<Tables, Joined, Booki
     .select(BOOKING_COLUMNS);
 
 export function toBooking(row: BookingViewRow): Booking {
+  const shift = toShift(row);
   return {
     id: row.bookingId,
     shiftId: row.id,
@@ -57,7 +60,7 @@ export function toBooking(row: BookingViewRow): Booking {
     approvalReason: row.approvalReason,
     rating: row.rating,
     payCents: row.payCents,
-    shift: toShift(row),
+    shift: isBookingActive({ status: row.bookingStatus }) ? shift : omitSiteInstructions(shift),
   };
 }
 

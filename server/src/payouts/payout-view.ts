@@ -1,5 +1,6 @@
 import type { PayLine, Payout, PayoutDetail } from '@relevo/domain/api/payouts';
 import { notFound } from '@relevo/domain/refusal';
+import { omitSiteInstructions } from '@relevo/domain/visibility';
 import type { Locale } from '@relevo/domain/wording';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/tables';
@@ -65,7 +66,7 @@ async function listPayLines(db: Db, payoutId: string): Promise<PayLine[]> {
     kind: row.kind,
     minutes: row.minutes,
     amountCents: row.amountCents,
-    shift: toShift(row),
+    shift: omitSiteInstructions(toShift(row)),
   }));
 }
 
