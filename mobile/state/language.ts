@@ -1,9 +1,9 @@
 import { preferredLocale, type Locale } from '@relevo/domain/wording';
-import { getLocales } from 'expo-localization';
+import { getDeviceLanguageTags } from '@/device/languages';
 import { savedStore } from './stores';
 
 export const useLanguage = savedStore('language', {
-  locale: preferredLocale(getLocales().map(({ languageTag }) => languageTag)),
+  locale: preferredLocale(getDeviceLanguageTags()),
   /** Chosen on this device and not yet saved to the account. */
   unsaved: false,
 });

@@ -1,0 +1,5 @@
+import { getLocales } from 'expo-localization';
+
+export function getDeviceLanguageTags(): readonly string[] {
+  return getLocales().map(({ languageTag }) => languageTag);
+}
