@@ -5,11 +5,11 @@ import { createStatusConflictError } from './attendance-errors';
 import { addDays } from './calendar-date';
 import { createTooEarlyError } from './check-in';
 import { accept, reject, type Checked } from './fields/checked';
+import { validateTimeOfDay } from './fields/shift';
 import type { Refusal } from './refusal';
 import { instantAt, wallClock } from './site-time';
 import { epochMs, type Instant } from './time';
 
-const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const MINUTES_PER_DAY = 24 * 60;
 
 export function findRecordAttendanceError({ status, shift }: Booking, now: Instant): Refusal | null {
@@ -25,9 +25,11 @@ function toMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-/** Resolves `time` (HH:mm at the site) to its past occurrence within 12 hours of the shift's midpoint. */
-function resolveSiteTime(shift: Shift, time: string, now: Instant): Checked<Date> {
-  if (!TIME_PATTERN.test(time)) return reject({ en: 'Choose a time.', es: 'Elige una hora.' });
+/** Resolves `input` (HH:mm at the site) to its past occurrence within 12 hours of the shift's midpoint. */
+function resolveSiteTime(shift: Shift, input: string, now: Instant): Checked<Date> {
+  const timeResult = validateTimeOfDay(input);
+  if (!timeResult.ok) return timeResult;
+  const time = timeResult.value;
 
   const { timeZone } = shift.site;
   const midpoint = wallClock((epochMs(shift.startAt) + epochMs(shift.endAt)) / 2, timeZone);

@@ -6,14 +6,17 @@ import { test } from '../support/server-test';
 const reason = 'Phone died';
 const booking = { status: 'booked' } as const;
 
-test('a recorded check-in puts the worker on shift', async ({ world }) => {
-  const { ops, path } = await createTimesheet(world, { booking });
-  expect((await ops.post(`${path}/attendance`, { checkIn: '09:10', reason })).body).toMatchObject({
-    status: 'checked_in',
-    checkInAt: toShiftDayInstant('09:10').toISOString(),
-    attendanceReason: reason,
-  });
-});
+test.for(['09:10', ' 9:10'])(
+  'a check-in recorded as %j puts the worker on shift',
+  async (checkIn, { world }) => {
+    const { ops, path } = await createTimesheet(world, { booking });
+    expect((await ops.post(`${path}/attendance`, { checkIn, reason })).body).toMatchObject({
+      status: 'checked_in',
+      checkInAt: toShiftDayInstant('09:10').toISOString(),
+      attendanceReason: reason,
+    });
+  },
+);
 
 test('recorded times of an overnight shift fall on either side of midnight', async ({ world }) => {
   const { ops, path } = await createTimesheet(world, {

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { accept } from '../fields/checked';
+import { validateTimeOfDay } from '../fields/shift';
 import { checkOptionalReason, checkReason } from '../fields/text';
 import { validateApprovedMinutes, validateRating } from '../fields/timesheet';
 import { MAX_BULK_APPROVALS, TIMESHEET_FLAGS } from '../timesheet';
@@ -40,11 +42,15 @@ export const bulkApprovalResultSchema = z.object({
 });
 export type BulkApprovalResult = z.infer<typeof bulkApprovalResultSchema>;
 
+const optionalTimeSchema = ruled(z.string(), (text) =>
+  text.trim() === '' ? accept('') : validateTimeOfDay(text),
+).default('');
+
 export const attendanceRequestSchema = z.object({
   /** HH:mm at the site. Required unless the booking already has a check-in. */
-  checkIn: z.string().trim().default(''),
+  checkIn: optionalTimeSchema,
   /** HH:mm at the site. Omitted, the worker stays on shift. */
-  checkOut: z.string().trim().default(''),
+  checkOut: optionalTimeSchema,
   reason: ruled(z.string(), checkReason),
 });
 export type AttendanceRequest = z.infer<typeof attendanceRequestSchema>;
