@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 import { button, expect, shown } from '../browser/support/fixtures';
 import { openTab } from '../browser/support/navigation';
 import { WIDE_VIEWPORT } from '../browser/support/ops-actions';
+import { captureLoadingAndErrorStates, captureOfflineStates } from './request-states';
 import { scene } from './scene';
 
 const TABS = [
@@ -53,4 +54,23 @@ scene('operations loading, error and offline states', async ({ page, world, open
     await expect(shown(page, t('common.error.unreachable'))).toBeVisible();
     await capture(`${name}-offline`);
   }
+});
+
+const DETAIL_SCREENS = [
+  { name: 'ops-shift', path: 'ops/shift/1', endpoint: '/ops/shifts/1' },
+  { name: 'ops-site', path: 'ops/site/1', endpoint: '/ops/sites/1' },
+  { name: 'ops-verification', path: 'ops/verification/1', endpoint: '/ops/verifications/1' },
+  { name: 'ops-timesheet', path: 'ops/timesheet/1', endpoint: '/ops/timesheets/1' },
+  { name: 'ops-payout', path: 'ops/payout/1', endpoint: '/ops/payouts/1' },
+  { name: 'ops-payout-batch', path: 'ops/batch/1', endpoint: '/ops/payout-batches/1' },
+  { name: 'ops-review', path: 'ops/review/1', endpoint: '/ops/reviews/1' },
+  { name: 'ops-worker', path: 'ops/worker/1', endpoint: '/ops/workers/1' },
+];
+
+scene('loading, error and offline states of operations detail screens', async (stage) => {
+  const { page, world, openAs, t } = stage;
+  await openAs(await world.addOps());
+  await expect(page.getByRole('tab', { name: t('common.tabs.OpsToday') })).toBeVisible();
+  await captureLoadingAndErrorStates(stage, DETAIL_SCREENS);
+  await captureOfflineStates(stage, DETAIL_SCREENS);
 });

@@ -29,7 +29,7 @@ async function photograph(page: Page, file: string) {
     .toFile(file);
 }
 
-interface Stage extends Pick<Fixtures, 'world' | 'openAs' | 'faults'> {
+export interface Stage extends Pick<Fixtures, 'world' | 'openAs' | 'faults'> {
   page: Page;
   locale: Locale;
   t: Translate;

@@ -1,5 +1,5 @@
-import type { Page, Route } from '@playwright/test';
-import { expect, shown } from '../browser/support/fixtures';
+import { button, expect, shown } from '../browser/support/fixtures';
+import { captureLoadingAndErrorStates, captureOfflineStates } from './request-states';
 import { scene } from './scene';
 
 // The scene answers each `endpoint` itself, so the ids match no rows.
@@ -22,41 +22,23 @@ const OFFLINE_SCREENS = [
   { name: 'profile', path: 'profile' },
 ];
 
-/** Navigates through the History API, which avoids a page load. */
-function navigateInApp(page: Page, path: string) {
-  return page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, `/app/${path}`);
-}
-
-scene('loading, error and offline states', async ({ page, world, openAs, t, capture }) => {
+scene('loading, error and offline states', async (stage) => {
+  const { page, world, openAs, t } = stage;
   await openAs(await world.addWorker(), '/app/my-shifts');
   await expect(shown(page, t('bookings.list.upcomingEmptyTitle'))).toBeVisible();
-  const skeleton = page.getByRole('progressbar', { name: t('common.loading') });
-  const message = t('common.error.unexpected');
+  await captureLoadingAndErrorStates(stage, FETCHING_SCREENS);
+  await captureOfflineStates(stage, OFFLINE_SCREENS);
+});
 
-  for (const { name, path, endpoint } of FETCHING_SCREENS) {
-    const pendingRoutes: Route[] = [];
-    await page.route(`${world.url}${endpoint}`, (route) => void pendingRoutes.push(route));
-    await navigateInApp(page, path);
-    await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
-    await expect(skeleton).toBeVisible();
-    await capture(`${name}-loading`);
+scene('recovering from a crash', async ({ page, world, openAs, faults, t, capture }) => {
+  const malformedPage = { items: [null], nextCursor: null };
+  await page.route(`${world.url}/me/ledger`, (route) => route.fulfill({ json: malformedPage }));
+  await openAs(await world.addWorker(), '/app/reliability');
+  await expect(shown(page, t('common.crash.body'))).toBeVisible();
+  await capture('crash');
 
-    for (const route of pendingRoutes) {
-      await route.fulfill({ status: 500, json: { code: 'internal', message } });
-    }
-    await expect(shown(page, message)).toBeVisible();
-    await capture(`${name}-error`);
-  }
-
-  await page.context().setOffline(true);
   await page.unrouteAll();
-  for (const { name, path } of OFFLINE_SCREENS) {
-    await navigateInApp(page, path);
-    await expect(page.getByRole('status')).toHaveText(t('common.offline'));
-    await expect(skeleton).toBeHidden();
-    await capture(`${name}-offline-uncached`);
-  }
+  await button(page, t('common.crash.action')).click();
+  await expect(button(page, t('common.back'))).toBeVisible();
+  expect(faults.splice(0)).toContainEqual(expect.stringContaining('TypeError'));
 });
