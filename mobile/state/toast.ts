@@ -21,6 +21,8 @@ export function dismissToast(): void {
 
 /** A Modal covers the root view, so an open overlay displays the toast itself. Returns the cleanup function. */
 export function registerOverlay(): () => void {
+  // The previous action's success toast would cover the new overlay's fields.
+  if (useToast.getState().toast?.tone === 'good') dismissToast();
   useToast.setState(({ overlayCount }) => ({ overlayCount: overlayCount + 1 }));
   return () => useToast.setState(({ overlayCount }) => ({ overlayCount: overlayCount - 1 }));
 }

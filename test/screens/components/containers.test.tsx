@@ -98,6 +98,18 @@ test("selecting a row moves the screen reader's focus to the detail pane", () =>
   ]);
 });
 
+test.each([
+  { tone: 'good', expectedCount: 0 },
+  { tone: 'bad', expectedCount: 1 },
+] as const)(
+  'opening a sheet leaves $expectedCount earlier toasts of tone $tone',
+  ({ tone, expectedCount }) => {
+    showToast('Earlier result', tone);
+    render(<TestSheet />);
+    expect(screen.queryAllByText('Earlier result')).toHaveLength(expectedCount);
+  },
+);
+
 describe('a toast while a sheet is open', () => {
   beforeEach(() => {
     dismissToast();
