@@ -7,13 +7,14 @@ import { createTooEarlyError } from './check-in';
 import { accept, reject, type Checked } from './fields/checked';
 import { validateTimeOfDay } from './fields/shift';
 import type { Refusal } from './refusal';
+import { isBookingActive } from './shift-edit';
 import { instantAt, wallClock } from './site-time';
 import { epochMs, type Instant } from './time';
 
 const MINUTES_PER_DAY = 24 * 60;
 
 export function findRecordAttendanceError({ status, shift }: Booking, now: Instant): Refusal | null {
-  if (status !== 'booked' && status !== 'checked_in') return createStatusConflictError(status);
+  if (!isBookingActive({ status })) return createStatusConflictError(status);
   return hasCheckInOpened(shift, now) ? null : createTooEarlyError(shift, now);
 }
 

@@ -3,6 +3,7 @@ import { createStatusConflictError } from './attendance-errors';
 import { accept, reject, type Checked } from './fields/checked';
 import { checkOptionalReason } from './fields/text';
 import { invalid, Refusal } from './refusal';
+import { isBookingActive } from './shift-edit';
 import { DAY_MS, epochMs, minutesBetween, type Instant } from './time';
 import { minutesPastEnd, workedMinutes } from './worked-time';
 
@@ -77,7 +78,7 @@ export function findBulkApprovalError(booking: Booking, now: Instant): Refusal |
 export function findNoShowError(booking: Booking, now: Instant): Refusal | null {
   const { status } = booking;
   if (status === 'submitted') return null;
-  if (status !== 'booked' && status !== 'checked_in') return createStatusConflictError(status);
+  if (!isBookingActive({ status })) return createStatusConflictError(status);
   if (hasShiftStarted(booking, now)) return null;
   return new Refusal(409, 'not_started', {
     en: 'This shift has not started yet.',

@@ -1,7 +1,7 @@
 import { sumShiftCounts } from '@relevo/domain/day-counts';
 import type { Tier } from '@relevo/domain/reputation';
+import { useHomeShiftSummary } from './useHomeShiftSummary';
 import { useMe } from './useMe';
-import { useNearbyShiftSummary } from './useNearbyShiftSummary';
 
 interface TierShifts {
   shiftCount: number;
@@ -10,10 +10,8 @@ interface TierShifts {
 
 /** Counts the nearby open shifts in the worker's roles that require exactly `tier`. Undefined until loaded. */
 export function useTierShifts(tier: Tier): TierShifts | undefined {
-  const { lat, lng, radiusKm, roleIds } = useMe();
-  const { data: rows } = useNearbyShiftSummary(
-    lat === null || lng === null ? undefined : { lat, lng, radiusKm },
-  );
+  const { roleIds } = useMe();
+  const { data: rows } = useHomeShiftSummary();
   if (!rows) return undefined;
   const tierRows = rows.filter((row) => row.minTier === tier && roleIds.includes(row.roleId));
   return {
