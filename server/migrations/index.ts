@@ -7,6 +7,7 @@ import notices from './006-notices';
 import timesheets from './007-timesheets';
 import payouts from './008-payouts';
 import desk from './009-desk';
+import bookingBatches from './010-booking-batches';
 
 /** Forward only. Once released, a migration is never edited: add the next number. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
   '007-timesheets': timesheets,
   '008-payouts': payouts,
   '009-desk': desk,
+  '010-booking-batches': bookingBatches,
 };

@@ -4,10 +4,9 @@ import { Refusal } from '@relevo/domain/refusal';
 import type { Context } from '../context';
 import { readBookingSnapshot } from './booking-snapshot';
 import { readBooking } from './booking-view';
-import type { BookingRequest } from './create-booking';
-import { queueBookingWrite } from './write-queue';
+import { createBooking, type BookingRequest } from './create-booking';
 
-/** An attempt is repeated only if the worker or the shift's terms changed, or the shift filled, since its read. */
+/** An attempt is repeated only if the worker or the shift's terms changed since its read. */
 const MAX_ATTEMPTS = 10;
 
 type AttemptResult =
@@ -24,7 +23,7 @@ async function attemptBooking(ctx: Context, request: BookingRequest): Promise<At
   if (snapshot.bookingId) return { outcome: 'exists', bookingId: snapshot.bookingId };
   const block = bookingBlock(snapshot);
   if (block) throw block;
-  const booking = await queueBookingWrite(ctx, request, snapshot);
+  const booking = await createBooking(ctx, request, snapshot);
   return booking ? { outcome: 'created', booking } : { outcome: 'stale' };
 }
 

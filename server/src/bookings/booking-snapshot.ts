@@ -8,7 +8,7 @@ import type { Pool } from 'pg';
 import { createBatchLoader } from '../db/batch-loader';
 import { prepared } from '../db/prepared';
 import type { Tx } from '../db/transaction';
-import { SHIFT_COLUMNS_SQL, toShift, type ShiftSqlRow } from '../shifts/shift-view';
+import { SHIFT_JSON_SQL, toShift, type ShiftViewRow } from '../shifts/shift-view';
 import { lockShifts, lockWorkers } from './locks';
 
 export interface WorkerShiftIds {
@@ -16,10 +16,10 @@ export interface WorkerShiftIds {
   shiftId: string;
 }
 
-interface SnapshotShiftRow extends ShiftSqlRow {
+interface SnapshotShiftRow extends ShiftViewRow {
   localDate: string;
   weekMask: number;
-  /** Compared by `create_booking` to detect a concurrent edit of the shift. */
+  /** Compared by `create_bookings` to detect a concurrent edit of the shift. */
   terms: string;
 }
 
@@ -32,8 +32,7 @@ export interface BookingSnapshot extends BookingFacts {
   bookingId: string | null;
 }
 
-interface SnapshotRow extends SnapshotShiftRow {
-  userId: string;
+interface SnapshotRow extends SnapshotShiftRow, WorkerShiftIds {
   tier: Tier;
   deletionRequestedAt: Date | null;
   isVerified: boolean;
@@ -42,8 +41,8 @@ interface SnapshotRow extends SnapshotShiftRow {
 
 /** Parameters: $1 user ids and $2 shift ids, paired by index. The subqueries keep the plan generic. */
 export const BOOKING_SNAPSHOT_SQL = `
-  select ${SHIFT_COLUMNS_SQL}, shifts.local_date "localDate", shifts.week_mask "weekMask",
-    serialize_shift_terms(shifts) "terms",
+  select ${SHIFT_JSON_SQL} "shiftJson", shifts.local_date "localDate", shifts.week_mask "weekMask",
+    shifts.id "shiftId", serialize_shift_terms(shifts) "terms",
     users.id "userId", users.tier, users.deletion_requested_at "deletionRequestedAt",
     exists (
       select from verifications where user_id = users.id and role_id = shifts.role_id and status = 'approved'
@@ -72,7 +71,7 @@ async function readSnapshotRows(pool: Pool, pairs: WorkerShiftIds[]): Promise<(S
   const userIds = pairs.map((pair) => pair.userId);
   const shiftIds = pairs.map((pair) => pair.shiftId);
   const rows = await selectSnapshots(pool, userIds, shiftIds);
-  const rowsByIds = new Map(rows.map((row) => [row.userId + row.id, row]));
+  const rowsByIds = new Map(rows.map((row) => [row.userId + row.shiftId, row]));
   return pairs.map((pair) => rowsByIds.get(pair.userId + pair.shiftId));
 }
 
@@ -81,11 +80,12 @@ const loadSnapshotRow = createBatchLoader(readSnapshotRows);
 function toSnapshot(row: SnapshotRow | undefined, now: Date): BookingSnapshot {
   if (!row) throw notFound();
   const { tier, deletionRequestedAt, overlap } = row;
-  const bookingId = overlap?.shiftId === row.id ? overlap.bookingId : null;
+  const shift = toShift(row);
+  const bookingId = overlap?.shiftId === shift.id ? overlap.bookingId : null;
   return {
     now,
-    worker: { tier, deletionRequestedAt, roleIds: row.isVerified ? [row.roleId] : [] },
-    shift: toShift(row),
+    worker: { tier, deletionRequestedAt, roleIds: row.isVerified ? [shift.roleId] : [] },
+    shift,
     shiftRow: row,
     bookingId,
     clash: bookingId ? null : overlap,

@@ -1,37 +1,63 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { Pool } from 'pg';
 
-interface Batch<Key, Value> {
-  keys: Key[];
-  values: Promise<Value[]>;
+/** Bounds how long a slow, blocked or hung query delays the next batch. */
+const MAX_BATCH_DELAY_MS = 25;
+
+interface BatchOptions {
+  maxBatchSize?: number;
+  /** The number of batches that run at once, not counting those that have exceeded MAX_BATCH_DELAY_MS. */
+  concurrency?: number;
+}
+
+interface PendingLoad<Key, Value> {
+  key: Key;
+  resolve: (value: Value) => void;
+  reject: (error: unknown) => void;
+}
+
+interface LoadQueue<Key, Value> {
+  loads: PendingLoad<Key, Value>[];
+  consumerCount: number;
 }
 
 /**
- * Returns a loader that merges the keys requested in one event loop iteration into one `loadValues` call per pool.
- * `loadValues` returns a value at each key's index. Nothing is cached: a key is always read by a query that starts
- * after it was requested.
+ * Returns a loader that merges concurrent requests into one `loadValues` call per pool. `loadValues` returns a value
+ * at each key's index. Keys queue only while earlier batches are running, so a lone request does not wait and
+ * batches grow with the load. Nothing is cached: a key's query always starts after the key was requested.
  */
 export function createBatchLoader<Key, Value>(
   loadValues: (pool: Pool, keys: Key[]) => Promise<Value[]>,
-): (pool: Pool, key: Key) => Promise<Value | undefined> {
-  const openBatches = new Map<Pool, Batch<Key, Value>>();
+  { maxBatchSize = 100, concurrency = 1 }: BatchOptions = {},
+): (pool: Pool, key: Key) => Promise<Value> {
+  const queuesByPool = new WeakMap<Pool, LoadQueue<Key, Value>>();
 
-  async function runBatch(pool: Pool, keys: Key[]): Promise<Value[]> {
-    await setImmediate();
-    openBatches.delete(pool);
-    return loadValues(pool, keys);
+  async function runBatch(pool: Pool, loads: PendingLoad<Key, Value>[]): Promise<void> {
+    const keys = loads.map(({ key }) => key);
+    try {
+      const values = await loadValues(pool, keys);
+      loads.forEach(({ resolve }, index) => resolve(values[index] as Value));
+    } catch (error) {
+      for (const { reject } of loads) reject(error);
+    }
   }
 
-  return async (pool, key) => {
-    let batch = openBatches.get(pool);
-    if (!batch) {
-      const keys: Key[] = [];
-      batch = { keys, values: runBatch(pool, keys) };
-      openBatches.set(pool, batch);
+  async function consumeQueue(pool: Pool, queue: LoadQueue<Key, Value>): Promise<void> {
+    queue.consumerCount++;
+    // Collects the keys of the other requests in this event loop iteration.
+    await setImmediate();
+    while (queue.loads.length > 0) {
+      const batchRun = runBatch(pool, queue.loads.splice(0, maxBatchSize));
+      await Promise.race([batchRun, setTimeout(MAX_BATCH_DELAY_MS)]);
     }
-    const keyIndex = batch.keys.length;
-    batch.keys.push(key);
-    const values = await batch.values;
-    return values[keyIndex];
-  };
+    queue.consumerCount--;
+  }
+
+  return (pool, key) =>
+    new Promise((resolve, reject) => {
+      const queue = queuesByPool.get(pool) ?? { loads: [], consumerCount: 0 };
+      queuesByPool.set(pool, queue);
+      queue.loads.push({ key, resolve, reject });
+      if (queue.consumerCount < concurrency) void consumeQueue(pool, queue);
+    });
 }

@@ -8,7 +8,7 @@ import type { LiveServer } from './live-server';
 import { createSignalRelay } from './signal-relay';
 import { groupStaleMessages } from './stale-messages';
 
-type PulseColumns = Pick<ShiftRow, Exclude<keyof ShiftPulse, 'change' | 'changedAt'>>;
+export type PulseColumns = Pick<ShiftRow, Exclude<keyof ShiftPulse, 'change' | 'changedAt'>>;
 
 /** The shift fields that decide which sockets receive a pulse. */
 interface PulseAudience extends Point {

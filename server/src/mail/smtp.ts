@@ -3,11 +3,23 @@ import type { Mailer } from '../providers';
 
 const SILENCE_LIMIT_MS = 8000;
 
+const DEFAULT_OPTIONS = {
+  dnsTimeout: SILENCE_LIMIT_MS,
+  connectionTimeout: SILENCE_LIMIT_MS,
+  greetingTimeout: SILENCE_LIMIT_MS,
+  socketTimeout: SILENCE_LIMIT_MS,
+  pool: true,
+  // Exceeds the number of notices that a process sends at once, so a sign-in code never queues behind them.
+  maxConnections: 50,
+  // Below `socketTimeout`, so that an idle connection ends with QUIT.
+  idleTimeout: 5000,
+};
+
 export function smtpMailer(url: string, from: string): Mailer {
   const address = new URL(url);
   // Nodemailer reads options from the address's query, where an operator can also set their own.
-  for (const timeout of ['dnsTimeout', 'connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    if (!address.searchParams.has(timeout)) address.searchParams.set(timeout, String(SILENCE_LIMIT_MS));
+  for (const [name, value] of Object.entries(DEFAULT_OPTIONS)) {
+    if (!address.searchParams.has(name)) address.searchParams.set(name, String(value));
   }
   const transport = createTransport(address.href, { from });
   return {

@@ -2,6 +2,7 @@ import { isPhone } from '@relevo/domain/contact';
 import { isDeliverable } from '@relevo/domain/notices/delivery';
 import { formatNotice } from '@relevo/domain/notices/format-notice';
 import type { Context } from '../context';
+import { isEventLoopBusy } from '../jobs/event-loop-load';
 import { sendToContact } from '../mail/send-to-contact';
 import { withinDeadline } from '../within-deadline';
 import { claimDeliveries, deleteDelivery, enqueueDeliveries, type Delivery } from './delivery-queue';
@@ -36,7 +37,7 @@ async function sendMessage(ctx: Context, delivery: Delivery): Promise<void> {
 async function processDelivery(ctx: Context, delivery: Delivery): Promise<void> {
   const hasRecipient = delivery.anonymisedAt === null;
   if (hasRecipient && isDeliverable(delivery, ctx.clock.now())) await sendMessage(ctx, delivery);
-  await deleteDelivery(ctx, delivery.id);
+  await deleteDelivery(ctx.pool, delivery.id);
 }
 
 async function processChannel(ctx: Context, channel: DeliveryChannel): Promise<void> {
@@ -47,9 +48,9 @@ async function processChannel(ctx: Context, channel: DeliveryChannel): Promise<v
     for (const { reason } of failures)
       ctx.log.warn({ err: reason, channel }, 'notice delivery will be retried');
     if (deliveries.length < SEND_BATCH_SIZE) return;
-    if (failures.length === deliveries.length) break;
+    if (failures.length === deliveries.length || (await isEventLoopBusy())) break;
   }
-  // Continues in a new job, so that a backlog or a hanging provider cannot starve the other sweeps.
+  // Continues in a new job, so that a backlog or a hanging provider cannot starve requests or other sweeps.
   ctx.wake('deliver-notices');
 }
 

@@ -2,6 +2,8 @@ import type { UnsentNotice } from '@relevo/domain/notices/delivery';
 import type { Locale } from '@relevo/domain/wording';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { createBatchLoader } from '../db/batch-loader';
+import { prepared } from '../db/prepared';
 import { processAllBatches } from '../jobs/batches';
 import type { DeliveryChannel } from './tables';
 
@@ -86,6 +88,10 @@ export async function claimDeliveries(
   return rows;
 }
 
-export async function deleteDelivery({ db }: Context, deliveryId: number): Promise<void> {
-  await db.deleteFrom('noticeDeliveries').where('id', '=', deliveryId).execute();
-}
+const deleteDeliveries = prepared<[number[]], never>(
+  'delete-deliveries',
+  'delete from notice_deliveries where id = any($1)',
+);
+
+/** Deliveries that complete together share one query. */
+export const deleteDelivery = createBatchLoader(deleteDeliveries);
