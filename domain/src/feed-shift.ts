@@ -6,10 +6,14 @@ import { epochMs, overlaps, type TimeRange } from './time';
 
 export const MAX_SIMILAR_SHIFTS = 3;
 
+/** Rounded to the metre. */
+export function getFeedDistanceKm(origin: Point, site: Point): number {
+  return Math.round(haversineKm(origin, site) * 1000) / 1000;
+}
+
 export function toFeedShift(shift: Shift, origin: Point): FeedShift {
-  const distanceM = Math.round(haversineKm(origin, shift.site) * 1000);
   // In Node 20, a property after the spread makes this copy five times slower.
-  return { distanceKm: distanceM / 1000, ...shift };
+  return { distanceKm: getFeedDistanceKm(origin, shift.site), ...shift };
 }
 
 /** Picks alternatives to `target` that overlap no held shift: same day first, then same role, then closest start. */

@@ -39,6 +39,7 @@ export const feedFiltersQuerySchema = searchAreaQuerySchema.safeExtend({
 });
 
 export const feedPageQuerySchema = feedFiltersQuerySchema.safeExtend(pageQuery.shape);
+export type FeedPageQuery = z.infer<typeof feedPageQuerySchema>;
 
 const feedShiftSchema = shift.extend({ distanceKm: z.number() });
 export type FeedShift = z.infer<typeof feedShiftSchema>;

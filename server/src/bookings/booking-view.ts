@@ -4,13 +4,15 @@ import { isBookingActive } from '@relevo/domain/shift-edit';
 import { omitSiteInstructions } from '@relevo/domain/visibility';
 import type { Selection, SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/tables';
-import { SHIFT_COLUMNS, toShift } from '../shifts/shift-view';
+import { SHIFT_JSON_COLUMN, toShift } from '../shifts/shift-view';
 
 const BOOKING_COLUMNS = [
-  ...SHIFT_COLUMNS,
+  SHIFT_JSON_COLUMN,
   'bookings.id as bookingId',
   'bookings.status as bookingStatus',
+  'bookings.shiftId',
   'bookings.userId',
+  'bookings.startAt',
   'bookings.bookedAt',
   'bookings.cancelledAt',
   'bookings.cancelCause',
@@ -42,7 +44,7 @@ export function toBooking(row: BookingViewRow): Booking {
   const shift = toShift(row);
   return {
     id: row.bookingId,
-    shiftId: row.id,
+    shiftId: row.shiftId,
     userId: row.userId,
     status: row.bookingStatus,
     bookedAt: row.bookedAt.toISOString(),

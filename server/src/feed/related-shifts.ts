@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE } from '@relevo/domain/api/common';
+import { MAX_PAGE_SIZE, type Page } from '@relevo/domain/api/common';
 import type { FeedShift } from '@relevo/domain/api/feed';
 import type { User } from '@relevo/domain/api/user';
 import { addDays } from '@relevo/domain/calendar-date';
@@ -8,7 +8,7 @@ import type { TimeRange } from '@relevo/domain/time';
 import { createFeedCriteria, type FeedFilters } from '@relevo/domain/visibility';
 import type { Context } from '../context';
 import { readShift, selectShifts, toShift } from '../shifts/shift-view';
-import { readFeedPage } from './feed-queries';
+import { readFeedPageJson } from './feed-page';
 
 const MAX_OTHER_DAYS = 8;
 
@@ -23,7 +23,8 @@ function readHeldRanges({ db, clock }: Context, userId: string): Promise<TimeRan
 }
 
 async function readCandidates(ctx: Context, user: User, filters: FeedFilters): Promise<FeedShift[]> {
-  const page = await readFeedPage(ctx, createFeedCriteria(user, filters), { limit: MAX_PAGE_SIZE });
+  const pageJson = await readFeedPageJson(ctx, createFeedCriteria(user, filters), { limit: MAX_PAGE_SIZE });
+  const page: Page<FeedShift> = JSON.parse(pageJson);
   return page.items;
 }
 

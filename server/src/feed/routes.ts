@@ -7,15 +7,17 @@ import {
   nearbySummarySchema,
   searchAreaQuerySchema,
   shiftDetailSchema,
+  type FeedPageQuery,
 } from '@relevo/domain/api/feed';
 import { createFeedCriteria, resolveSearchArea } from '@relevo/domain/visibility';
 import type { Routes } from '../http/routes';
-import { readDayCounts, readFeedPage, readNearbySummary } from './feed-queries';
+import { readDayCounts, readNearbySummary } from './feed-counts';
+import { readFeedPageJson } from './feed-page';
 import { findOtherDayShifts, findSimilarShifts } from './related-shifts';
 import { readShiftDetail } from './shift-detail';
 
 export const registerFeedRoutes: Routes = (api, ctx) => {
-  api.get(
+  api.get<{ Querystring: FeedPageQuery; Reply: string }>(
     '/shifts',
     {
       config: { access: 'worker' },
@@ -25,7 +27,10 @@ export const registerFeedRoutes: Routes = (api, ctx) => {
         response: { 200: feedPageSchema },
       },
     },
-    ({ viewer, query }) => readFeedPage(ctx, createFeedCriteria(viewer.user, query), query),
+    ({ viewer, query }, reply) => {
+      reply.type('application/json; charset=utf-8');
+      return readFeedPageJson(ctx, createFeedCriteria(viewer.user, query), query);
+    },
   );
 
   api.get(

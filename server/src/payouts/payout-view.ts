@@ -4,7 +4,7 @@ import { omitSiteInstructions } from '@relevo/domain/visibility';
 import type { Locale } from '@relevo/domain/wording';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/tables';
-import { SHIFT_COLUMNS, toShift } from '../shifts/shift-view';
+import { SHIFT_JSON_COLUMN, toShift } from '../shifts/shift-view';
 import { CURRENT_PAYEES } from './payees';
 
 export type PayoutViewRow = Selectable<Tables['payouts']> & { bookingIds: string[]; timeZone: string };
@@ -48,7 +48,7 @@ async function listPayLines(db: Db, payoutId: string): Promise<PayLine[]> {
     .innerJoin('bookings', 'bookings.id', 'payLines.bookingId')
     .innerJoin('shifts', 'shifts.id', 'bookings.shiftId')
     .innerJoin('sites', 'sites.id', 'shifts.siteId')
-    .select(SHIFT_COLUMNS)
+    .select(SHIFT_JSON_COLUMN)
     .select([
       'payLines.id as lineId',
       'payLines.bookingId',

@@ -11,7 +11,7 @@ import {
   buildUnfilledCondition,
   buildUpcomingCondition,
 } from './shift-conditions';
-import { selectShifts, toShift } from './shift-view';
+import { getShiftSortKey, selectShifts, toShift } from './shift-view';
 
 /** Without a `date`, open and full shifts are listed only until they end. */
 function buildStatusCondition({ status, date }: ShiftFilter, now: Date): RawBuilder<boolean> {
@@ -47,5 +47,5 @@ export async function listShifts(db: Db, listQuery: ShiftListQuery, now: Date): 
     cursorKey,
     limit,
   });
-  return toPage(rows, limit, (row) => [row.startAt, row.id], toShift);
+  return toPage(rows, limit, getShiftSortKey, toShift);
 }

@@ -38,9 +38,10 @@ export async function readOpsShift(db: Db, shiftId: string): Promise<OpsShift> {
     .select('shifts.revision')
     .where('shifts.id', '=', shiftId)
     .executeTakeFirstOrThrow(notFound);
-  const cancellation = row.status === 'cancelled' ? await findShiftCancellation(db, shiftId) : undefined;
+  const shift = toShift(row);
+  const cancellation = shift.status === 'cancelled' ? await findShiftCancellation(db, shiftId) : undefined;
   return {
-    ...toShift(row),
+    ...shift,
     revision: row.revision,
     cancelReason: cancellation?.reason ?? null,
     roster: await listRoster(db, shiftId),

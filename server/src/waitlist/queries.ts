@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { readPageRows } from '../db/keyset';
 import type { Db } from '../db/tables';
 import { byInstant, readCursor, toPage } from '../http/paging';
-import { SHIFT_COLUMNS, toShift } from '../shifts/shift-view';
+import { getShiftSortKey, SHIFT_JSON_COLUMN, toShift } from '../shifts/shift-view';
 
 const positionColumn = sql<number>`(
   select count(*) from waitlist_entries earlier_entries
@@ -36,7 +36,7 @@ export async function listWaitlistEntries(
     .selectFrom('waitlistEntries')
     .innerJoin('shifts', 'shifts.id', 'waitlistEntries.shiftId')
     .innerJoin('sites', 'sites.id', 'shifts.siteId')
-    .select(SHIFT_COLUMNS)
+    .select(SHIFT_JSON_COLUMN)
     .select(['waitlistEntries.id as entryId', positionColumn])
     .where('waitlistEntries.userId', '=', userId)
     .where('shifts.startAt', '>', clock.now())
@@ -49,10 +49,9 @@ export async function listWaitlistEntries(
     cursorKey,
     limit,
   });
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.startAt, row.id],
-    (row) => ({ id: row.entryId, position: row.position, shift: toShift(row) }),
-  );
+  return toPage(rows, limit, getShiftSortKey, (row) => ({
+    id: row.entryId,
+    position: row.position,
+    shift: toShift(row),
+  }));
 }
