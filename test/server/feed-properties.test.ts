@@ -27,8 +27,8 @@ const siteArbitrary = fc.record({
 });
 
 const shiftArbitrary = fc.record({
-  // Three-hour steps give many shifts the same start, which exercises the id tie-breaker.
-  inHours: fc.integer({ min: -2, max: 36 }).map((step) => step * 3),
+  // Four-hour steps give many shifts the same start, which exercises the id tie-breaker.
+  inHours: fc.integer({ min: -2, max: 42 }).map((step) => step * 4),
   hours: fc.integer({ min: 1, max: 10 }),
   roleId: fc.constantFrom(...ROLE_IDS),
   minTier: fc.constantFrom(...TIERS),
@@ -68,7 +68,7 @@ async function addRandomShifts(world: World) {
   const sites = await Promise.all(
     siteSamples.map(({ point, timeZone }) => world.addSite({ ...point, timeZone })),
   );
-  const shiftSamples = fc.sample(shiftArbitrary, { ...SAMPLING, numRuns: 400 });
+  const shiftSamples = fc.sample(shiftArbitrary, { ...SAMPLING, numRuns: 600 });
   const shifts = await Promise.all(
     shiftSamples.map((columns, index) => world.addShift({ ...columns, site: sites[index % sites.length] })),
   );

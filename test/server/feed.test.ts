@@ -1,5 +1,7 @@
+import { feedPageSchema } from '@relevo/domain/api/feed';
 import { weekBit } from '@relevo/domain/week';
 import { describe, expect } from 'vitest';
+import { TEST_START } from '../support/clock';
 import { getPointFromHome, listShiftIds } from '../support/feed-data';
 import { chicago, HOME } from '../support/seed';
 import { test } from '../support/server-test';
@@ -23,6 +25,32 @@ describe('GET /shifts', () => {
     await world.addShift(columns);
     const worker = await world.addWorker({ roles: ['picker_packer'], tier: 'trusted' });
     expect(await listShiftIds(worker, '/shifts')).toEqual([visibleShift.id]);
+  });
+
+  test('returns text with quotes, line breaks and format specifiers unchanged', async ({ world }) => {
+    const text = 'Dock "B" \\ 100%s\n\tPuerta ñ 🚚\u2028","rateCents":1';
+    const siteColumns = { name: text, address: text, areaLabel: text, instructions: text };
+    const shiftColumns = { dressCode: text, instructions: text };
+    await world.addShift({ ...shiftColumns, site: await world.addSite(siteColumns) });
+    const worker = await world.addWorker();
+    const { body } = await worker.get('/shifts');
+    expect(body.items).toMatchObject([{ ...shiftColumns, site: siteColumns }]);
+  });
+
+  test('returns a page that matches the documented schema', async ({ world }) => {
+    await world.addShift();
+    const worker = await world.addWorker();
+    const { body } = await worker.get('/shifts');
+    expect(feedPageSchema.parse(body)).toEqual(body);
+  });
+
+  test('lists each shift once across the boundaries of the search windows', async ({ world }) => {
+    world.clock.freezeAt(TEST_START);
+    const expectedIds = [];
+    for (const inHours of [23, 24, 25, 119, 120, 121, 2000]) {
+      expectedIds.push((await world.addShift({ inHours })).id);
+    }
+    expect(await listShiftIds(await world.addWorker(), '/shifts')).toEqual(expectedIds);
   });
 
   test('applies the radius to within one metre', async ({ world }) => {
