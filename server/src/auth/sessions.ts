@@ -64,8 +64,8 @@ async function findActiveSession({ pool, clock }: Context, token: string): Promi
   return idleMs < (session.isOps ? OPS_IDLE_MS : WORKER_IDLE_MS) ? session : null;
 }
 
-function toViewer({ tokenHash, sessionId, signedInAt, lastSeenAt, ...userRow }: SessionRow): Viewer {
-  return { user: toUser(userRow), sessionId, signedInAt };
+function toViewer(session: SessionRow): Viewer {
+  return { user: toUser(session), sessionId: session.sessionId, signedInAt: session.signedInAt };
 }
 
 /** Resolves `token` and restarts its session's idle timeout. */

@@ -40,7 +40,8 @@ function commitWrites(pool: Pool, writes: BookingWrite[]): Promise<WriteResult[]
   return callCreateBookings(pool, JSON.stringify(writes));
 }
 
-const commitInBatch = createBatchLoader(commitWrites);
+// A second batch executes while the first waits for its commit to reach the disk.
+const commitInBatch = createBatchLoader(commitWrites, { concurrency: 2 });
 
 /** Concurrent writes share one transaction. A write whose worker or shift is locked waits in one of its own. */
 export async function commitBookingWrite(pool: Pool, write: BookingWrite): Promise<WriteResult> {

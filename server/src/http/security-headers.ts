@@ -1,7 +1,9 @@
+import assert from 'node:assert';
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
 import type { onRequestHookHandler } from 'fastify';
 import helmet from 'helmet';
 
-// Built once. @fastify/helmet would parse these options again for every request.
 const helmetMiddleware = helmet({
   contentSecurityPolicy: {
     directives: {
@@ -14,6 +16,16 @@ const helmetMiddleware = helmet({
   },
 });
 
-export const setSecurityHeaders: onRequestHookHandler = (request, reply, done) => {
-  helmetMiddleware(request.raw, reply.raw, (error) => done(error as Error | undefined));
+/** No header depends on the request, so the middleware runs once, on a response that is never sent. */
+function collectSecurityHeaders(): OutgoingHttpHeaders {
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+  helmetMiddleware(response.req, response, assert.ifError);
+  return response.getHeaders();
+}
+
+const SECURITY_HEADERS = collectSecurityHeaders();
+
+export const setSecurityHeaders: onRequestHookHandler = (_request, reply, done) => {
+  reply.headers(SECURITY_HEADERS);
+  done();
 };

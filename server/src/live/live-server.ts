@@ -4,7 +4,7 @@ import type { Server, Socket } from 'socket.io';
 export type Signal = { rooms: string[]; pulses: ShiftPulse[] } | { rooms: string[]; topics: Topic[] };
 
 interface InterServerEvents {
-  signal: (signal: Signal) => void;
+  signal: (...signals: Signal[]) => void;
   heartbeat: (processId: string, lastFaultId: string | null) => void;
   shutdown: (processId: string) => void;
 }

@@ -1,14 +1,15 @@
 import { MAX_REPLAY_MS, type ShiftPulse, type Topic } from '@relevo/domain/live';
 import { z } from 'zod';
 import type { LiveServer, Signal } from './live-server';
+import { packSignals } from './signal-packets';
 
 const replayMsSchema = z.number().min(0).max(MAX_REPLAY_MS);
 
 /**
- * Returns a function that delivers a signal on every server process. Each process keeps recent signals
+ * Returns a function that delivers signals on every server process. Each process keeps recent signals
  * and replays them to a new socket, because the app fetches its data while the socket is still connecting.
  */
-export function createSignalRelay(io: LiveServer): (signal: Signal) => void {
+export function createSignalRelay(io: LiveServer): (signals: Signal[]) => void {
   const history: { signal: Signal; deliveredAtMs: number }[] = [];
 
   function deliverSignal(signal: Signal): void {
@@ -21,7 +22,7 @@ export function createSignalRelay(io: LiveServer): (signal: Signal) => void {
     else recipients.emit('stale', signal.topics);
   }
 
-  io.on('signal', deliverSignal);
+  io.on('signal', (...signals) => signals.forEach(deliverSignal));
 
   io.on('connection', (socket) => {
     const replayMs = replayMsSchema.safeParse(socket.handshake.auth.replayMs).data;
@@ -40,8 +41,8 @@ export function createSignalRelay(io: LiveServer): (signal: Signal) => void {
     if (topics.length > 0) socket.emit('stale', [...new Set(topics)]);
   });
 
-  return function publishSignal(signal) {
-    io.serverSideEmit('signal', signal);
-    deliverSignal(signal);
+  return function publishSignals(signals) {
+    for (const packet of packSignals(signals)) io.serverSideEmit('signal', ...packet);
+    signals.forEach(deliverSignal);
   };
 }

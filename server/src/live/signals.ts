@@ -4,7 +4,7 @@ import type { Tier } from '@relevo/domain/reputation';
 import { mergePulsesByShift } from '@relevo/domain/shift-pulse';
 import type { Clock } from '../providers';
 import type { ShiftRow } from '../shifts/tables';
-import type { LiveServer } from './live-server';
+import type { LiveServer, Signal } from './live-server';
 import { createSignalRelay } from './signal-relay';
 import { groupStaleMessages } from './stale-messages';
 
@@ -62,7 +62,7 @@ function toPulse(change: ShiftPulse['change'], row: PulseColumns, now: Date): Sh
 }
 
 export function createSignals(io: LiveServer, clock: Clock): Signals & { flush(): void } {
-  const publishSignal = createSignalRelay(io);
+  const publishSignals = createSignalRelay(io);
   const topicsByRoom = new Map<string, Set<Topic>>();
   const batchesByCellRoom = new Map<string, { minTier: Tier; pulses: ShiftPulse[] }>();
   let timer: NodeJS.Timeout | undefined;
@@ -70,12 +70,13 @@ export function createSignals(io: LiveServer, clock: Clock): Signals & { flush()
   function flushSignals(): void {
     clearTimeout(timer);
     timer = undefined;
+    const pulseSignals: Signal[] = [];
     for (const [cellRoom, batch] of batchesByCellRoom) {
       const pulses = mergePulsesByShift(batch.pulses);
       const shiftRooms = pulses.map((pulse) => rooms.shift(pulse.id, batch.minTier));
-      publishSignal({ rooms: [cellRoom, ...shiftRooms], pulses });
+      pulseSignals.push({ rooms: [cellRoom, ...shiftRooms], pulses });
     }
-    for (const message of groupStaleMessages(topicsByRoom)) publishSignal(message);
+    publishSignals([...pulseSignals, ...groupStaleMessages(topicsByRoom)]);
     topicsByRoom.clear();
     batchesByCellRoom.clear();
   }

@@ -19,12 +19,30 @@ export const USER_COLUMNS = `
     select role_id::text from verifications v where v.user_id = users.id and status = 'approved' order by v.role_id
   ) "roleIds"`;
 
+/** Runs on every request. Listing the fields is several times faster than a rest and a spread. */
 export function toUser(row: UserViewRow): User {
-  const { ratingSum, ...shown } = row;
   return {
-    ...shown,
+    id: row.id,
+    authId: row.authId,
+    isOps: row.isOps,
+    name: row.name,
+    dob: row.dob,
+    postcode: row.postcode,
+    town: row.town,
+    lat: row.lat,
+    lng: row.lng,
+    radiusKm: row.radiusKm,
+    payoutEmail: row.payoutEmail,
+    locale: row.locale,
+    weekMask: row.weekMask,
+    shiftAlerts: row.shiftAlerts,
+    reliability: row.reliability,
+    tier: row.tier,
+    ratingCount: row.ratingCount,
+    completedCount: row.completedCount,
+    roleIds: row.roleIds,
     hasProfile: isProfileComplete(row),
-    ratingAvg: averageRating({ ratingSum, ratingCount: row.ratingCount }),
+    ratingAvg: averageRating(row),
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
   };
