@@ -8,6 +8,7 @@ import timesheets from './007-timesheets';
 import payouts from './008-payouts';
 import desk from './009-desk';
 import bookingBatches from './010-booking-batches';
+import payoutBatchTotals from './011-payout-batch-totals';
 
 /** Forward only. Once released, a migration is never edited: add the next number. */
 export const MIGRATIONS: Record<string, string> = {
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
   '008-payouts': payouts,
   '009-desk': desk,
   '010-booking-batches': bookingBatches,
+  '011-payout-batch-totals': payoutBatchTotals,
 };

@@ -30,7 +30,7 @@ async function readPages(pool: Pool, records: PageRecord[]): Promise<FeedRow[][]
 }
 
 // Several small batches, so that concurrent pages still spread over the database's cores.
-const loadFeedRows = createBatchLoader(readPages, { maxBatchSize: 6, concurrency: 3 });
+const loadFeedRows = createBatchLoader(readPages, { maxBatchSize: 8, concurrency: 3 });
 
 export function toPageRecord(criteria: FeedCriteria, now: Date, { cursor, limit }: PageQuery): PageRecord {
   return { row_limit: limit + 1, ...toCriteriaRecord(criteria, now, readCursor(byInstant, cursor)) };

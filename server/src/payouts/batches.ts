@@ -8,38 +8,35 @@ import type { Db, Tables } from '../db/tables';
 import { bySeq, readCursor, toPage } from '../http/paging';
 import { toPayoutAttempt } from './attempts';
 
-type BatchTotals = Pick<PayoutBatch, 'payoutCount' | 'amountCents' | 'statusCounts'>;
-
-interface BatchRow extends Pick<PayoutBatch, 'id' | 'batchNumber' | 'exporterName'> {
+interface BatchRow extends Omit<PayoutBatch, 'createdAt'> {
   createdAt: Date;
-  totals: BatchTotals;
 }
 
 function selectBatches(db: Db): SelectQueryBuilder<Tables, 'payoutBatches', BatchRow> {
   return db.selectFrom('payoutBatches').select([
     'id',
     'batchNumber',
+    'payoutCount',
+    'amountCents',
     'createdAt',
     sql<string | null>`(
       select coalesce(name, auth_id) from users where id = exported_by and anonymised_at is null
     )`.as('exporterName'),
-    sql<BatchTotals>`(
+    // Almost every attempt ends as paid, so only the others are read.
+    sql<PayoutBatch['statusCounts']>`(
       select json_build_object(
-        'payoutCount', count(*), 'amountCents', sum(amount_cents),
-        'statusCounts', json_build_object(
-          'queued', count(*) filter (where status = 'queued'),
-          'sent', count(*) filter (where status = 'sent'),
-          'paid', count(*) filter (where status = 'paid'),
-          'failed', count(*) filter (where status = 'failed')
-        )
+        'queued', count(*) filter (where status = 'queued'),
+        'sent', count(*) filter (where status = 'sent'),
+        'paid', payout_count - count(*),
+        'failed', count(*) filter (where status = 'failed')
       )
-      from payout_attempts where batch_id = payout_batches.id
-    )`.as('totals'),
+      from payout_attempts where batch_id = payout_batches.id and status <> 'paid'
+    )`.as('statusCounts'),
   ]);
 }
 
-function toPayoutBatch({ totals, createdAt, ...batch }: BatchRow): PayoutBatch {
-  return { ...batch, ...totals, createdAt: createdAt.toISOString() };
+function toPayoutBatch({ createdAt, ...batch }: BatchRow): PayoutBatch {
+  return { ...batch, createdAt: createdAt.toISOString() };
 }
 
 export async function readBatch(db: Db, batchId: string): Promise<PayoutBatch> {

@@ -21,6 +21,8 @@ export interface PayoutTables {
     id: Generated<string>;
     batchNumber: GeneratedAlways<number>;
     exportedBy: string;
+    payoutCount: GeneratedAlways<number>;
+    amountCents: GeneratedAlways<number>;
     createdAt: Date;
   };
   payoutAttempts: {
