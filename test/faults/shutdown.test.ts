@@ -73,6 +73,5 @@ test('shutdown publishes the signals that are still buffered', async ({ world })
   closingWorld.ctx.signals.ops('ops-today');
   await closingWorld.close();
 
-  // The two signals can be published on different connections, so their order is undefined.
-  await expect.poll(() => staleTopics.toSorted()).toEqual(['me', 'ops-today']);
+  await expect.poll(() => staleTopics).toEqual(['me', 'ops-today']);
 });
