@@ -1,4 +1,6 @@
 import type { WorkerSummary } from '@relevo/domain/api/user';
+import { MAX_SCANNED_WORKERS } from '@relevo/server/workers/search-workers';
+import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { fetchNotices } from '../support/notices';
 import { createNoShow } from '../support/reviews';
@@ -16,6 +18,7 @@ describe('search', () => {
     { search: "o'neil", expectedNames: ['Maria O’Neil'] },
     { search: '(312) 555-0142', expectedNames: ['José Núñez'] },
     { search: ' MO@Example.com ', expectedNames: ['Maria O’Neil'] },
+    { search: 'mo@example.cot', expectedNames: [] },
     { search: '李', expectedNames: ['李明'] },
     { search: '%%%', expectedNames: [] },
   ])('for $search returns $expectedNames', async ({ search, expectedNames }, { world }) => {
@@ -37,6 +40,17 @@ describe('search', () => {
       'bea Cruz',
       'Zoe Hill',
     ]);
+  });
+
+  test('finds the matches on both sides of the name-order scan limit', async ({ world }) => {
+    const ops = await world.addOps();
+    for (const name of ['Ana Hill', 'Zoe Hill']) await world.addWorker({ name });
+    await sql`
+      insert into users (auth_id, name, created_at)
+      select index || '@example.org', 'Maria Cruz', now() from generate_series(1, ${MAX_SCANNED_WORKERS}) index
+    `.execute(world.db);
+    const { body } = await ops.get('/ops/workers?search=hill');
+    expect(getNames(body.items)).toEqual(['Ana Hill', 'Zoe Hill']);
   });
 });
 

@@ -4,13 +4,11 @@ import type { WorkerSummary } from '@relevo/domain/api/user';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../db/tables';
-import { buildSearchCondition } from '../db/text-search';
+import { buildSearchCondition, UNINDEXED_SEARCH_TEXT } from '../db/text-search';
 import { readCursor, toPage } from '../http/paging';
 
 const SEARCH_TEXT = sql<string>`search_text`;
-/** Sorts like SEARCH_TEXT, but matches no index. */
-const UNINDEXED_SEARCH_TEXT = sql<string>`search_text || ''`;
-const MIN_SELECTIVE_SEARCH_LENGTH = 3;
+export const MAX_SCANNED_WORKERS = 1000;
 const cursorSchema = z.tuple([z.string(), id]);
 
 /** A formatted phone number becomes one term of digits. Any other input is split into words. */
@@ -20,36 +18,52 @@ function splitSearchTerms(search: string): string[] {
   return search.split(/[\s,]+/).filter((term) => term !== '');
 }
 
-/** Lists, in name order, the workers whose name or contact contains every term, ignoring case and accents. */
-export async function searchWorkers(
-  db: Db,
-  { search, cursor, limit }: WorkerSearchQuery,
-): Promise<Page<WorkerSummary>> {
-  // Selects only indexed columns, so that a scan in name order reads no table row until it has a page of matches.
-  let idQuery = db.selectFrom('users').select('id').where(SEARCH_TEXT, 'is not', null);
-  for (const term of splitSearchTerms(search)) {
-    idQuery = idQuery.where(buildSearchCondition(term));
-  }
+/**
+ * Returns the ids of the next `limit + 1` matches. A common term fills the page from the next few workers in name
+ * order. For any other, the trigram index finds all the matches, which are then sorted.
+ */
+async function findMatchingIds(db: Db, { search, cursor, limit }: WorkerSearchQuery): Promise<string[]> {
+  const conditions = splitSearchTerms(search).map(buildSearchCondition);
   const cursorKey = readCursor(cursorSchema, cursor);
-  if (cursorKey) idQuery = idQuery.where(sql`(search_text, id)`, '>', sql`(${sql.join(cursorKey)})`);
-  // The matches of a first name are adjacent in name order, so a scan in that order may read the whole index before
-  // it finds one. A selective search is made to use the trigram index and sort its matches.
-  const isSelective = search.length >= MIN_SELECTIVE_SEARCH_LENGTH;
-  idQuery = idQuery
-    .orderBy(isSelective ? UNINDEXED_SEARCH_TEXT : SEARCH_TEXT)
-    .orderBy('id')
-    .limit(limit + 1);
+  let workers = db
+    .selectFrom('users')
+    .select(['id', SEARCH_TEXT.as('searchText')])
+    .where(SEARCH_TEXT, 'is not', null);
+  if (cursorKey) workers = workers.where(sql`(search_text, id)`, '>', sql`(${sql.join(cursorKey)})`);
 
+  const nextWorkers = workers.orderBy(SEARCH_TEXT).orderBy('id').limit(MAX_SCANNED_WORKERS);
+  const nextMatches = await db
+    .selectFrom(nextWorkers.as('nextWorkers'))
+    .select('id')
+    .where((eb) => eb.and(conditions))
+    .orderBy(SEARCH_TEXT)
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  if (nextMatches.length > limit) return nextMatches.map((row) => row.id);
+
+  const matches = await workers
+    .where((eb) => eb.and(conditions))
+    .orderBy(UNINDEXED_SEARCH_TEXT)
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return matches.map((row) => row.id);
+}
+
+/** Lists, in name order, the workers whose name or contact contains every term, ignoring case and accents. */
+export async function searchWorkers(db: Db, query: WorkerSearchQuery): Promise<Page<WorkerSummary>> {
+  const matchingIds = await findMatchingIds(db, query);
   const rows = await db
     .selectFrom('users')
     .select(['id', 'authId', 'name', 'tier', 'reliability', SEARCH_TEXT.as('searchText')])
-    .where('id', 'in', idQuery)
+    .where('id', '=', sql<string>`any(${matchingIds})`)
     .orderBy(SEARCH_TEXT)
     .orderBy('id')
     .execute();
   return toPage(
     rows,
-    limit,
+    query.limit,
     (row) => [row.searchText, row.id],
     (row) => ({
       id: row.id,
