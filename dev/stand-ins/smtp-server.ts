@@ -9,6 +9,8 @@ export async function startSmtpServer(inbox: Inbox): Promise<{ url: string; clos
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // The mailer keeps idle connections open, and `close` would wait for them.
+    closeTimeout: 50,
     onData(stream, session, done) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address } of session.envelope.rcptTo) {

@@ -7,7 +7,8 @@ create type booking_write as (
 -- The write half of a batch of bookings. The caller has evaluated the rules on an unlocked read.
 -- This locks the workers, then the shifts, and applies each write whose values are unchanged since that read.
 -- It returns one row per write, in order. outcome is 'booked', 'full', 'not_waitlisted',
--- 'stale' (a value changed: read and evaluate again) or 'locked' (send this write again by itself).
+-- 'stale' (a value changed: read and evaluate again) or 'locked' (send this write again in a smaller batch).
+-- It supersedes create_booking, which 1.0.0 processes still call during a rolling upgrade.
 create function create_bookings(p_writes booking_write[])
 returns table (
   outcome text, shift_status text, shift_booked_count int, shift_headcount int, shift_version int,
@@ -49,8 +50,8 @@ begin
         ) then 'not_waitlisted'
       end as rejection
     from unnest(p_writes) with ordinality as writes
-    join users on users.id = user_id
-    join shifts on shifts.id = shift_id
+    left join users on users.id = user_id
+    left join shifts on shifts.id = shift_id
   ), accepted as (
     select * from (
       select *, row_number() over (partition by shift_id order by ordinality) as spot_number

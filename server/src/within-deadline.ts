@@ -1,5 +1,5 @@
 /** Shorter than the 15 s for which the app waits, so that a person always gets our answer. */
-const DEADLINE_MS = 10_000;
+export const DEADLINE_MS = 10_000;
 
 /** Gives up on a provider that neither answers nor fails. */
 export function withinDeadline<Result>(call: Promise<Result>): Promise<Result> {

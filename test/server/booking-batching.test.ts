@@ -1,22 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { bookShift } from '@relevo/server/bookings/book-shift';
 import { readBookingSnapshot } from '@relevo/server/bookings/booking-snapshot';
+import { createBooking } from '@relevo/server/bookings/create-booking';
 import { lockShifts, lockWorkers } from '@relevo/server/bookings/locks';
 import { QUERY_CONNECTIONS } from '@relevo/server/db/connect';
 import { transact } from '@relevo/server/db/transaction';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { findBookedUserIds, findInvariantViolations } from '../support/booking-assertions';
+import {
+  countBlockedWrites,
+  findBookedUserIds,
+  findInvariantViolations,
+} from '../support/booking-assertions';
 import { test } from '../support/server-test';
 import type { World } from '../support/world';
 
 /** Calls made in one event loop iteration share a batch. */
 function startBooking(world: World, worker: { id: string }, shift: { id: string }) {
   return bookShift(world.ctx, { userId: worker.id, shiftId: shift.id, source: 'worker' });
-}
-
-function addWorkers(world: World, workerCount: number) {
-  return Promise.all(Array.from({ length: workerCount }, () => world.addWorker()));
 }
 
 test('each snapshot in one batch is of its own worker and shift', async ({ world }) => {
@@ -55,7 +56,7 @@ test('repeated requests that queue behind their own last-spot write return that 
 });
 
 test('concurrent bookings are committed by one transaction', async ({ world }) => {
-  const workers = await addWorkers(world, 3);
+  const workers = await world.addWorkers(3);
   const shift = await world.addShift({ headcount: 3 });
 
   await Promise.all(workers.map((worker) => startBooking(world, worker, shift)));
@@ -67,7 +68,7 @@ test('concurrent bookings are committed by one transaction', async ({ world }) =
 });
 
 test('a batch assigns the open spots in request order', async ({ world }) => {
-  const workers = await addWorkers(world, 3);
+  const workers = await world.addWorkers(3);
   const shift = await world.addShift({ headcount: 2 });
 
   const results = await Promise.allSettled(workers.map((worker) => startBooking(world, worker, shift)));
@@ -124,4 +125,35 @@ test.for(['worker', 'shift'])('a locked %s delays only its own booking', async (
   });
 
   expect(await delayedBooking).toMatchObject({ status: 'booked' });
+});
+
+test('the writes for one locked shift wait on one connection', async ({ world }) => {
+  const workers = await world.addWorkers(QUERY_CONNECTIONS + 1);
+  const otherWorker = await world.addWorker();
+  const lockedShift = await world.addShift({ headcount: workers.length });
+  const otherShift = await world.addShift();
+
+  const delayedBookings = await transact(world.ctx, async (tx) => {
+    await lockShifts(tx, [lockedShift.id]);
+    const bookings = workers.map((worker) => startBooking(world, worker, lockedShift));
+    await startBooking(world, otherWorker, otherShift);
+    await expect.poll(() => countBlockedWrites(world.db)).toBe(1);
+    return bookings;
+  });
+
+  await Promise.all(delayedBookings);
+});
+
+test("a write for a missing worker does not receive the next write's result", async ({ world }) => {
+  const worker = await world.addWorker();
+  const shift = await world.addShift();
+  const request = { userId: worker.id, shiftId: shift.id, source: 'worker' as const };
+  const snapshot = await readBookingSnapshot(world.ctx.pool, request, world.clock.now());
+
+  const bookings = await Promise.all([
+    createBooking(world.ctx, { ...request, userId: randomUUID() }, snapshot),
+    createBooking(world.ctx, request, snapshot),
+  ]);
+
+  expect(bookings).toMatchObject([null, { userId: worker.id }]);
 });

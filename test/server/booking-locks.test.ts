@@ -1,20 +1,11 @@
 import { lockShifts, lockWorkers } from '@relevo/server/bookings/locks';
-import type { Db } from '@relevo/server/db/tables';
 import { transact } from '@relevo/server/db/transaction';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { findBookedUserIds } from '../support/booking-assertions';
+import { countBlockedWrites, findBookedUserIds } from '../support/booking-assertions';
 import { chicago } from '../support/seed';
 import { test } from '../support/server-test';
 import type { World } from '../support/world';
-
-async function countBlockedQueries(db: Db) {
-  const { rows } = await sql`
-    select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock' and query like '%create_booking%'
-  `.execute(db);
-  return rows.length;
-}
 
 /** Commits `statement` between the unlocked read and the write of the booking that `startBooking` makes. */
 async function interleaveStatement<Result>(
@@ -26,7 +17,7 @@ async function interleaveStatement<Result>(
   const { pendingResult } = await transact(world.ctx, async (tx) => {
     await lockWorkers(tx, [userId]);
     const pendingResult = startBooking();
-    await expect.poll(() => countBlockedQueries(world.db)).toBe(1);
+    await expect.poll(() => countBlockedWrites(world.db)).toBe(1);
     await sql.raw(statement).execute(tx.db);
     return { pendingResult };
   });

@@ -45,3 +45,12 @@ export async function findInvariantViolations(db: Db) {
   `.execute(db);
   return rows;
 }
+
+/** Counts the calls of `create_bookings` that are waiting for a lock. */
+export async function countBlockedWrites(db: Db) {
+  const { rows } = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock' and query like '%create_bookings%'
+  `.execute(db);
+  return rows.length;
+}

@@ -26,6 +26,28 @@ test('mail sent by SMTP reaches the inbox decoded', async () => {
   ]);
 });
 
+test('mail that times out in the SMTP pool is never sent', async () => {
+  const inbox = new Inbox();
+  const smtpServer = await startSmtpServer(inbox);
+  onTestFinished(smtpServer.close);
+  const mailer = smtpMailer(`${smtpServer.url}?maxConnections=1`, 'hello@example.com');
+  const sendMail = (subject: string) => mailer.send({ to: 'ana@example.com', subject, text: 'Hello' });
+  const timeoutController = new AbortController();
+
+  const firstSend = sendMail('First');
+  vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeoutController.signal);
+  const queuedSend = sendMail('Timed out');
+  timeoutController.abort();
+  await Promise.allSettled([firstSend, queuedSend, sendMail('Last')]);
+
+  expect(
+    inbox
+      .listMessages()
+      .map((message) => message.title)
+      .sort(),
+  ).toEqual(['First', 'Last']);
+});
+
 serverTest.for(['en', 'es'])(
   'the inbox extracts the code from a sign-in message in %s',
   async (locale, { world }) => {

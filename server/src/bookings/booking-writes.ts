@@ -42,11 +42,17 @@ function commitWrites(pool: Pool, writes: BookingWrite[]): Promise<WriteResult[]
 
 // A second batch executes while the first waits for its commit to reach the disk.
 const commitInBatch = createBatchLoader(commitWrites, { concurrency: 2 });
+const commitInShiftBatch = createBatchLoader(commitWrites, { getQueueId: (write) => write.shift_id });
 
-/** Concurrent writes share one transaction. A write whose worker or shift is locked waits in one of its own. */
+/**
+ * Concurrent writes share one transaction, which waits only for a lock that all of them need. A write that it skips
+ * is sent again with the others for its shift, and then, if its worker is locked, by itself.
+ */
 export async function commitBookingWrite(pool: Pool, write: BookingWrite): Promise<WriteResult> {
   const batchResult = await commitInBatch(pool, write);
   if (batchResult.outcome !== 'locked') return batchResult;
+  const shiftBatchResult = await commitInShiftBatch(pool, write);
+  if (shiftBatchResult.outcome !== 'locked') return shiftBatchResult;
   const [result] = await commitWrites(pool, [write]);
   return result as WriteResult;
 }

@@ -4,10 +4,12 @@ import type { Pool } from 'pg';
 /** Bounds how long a slow, blocked or hung query delays the next batch. */
 const MAX_BATCH_DELAY_MS = 25;
 
-interface BatchOptions {
+interface BatchOptions<Key> {
   maxBatchSize?: number;
   /** The number of batches that run at once, not counting those that have exceeded MAX_BATCH_DELAY_MS. */
   concurrency?: number;
+  /** Keys share a batch only if this returns the same id for them. */
+  getQueueId?: (key: Key) => string;
 }
 
 interface PendingLoad<Key, Value> {
@@ -28,9 +30,9 @@ interface LoadQueue<Key, Value> {
  */
 export function createBatchLoader<Key, Value>(
   loadValues: (pool: Pool, keys: Key[]) => Promise<Value[]>,
-  { maxBatchSize = 100, concurrency = 1 }: BatchOptions = {},
+  { maxBatchSize = 100, concurrency = 1, getQueueId = () => '' }: BatchOptions<Key> = {},
 ): (pool: Pool, key: Key) => Promise<Value> {
-  const queuesByPool = new WeakMap<Pool, LoadQueue<Key, Value>>();
+  const queuesByPool = new WeakMap<Pool, Map<string, LoadQueue<Key, Value>>>();
 
   async function runBatch(pool: Pool, loads: PendingLoad<Key, Value>[]): Promise<void> {
     const keys = loads.map(({ key }) => key);
@@ -42,7 +44,7 @@ export function createBatchLoader<Key, Value>(
     }
   }
 
-  async function consumeQueue(pool: Pool, queue: LoadQueue<Key, Value>): Promise<void> {
+  async function consumeQueue(pool: Pool, queueId: string, queue: LoadQueue<Key, Value>): Promise<void> {
     queue.consumerCount++;
     // Collects the keys of the other requests in this event loop iteration.
     await setImmediate();
@@ -51,13 +53,17 @@ export function createBatchLoader<Key, Value>(
       await Promise.race([batchRun, setTimeout(MAX_BATCH_DELAY_MS)]);
     }
     queue.consumerCount--;
+    if (queue.consumerCount === 0) queuesByPool.get(pool)?.delete(queueId);
   }
 
   return (pool, key) =>
     new Promise((resolve, reject) => {
-      const queue = queuesByPool.get(pool) ?? { loads: [], consumerCount: 0 };
-      queuesByPool.set(pool, queue);
+      const queuesById = queuesByPool.get(pool) ?? new Map<string, LoadQueue<Key, Value>>();
+      queuesByPool.set(pool, queuesById);
+      const queueId = getQueueId(key);
+      const queue = queuesById.get(queueId) ?? { loads: [], consumerCount: 0 };
+      queuesById.set(queueId, queue);
       queue.loads.push({ key, resolve, reject });
-      if (queue.consumerCount < concurrency) void consumeQueue(pool, queue);
+      if (queue.consumerCount < concurrency) void consumeQueue(pool, queueId, queue);
     });
 }

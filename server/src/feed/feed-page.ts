@@ -10,18 +10,18 @@ import { prepared } from '../db/prepared';
 import { byInstant, readCursor, toPage } from '../http/paging';
 import { getShiftSortKey, type ShiftViewRow } from '../shifts/shift-view';
 import { toCriteriaRecord } from './criteria-sql';
-import { FEED_PAGES_SQL, type PageRecord, type PageRow, type ShiftTerms } from './page-sql';
+import { FEED_PAGES_SQL, type PageRecord, type PageRow, type PayAndDistanceInputs } from './page-sql';
 
 interface FeedRow extends ShiftViewRow {
-  terms: ShiftTerms;
+  inputs: PayAndDistanceInputs;
 }
 
 const selectFeedPages = prepared<[string], PageRow>('feed-pages', FEED_PAGES_SQL);
 
-function toFeedRows({ shiftJsonLines, termsJson }: PageRow): FeedRow[] {
+function toFeedRows({ shiftJsonLines, inputsJson }: PageRow): FeedRow[] {
   const shiftJsons = shiftJsonLines.split('\n');
-  const termsList: ShiftTerms[] = JSON.parse(termsJson);
-  return termsList.map((terms, index) => ({ terms, shiftJson: shiftJsons[index] as string }));
+  const inputsList: PayAndDistanceInputs[] = JSON.parse(inputsJson);
+  return inputsList.map((inputs, index) => ({ inputs, shiftJson: shiftJsons[index] as string }));
 }
 
 async function readPages(pool: Pool, records: PageRecord[]): Promise<FeedRow[][]> {
@@ -36,8 +36,8 @@ export function toPageRecord(criteria: FeedCriteria, now: Date, { cursor, limit 
   return { row_limit: limit + 1, ...toCriteriaRecord(criteria, now, readCursor(byInstant, cursor)) };
 }
 
-function toFeedShiftJson({ terms, shiftJson }: FeedRow, origin: Point): string {
-  const computedMembers = `"distanceKm":${getFeedDistanceKm(origin, terms)},"estimatedCents":${estimatedCents(terms)}`;
+function toFeedShiftJson({ inputs, shiftJson }: FeedRow, origin: Point): string {
+  const computedMembers = `"distanceKm":${getFeedDistanceKm(origin, inputs)},"estimatedCents":${estimatedCents(inputs)}`;
   return `{${computedMembers},${shiftJson.slice('{'.length)}`;
 }
 

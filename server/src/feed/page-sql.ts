@@ -13,13 +13,13 @@ import {
 export type PageRecord = CriteriaRecord & { row_limit: number };
 
 /** The inputs of a shift's estimated pay and distance, which the domain rules compute. */
-export type ShiftTerms = PayTerms & Point;
+export type PayAndDistanceInputs = PayTerms & Point;
 
 export interface PageRow {
   /** One shift per line. */
   shiftJsonLines: string;
-  /** A JSON array with the `ShiftTerms` of each line. */
-  termsJson: string;
+  /** A JSON array with the `PayAndDistanceInputs` of each line. */
+  inputsJson: string;
 }
 
 /** The first matches in one time window: it takes the first of each cell and role, and merges them. */
@@ -54,7 +54,7 @@ const PAGE_SHIFT_IDS = `
   )
   select shift_ids from windows order by window_count desc limit 1`;
 
-const SHIFT_TERMS_JSON = buildJsonObject<ShiftTerms>({
+const INPUTS_JSON = buildJsonObject<PayAndDistanceInputs>({
   startAt: buildJsonNumber(`(date_part('epoch', shifts.start_at) * 1000)::bigint`),
   endAt: buildJsonNumber(`(date_part('epoch', shifts.end_at) * 1000)::bigint`),
   breakMin: buildJsonNumber('shifts.break_min'),
@@ -72,9 +72,9 @@ export const FEED_PAGES_SQL = `
   from rows from (json_to_recordset($1) as (${CRITERIA_COLUMNS}, row_limit int)) with ordinality as criteria,
   lateral (
     select coalesce(string_agg(shift_json, E'\\n'), '') "shiftJsonLines",
-      concat('[', string_agg(terms_json, ','), ']') "termsJson"
+      concat('[', string_agg(inputs_json, ','), ']') "inputsJson"
     from (
-      select ${SHIFT_JSON_SQL} shift_json, ${toJsonExpression(SHIFT_TERMS_JSON)} terms_json
+      select ${SHIFT_JSON_SQL} shift_json, ${toJsonExpression(INPUTS_JSON)} inputs_json
       from unnest((${PAGE_SHIFT_IDS})) with ordinality as listed(id)
       join shifts on shifts.id = listed.id join sites on sites.id = shifts.site_id
       order by listed.ordinality

@@ -8,7 +8,7 @@ interface StaleMessage {
   topics: Topic[];
 }
 
-/** Combines the rooms that have the same topics, because each message costs the adapter one query. */
+/** Combines the rooms that have the same topics, so that the topics are sent once for all of them. */
 export function groupStaleMessages(topicsByRoom: Map<string, Set<Topic>>): StaleMessage[] {
   const messages: StaleMessage[] = [];
   const latestMessageByTopics = new Map<string, StaleMessage>();

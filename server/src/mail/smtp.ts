@@ -1,13 +1,14 @@
 import { createTransport } from 'nodemailer';
 import type { Mailer } from '../providers';
+import { DEADLINE_MS } from '../within-deadline';
 
-const SILENCE_LIMIT_MS = 8000;
+const SMTP_TIMEOUT_MS = 8000;
 
 const DEFAULT_OPTIONS = {
-  dnsTimeout: SILENCE_LIMIT_MS,
-  connectionTimeout: SILENCE_LIMIT_MS,
-  greetingTimeout: SILENCE_LIMIT_MS,
-  socketTimeout: SILENCE_LIMIT_MS,
+  dnsTimeout: SMTP_TIMEOUT_MS,
+  connectionTimeout: SMTP_TIMEOUT_MS,
+  greetingTimeout: SMTP_TIMEOUT_MS,
+  socketTimeout: SMTP_TIMEOUT_MS,
   pool: true,
   // Exceeds the number of notices that a process sends at once, so a sign-in code never queues behind them.
   maxConnections: 50,
@@ -23,7 +24,10 @@ export function smtpMailer(url: string, from: string): Mailer {
   }
   const transport = createTransport(address.href, { from });
   return {
-    send: async ({ to, subject, text }) =>
-      void (await transport.sendMail({ to: { name: '', address: to }, subject, text })),
+    async send({ to, subject, text }) {
+      // Otherwise the pool would send a queued message after the caller has treated it as failed.
+      const signal = AbortSignal.timeout(DEADLINE_MS);
+      await transport.sendMail({ to: { name: '', address: to }, subject, text, signal });
+    },
   };
 }

@@ -94,4 +94,4 @@ const deleteDeliveries = prepared<[number[]], never>(
 );
 
 /** Deliveries that complete together share one query. */
-export const deleteDelivery = createBatchLoader(deleteDeliveries);
+export const deleteDelivery = createBatchLoader<number, undefined>(deleteDeliveries);
