@@ -1,15 +1,18 @@
 import { id, type Page } from '@relevo/domain/api/common';
 import type { WorkerSearchQuery } from '@relevo/domain/api/ops-workers';
 import type { WorkerSummary } from '@relevo/domain/api/user';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../db/tables';
 import { buildSearchCondition, UNINDEXED_SEARCH_TEXT } from '../db/text-search';
 import { readCursor, toPage } from '../http/paging';
 
 const SEARCH_TEXT = sql<string>`search_text`;
-export const MAX_SCANNED_WORKERS = 1000;
+/** Scanning this many index entries costs about as much as sorting the matches of a term too rare to fill a page. */
+export const MAX_SCANNED_WORKERS = 5000;
 const cursorSchema = z.tuple([z.string(), id]);
+
+type WorkerRow = WorkerSummary & { searchText: string };
 
 /** A formatted phone number becomes one term of digits. Any other input is split into words. */
 function splitSearchTerms(search: string): string[] {
@@ -18,59 +21,55 @@ function splitSearchTerms(search: string): string[] {
   return search.split(/[\s,]+/).filter((term) => term !== '');
 }
 
+function readWorkerRows(db: Db, idQuery: Expression<{ id: string }>): Promise<WorkerRow[]> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'authId', 'name', 'tier', 'reliability', SEARCH_TEXT.as('searchText')])
+    .where('id', '=', sql<string>`any(array${idQuery})`)
+    .orderBy(SEARCH_TEXT)
+    .orderBy('id')
+    .execute();
+}
+
 /**
- * Returns the ids of the next `limit + 1` matches. A common term fills the page from the next few workers in name
- * order. For any other, the trigram index finds all the matches, which are then sorted.
+ * Returns the next `limit + 1` matches. A common term fills the page from the next workers in name order.
+ * For any other, the trigram index finds all the matches, which are then sorted.
  */
-async function findMatchingIds(db: Db, { search, cursor, limit }: WorkerSearchQuery): Promise<string[]> {
+async function findMatches(db: Db, { search, cursor, limit }: WorkerSearchQuery): Promise<WorkerRow[]> {
   const conditions = splitSearchTerms(search).map(buildSearchCondition);
   const cursorKey = readCursor(cursorSchema, cursor);
-  let workers = db
-    .selectFrom('users')
-    .select(['id', SEARCH_TEXT.as('searchText')])
-    .where(SEARCH_TEXT, 'is not', null);
-  if (cursorKey) workers = workers.where(sql`(search_text, id)`, '>', sql`(${sql.join(cursorKey)})`);
+  let workerIds = db.selectFrom('users').select('id').where(SEARCH_TEXT, 'is not', null);
+  if (cursorKey) workerIds = workerIds.where(sql`(search_text, id)`, '>', sql`(${sql.join(cursorKey)})`);
 
-  const nextWorkers = workers.orderBy(SEARCH_TEXT).orderBy('id').limit(MAX_SCANNED_WORKERS);
-  const nextMatches = await db
+  const nextWorkers = workerIds
+    .select(SEARCH_TEXT.as('searchText'))
+    .orderBy(SEARCH_TEXT)
+    .orderBy('id')
+    .limit(MAX_SCANNED_WORKERS);
+  const scanQuery = db
     .selectFrom(nextWorkers.as('nextWorkers'))
     .select('id')
     .where((eb) => eb.and(conditions))
     .orderBy(SEARCH_TEXT)
     .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  if (nextMatches.length > limit) return nextMatches.map((row) => row.id);
+    .limit(limit + 1);
+  const scannedRows = await readWorkerRows(db, scanQuery);
+  if (scannedRows.length > limit) return scannedRows;
 
-  const matches = await workers
+  const trigramQuery = workerIds
     .where((eb) => eb.and(conditions))
     .orderBy(UNINDEXED_SEARCH_TEXT)
     .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return matches.map((row) => row.id);
+    .limit(limit + 1);
+  return readWorkerRows(db, trigramQuery);
 }
 
 /** Lists, in name order, the workers whose name or contact contains every term, ignoring case and accents. */
 export async function searchWorkers(db: Db, query: WorkerSearchQuery): Promise<Page<WorkerSummary>> {
-  const matchingIds = await findMatchingIds(db, query);
-  const rows = await db
-    .selectFrom('users')
-    .select(['id', 'authId', 'name', 'tier', 'reliability', SEARCH_TEXT.as('searchText')])
-    .where('id', '=', sql<string>`any(${matchingIds})`)
-    .orderBy(SEARCH_TEXT)
-    .orderBy('id')
-    .execute();
   return toPage(
-    rows,
+    await findMatches(db, query),
     query.limit,
     (row) => [row.searchText, row.id],
-    (row) => ({
-      id: row.id,
-      authId: row.authId,
-      name: row.name,
-      tier: row.tier,
-      reliability: row.reliability,
-    }),
+    ({ searchText, ...worker }) => worker,
   );
 }
