@@ -70,7 +70,10 @@ describe('mail', () => {
 
   test('is sent once per notice by concurrent sweeps', async ({ world }) => {
     await createNotices(world, await world.addWorker(), Array(45).fill(VERIFIED_EVENT));
-    await Promise.all([1, 2, 3].map(() => world.sweep('deliver-notices')));
+    // On a busy event loop, a sweep stops after one batch.
+    do {
+      await Promise.all([1, 2, 3].map(() => world.sweep('deliver-notices')));
+    } while (await world.db.selectFrom('noticeDeliveries').select('id').executeTakeFirst());
     expect(world.outbox.mail.sent).toHaveLength(45);
   });
 });
